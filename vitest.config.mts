@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  plugins: [
+    {
+      // Equivalent of babel-plugin-inline-import, which loads the SQLite migrations in the app.
+      name: 'import-sql-as-text',
+      transform: (source, path) =>
+        path.endsWith('.sql') ? `export default ${JSON.stringify(source)};` : null,
+    },
+  ],
+  test: {
+    // Tests that load React Native are named *.test.tsx and run in Jest.
+    include: ['{core,server,mobile,dev}/**/__tests__/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
