@@ -1,0 +1,5 @@
+export * from './analytics';
+export * from './auth';
+export * from './entitlement';
+export * from './errors';
+export * from './sync';

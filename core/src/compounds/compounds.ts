@@ -1,0 +1,51 @@
+import { indexById, sortBy } from '../collections';
+import type { Compound } from '../records';
+import { COMPOUND_CATALOG } from './catalog';
+
+const catalogEntriesById = indexById(COMPOUND_CATALOG);
+
+const BUNDLED_COMPOUNDS = COMPOUND_CATALOG.map(({ aliases, ...entry }): Compound => ({
+  ...entry,
+  userDefined: false,
+}));
+
+/** Returns the catalog and the user's compounds by id. A stored record overrides a bundled one. */
+export function mergeCompounds(storedCompounds: readonly Compound[]): Map<string, Compound> {
+  return indexById([...BUNDLED_COMPOUNDS, ...storedCompounds]);
+}
+
+export function findBundledCompound(compoundId: string): Compound | null {
+  return BUNDLED_COMPOUNDS.find((compound) => compound.id === compoundId) ?? null;
+}
+
+export function getCompoundAliases(compoundId: string): readonly string[] {
+  return catalogEntriesById.get(compoundId)?.aliases ?? [];
+}
+
+/** Returns the compounds whose name or alias contains `query`, prefix matches first. */
+export function searchCompounds(compounds: readonly Compound[], query: string): Compound[] {
+  const normalizedQuery = normalizeCompoundName(query);
+  const matches = compounds.filter((compound) =>
+    listNormalizedNames(compound).some((name) => name.includes(normalizedQuery)),
+  );
+  return sortBy(matches, (compound) =>
+    listNormalizedNames(compound).some((name) => name.startsWith(normalizedQuery)) ? 0 : 1,
+  );
+}
+
+/** Returns the compound whose name or alias equals `name` after normalization. */
+export function findCompoundByName(compounds: readonly Compound[], name: string): Compound | null {
+  const normalizedName = normalizeCompoundName(name);
+  return (
+    compounds.find((compound) => listNormalizedNames(compound).includes(normalizedName)) ?? null
+  );
+}
+
+/** Removes letter case, whitespace, hyphens and trademark signs. */
+export function normalizeCompoundName(name: string): string {
+  return name.toLowerCase().replace(/[\s®™-]/g, '');
+}
+
+function listNormalizedNames(compound: Compound): string[] {
+  return [compound.name, ...getCompoundAliases(compound.id)].map(normalizeCompoundName);
+}

@@ -1,0 +1,50 @@
+import type * as z from 'zod';
+import { ENTITY_SCHEMAS, isEntity, type Entity, type RecordData } from './entities';
+import { idSchema } from './fields';
+import type { RecordWrite } from './recordWrite';
+import { isSettingKey, SETTING_VALUE_SCHEMAS } from './setting';
+
+export interface UnvalidatedWrite {
+  entity: string;
+  id: string;
+  data: unknown;
+}
+
+/** `message` names the invalid fields and never contains their values, which are health data. */
+export type WriteParseResult =
+  { success: true; write: RecordWrite } | { success: false; message: string };
+
+/** Validates and sanitizes a write. Local writes, pushes and pulls all pass through it. */
+export function parseRecordWrite({ entity, id, data }: UnvalidatedWrite): WriteParseResult {
+  if (!isEntity(entity)) return { success: false, message: 'entity: unknown entity' };
+  if (!idSchema.safeParse(id).success) return { success: false, message: 'id: invalid format' };
+  if (data === null) return { success: true, write: { entity, id, data } };
+
+  const result = ENTITY_SCHEMAS[entity].safeParse(data);
+  if (!result.success) return { success: false, message: formatIssues(result.error) };
+
+  const message = findIdMismatch(entity, id, result.data);
+  return message === null
+    ? { success: true, write: { entity, id, data: result.data } }
+    : { success: false, message };
+}
+
+/** Checks the entities whose id constrains their data. */
+function findIdMismatch(entity: Entity, id: string, data: RecordData<Entity>): string | null {
+  if (entity === 'checkIn' && 'date' in data) {
+    return data.date === id ? null : 'date: must equal id';
+  }
+  if (entity === 'setting' && 'value' in data) {
+    if (!isSettingKey(id)) return 'id: unknown setting key';
+    return SETTING_VALUE_SCHEMAS[id].safeParse(data.value).success
+      ? null
+      : `value: invalid for setting ${id}`;
+  }
+  return null;
+}
+
+function formatIssues(error: z.ZodError): string {
+  return error.issues
+    .map((issue) => `${issue.path.join('.') || 'data'}: ${issue.message}`)
+    .join('; ');
+}

@@ -1,0 +1,67 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from './durations';
+import type { Instant } from './types';
+
+interface TimeZoneCache {
+  formatter: Intl.DateTimeFormat;
+  /** UTC offset in minutes at 00:00 UTC, by epoch day. */
+  midnightOffsets: Map<number, number>;
+}
+
+const cachesByTimeZone = new Map<string, TimeZoneCache>();
+
+/**
+ * Returns the minutes by which `timeZone` is ahead of UTC at `instant`.
+ * Throws a RangeError when the runtime does not know `timeZone`.
+ */
+export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
+  const cache = getTimeZoneCache(timeZone);
+  const epochDay = Math.floor(instant / MS_PER_DAY);
+  const dayStartOffset = getMidnightOffset(cache, epochDay);
+  const hasTransition = dayStartOffset !== getMidnightOffset(cache, epochDay + 1);
+  return hasTransition ? readOffset(cache.formatter, instant) : dayStartOffset;
+}
+
+function getTimeZoneCache(timeZone: string): TimeZoneCache {
+  let cache = cachesByTimeZone.get(timeZone);
+  if (!cache) {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    cache = { formatter, midnightOffsets: new Map() };
+    cachesByTimeZone.set(timeZone, cache);
+  }
+  return cache;
+}
+
+function getMidnightOffset(
+  { formatter, midnightOffsets }: TimeZoneCache,
+  epochDay: number,
+): number {
+  let offset = midnightOffsets.get(epochDay);
+  if (offset === undefined) {
+    offset = readOffset(formatter, epochDay * MS_PER_DAY);
+    midnightOffsets.set(epochDay, offset);
+  }
+  return offset;
+}
+
+/** Parses the digits of `format()`, because Hermes on iOS mislabels the output of `formatToParts`. */
+function readOffset(formatter: Intl.DateTimeFormat, instant: Instant): number {
+  const text = formatter.format(instant);
+  const [month, day, year, hour, minute] = text.match(/\d+/g)?.map(Number) ?? [];
+  if (month === undefined || year === undefined || hour === undefined || minute === undefined) {
+    throw new Error(
+      `Expected a numeric date and time from Intl.DateTimeFormat, received "${text}"`,
+    );
+  }
+  // With hour12: false, some runtimes format midnight as hour 24.
+  const wallClockMinutes = Date.UTC(year, month - 1, day, hour % 24, minute) / MS_PER_MINUTE;
+  return wallClockMinutes - Math.floor(instant / MS_PER_MINUTE);
+}

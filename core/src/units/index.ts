@@ -1,0 +1,3 @@
+export * from './doseUnits';
+export * from './parseDecimal';
+export * from './weightUnits';
