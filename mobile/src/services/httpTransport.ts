@@ -1,0 +1,6 @@
+import type { AxiosAdapter } from 'axios';
+
+export interface HttpTransport {
+  baseUrl: string;
+  adapter: AxiosAdapter;
+}
