@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type * as z from 'zod';
 import type { HttpTransport } from '../services/httpTransport';
-import { HttpError, NetworkError } from './apiErrors';
+import { HttpError, NetworkError, SessionChangedError } from './apiErrors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -14,17 +14,24 @@ export interface ApiRequest<ResponseBody> {
   timeoutMs?: number;
   /** Omits the session token. */
   isAnonymous?: boolean;
+  /** Sent instead of the current session's token. */
+  sessionToken?: string;
 }
 
 export interface ApiClient {
-  /** Rejects with a NetworkError, an HttpError, or a ZodError for an unexpected response body. */
+  /**
+   * Rejects with a NetworkError, an HttpError, a SessionChangedError, or a ZodError for an
+   * unexpected response body.
+   */
   sendRequest: <ResponseBody>(request: ApiRequest<ResponseBody>) => Promise<ResponseBody>;
 }
 
 export interface ApiCredentials {
-  getSessionToken: () => string | null;
+  readSessionToken: () => Promise<string | null>;
+  /** Returns a number that changes whenever a session starts or ends. */
+  getSessionGeneration: () => number;
   /** Called when the server rejects the current session token. */
-  onUnauthorized: (error: HttpError) => void;
+  onUnauthorized: (error: HttpError) => Promise<void>;
 }
 
 export function createApiClient(
@@ -34,9 +41,14 @@ export function createApiClient(
   const client = axios.create({ baseURL: baseUrl, adapter, validateStatus: () => true });
 
   return {
-    async sendRequest({ method, path, query, body, responseSchema, timeoutMs, isAnonymous }) {
+    async sendRequest(request) {
+      const { method, path, query, body, responseSchema, timeoutMs } = request;
       const route = `${method} ${path}`;
-      const sessionToken = isAnonymous ? null : credentials.getSessionToken();
+      const sessionGeneration = credentials.getSessionGeneration();
+      const isSessionBound = !request.isAnonymous && request.sessionToken === undefined;
+      const sessionToken = isSessionBound
+        ? await credentials.readSessionToken()
+        : request.sessionToken;
       // The `timeout` option of axios measures idle time on iOS and reports ERR_NETWORK on Android.
       const deadline = new AbortController();
       const timer = setTimeout(() => deadline.abort(), timeoutMs ?? DEFAULT_TIMEOUT_MS);
@@ -48,7 +60,7 @@ export function createApiClient(
           params: query,
           data: body,
           signal: deadline.signal,
-          headers: sessionToken === null ? {} : { Authorization: `Bearer ${sessionToken}` },
+          headers: sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {},
         })
         .catch(() => {
           // The axios error is not kept as the cause, because it holds the token and the body.
@@ -56,13 +68,15 @@ export function createApiClient(
         })
         .finally(() => clearTimeout(timer));
 
-      if (response.status >= 200 && response.status < 300)
+      if (isSessionBound && sessionGeneration !== credentials.getSessionGeneration()) {
+        throw new SessionChangedError(route);
+      }
+      if (response.status >= 200 && response.status < 300) {
         return responseSchema.parse(response.data);
+      }
 
       const error = new HttpError(route, response);
-      const usedCurrentToken =
-        sessionToken !== null && sessionToken === credentials.getSessionToken();
-      if (error.status === 401 && usedCurrentToken) credentials.onUnauthorized(error);
+      if (error.status === 401 && isSessionBound) await credentials.onUnauthorized(error);
       throw error;
     },
   };

@@ -31,6 +31,15 @@ export class HttpError extends Error {
   }
 }
 
+/** The response was discarded, because the session that sent the request has ended. */
+export class SessionChangedError extends Error {
+  override readonly name = 'SessionChangedError';
+
+  constructor(route: string) {
+    super(`${route} responded after its session ended`);
+  }
+}
+
 /** `Retry-After` is a number of seconds or an HTTP date. */
 function parseRetryAfterMs(header: unknown): number | null {
   if (typeof header !== 'string') return null;

@@ -1,0 +1,97 @@
+import { signInResponseSchema, type SignInRequest } from '@halflight/core/api';
+import * as z from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../api/apiClient';
+import type { LocalStore } from '../db/localStore';
+import { countOutboxEntries } from '../db/outboxRepository';
+import type { SessionState, SessionStorage } from './sessionStorage';
+import { resetReplication } from './syncCheckpoint';
+
+/** The diary on this device belongs to another account. Nothing changes until one function is called. */
+export interface DifferentAccountResult {
+  status: 'differentAccount';
+  unsyncedChangeCount: number;
+  eraseAndContinue: () => Promise<void>;
+  cancel: () => void;
+}
+
+export type SignInResult = { status: 'signedIn' } | DifferentAccountResult;
+
+export interface Session {
+  state: StoreApi<SessionState>;
+  /** Rejects with the API client's errors, or when the secure store cannot save the token. */
+  signIn: (request: SignInRequest) => Promise<SignInResult>;
+  /** Erases the diary on this device at once, unsynced changes included. Works offline. */
+  signOut: () => Promise<void>;
+  /** Erases the account on the server, then this device. If it rejects, this device is unchanged. */
+  deleteAccount: () => Promise<void>;
+}
+
+export function createSession(
+  store: LocalStore,
+  { state, credentials, saveSession, eraseDevice }: SessionStorage,
+  apiClient: ApiClient,
+): Session {
+  async function signIn(request: SignInRequest): Promise<SignInResult> {
+    const response = await apiClient.sendRequest({
+      method: 'POST',
+      path: '/auth/google',
+      body: request,
+      responseSchema: signInResponseSchema,
+      isAnonymous: true,
+    });
+    const diaryOwner = state.getState().user ?? response.user;
+
+    if (diaryOwner.googleSub !== response.user.googleSub) {
+      return {
+        status: 'differentAccount',
+        unsyncedChangeCount: countOutboxEntries(store.database).totalCount,
+        async eraseAndContinue() {
+          await eraseDevice();
+          await saveSession(response);
+        },
+        cancel: () => revokeSession(response.sessionToken),
+      };
+    }
+
+    // The same person has a new user id after the server restores a backup older than the account.
+    if (diaryOwner.id !== response.user.id) resetReplication(store);
+    await saveSession(response);
+    return { status: 'signedIn' };
+  }
+
+  async function signOut(): Promise<void> {
+    // An unavailable secure store prevents only the revocation.
+    const sessionToken = await credentials.readSessionToken().catch(() => null);
+    await eraseDevice();
+    if (sessionToken !== null) revokeSession(sessionToken);
+  }
+
+  /** The outcome is ignored: this device no longer holds the token, and an unused token expires. */
+  function revokeSession(sessionToken: string): void {
+    const request = apiClient.sendRequest({
+      method: 'DELETE',
+      path: '/auth/session',
+      responseSchema: z.unknown(),
+      sessionToken,
+    });
+    void Promise.allSettled([request]);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    try {
+      await apiClient.sendRequest({
+        method: 'DELETE',
+        path: '/account',
+        responseSchema: z.unknown(),
+      });
+    } catch (error) {
+      // This request or a concurrent one received account_deleted, which has erased the device.
+      if (state.getState().status === 'signedOut') return;
+      throw error;
+    }
+    await eraseDevice();
+  }
+
+  return { state, signIn, signOut, deleteAccount };
+}
