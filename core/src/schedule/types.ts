@@ -9,12 +9,16 @@ import type {
 import type { Instant, LocalDate, TimeOfDay } from '../time';
 import type { DoseUnit } from '../units';
 
-/** The records that determine scheduled doses, keyed by entity like a DiarySnapshot. */
-export interface ScheduleRecords {
+/** The records that determine when doses are due, keyed by entity like a DiarySnapshot. */
+export interface PlanRecords {
   protocol: readonly Protocol[];
   protocolStatusChange: readonly ProtocolStatusChange[];
   protocolCompound: readonly ProtocolCompound[];
   scheduleRevision: readonly ScheduleRevision[];
+}
+
+/** Adds the records that determine the status of each dose. */
+export interface ScheduleRecords extends PlanRecords {
   doseLog: readonly DoseLog[];
   doseSkip: readonly DoseSkip[];
 }
@@ -29,6 +33,9 @@ export interface ScheduledDose {
   protocolCompoundId: string;
   compoundId: string;
   stageId: string;
+  /** Index into the stages of the revision that decides this dose. */
+  stageIndex: number;
+  stageCount: number;
   date: LocalDate;
   time: TimeOfDay;
   timeOfDayIndex: number;
@@ -37,6 +44,8 @@ export interface ScheduledDose {
   amount: number;
   unit: DoseUnit;
   equivalentMg: number | null;
+  /** While true, `amount` must not be pre-filled or displayed as certain. */
+  hasConflict: boolean;
   status: DoseStatus;
   /** The linked log, set exactly when `status` is "taken". */
   log: DoseLog | null;

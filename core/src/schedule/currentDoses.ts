@@ -1,0 +1,158 @@
+import { sortBy } from '../collections';
+import type { ProtocolCompound } from '../records';
+import {
+  addDays,
+  convertToEpochDay,
+  getToday,
+  joinDateTime,
+  type Clock,
+  type DateRange,
+  type LocalDate,
+} from '../time';
+import { getPatternDays } from './cadence';
+import {
+  buildSchedules,
+  getCurrentDay,
+  getSlot,
+  isRemoved,
+  type CompoundSchedule,
+} from './compoundSchedule';
+import { generateScheduledDoses, selectCompoundRecords } from './generateScheduledDoses';
+import { LINK_WINDOW_DAYS } from './nearestDose';
+import { findLastPlannedDose, findNextPlannedDose, iteratePlannedDoses } from './plannedDoses';
+import type { PlanRecords, ScheduledDose, ScheduleRecords } from './types';
+
+/** The doses of active protocols that need the user's attention. Each list is ordered by `dueAt`. */
+export interface DoseAgenda {
+  /** Upcoming doses that are overdue or due later today. */
+  dueDoses: ScheduledDose[];
+  /** The latest dose of each schedule if it was missed, until the day of the next one. */
+  missedDoses: ScheduledDose[];
+  /** The first upcoming dose after today of each schedule. */
+  nextDoses: ScheduledDose[];
+}
+
+export interface LatestDoseDate {
+  protocolCompound: ProtocolCompound;
+  date: LocalDate;
+}
+
+/** Returns the first `count` upcoming doses of active protocols, overdue ones included. */
+export function listNextDoses(
+  records: ScheduleRecords,
+  { count, protocolId }: { count: number; protocolId?: string },
+  clock: Clock,
+): ScheduledDose[] {
+  const doses = buildSchedules(records)
+    .filter(({ protocolCompound }) => !protocolId || protocolCompound.protocolId === protocolId)
+    .flatMap((schedule) => listUpcomingDoses(records, schedule, count, clock));
+  return sortByDueAt(doses).slice(0, count);
+}
+
+export function buildDoseAgenda(records: ScheduleRecords, clock: Clock): DoseAgenda {
+  const today = getToday(clock);
+  const schedules = buildSchedules(records).filter(isRunning);
+  const doseLists = schedules.map((schedule) => listUpcomingDoses(records, schedule, 1, clock));
+  return {
+    dueDoses: sortByDueAt(doseLists.flat().filter(({ date }) => date <= today)),
+    missedDoses: sortByDueAt(
+      schedules.flatMap((schedule) => findRecentMissedDose(records, schedule, clock) ?? []),
+    ),
+    nextDoses: sortByDueAt(
+      doseLists.flatMap((doses) => doses.find(({ date }) => date > today) ?? []),
+    ),
+  };
+}
+
+/**
+ * Returns the date of the latest dose of each schedule that has not ended. Functions that describe
+ * or change the present need the logs of that dose, however old it is.
+ */
+export function listLatestDoseDates(records: PlanRecords, clock: Clock): LatestDoseDate[] {
+  return buildSchedules(records)
+    .filter(({ status }) => status !== 'ended')
+    .flatMap((schedule) => {
+      const currentDay = getCurrentDay(schedule, clock);
+      const dose = findLastPlannedDose(schedule, currentDay, ({ isActive }) => isActive);
+      return dose ? { protocolCompound: schedule.protocolCompound, date: dose.date } : [];
+    });
+}
+
+/** Returns upcoming doses in order, with at least `minimumCount` after today if the plan has them. */
+export function listUpcomingDoses(
+  records: ScheduleRecords,
+  schedule: CompoundSchedule,
+  minimumCount: number,
+  clock: Clock,
+): ScheduledDose[] {
+  if (!isRunning(schedule)) return [];
+  const today = getToday(clock);
+  const recordedDoseIds = getRecordedDoseIds(records);
+
+  // Beyond the link window, only a record that names a dose can change its status.
+  let endDate = addDays(today, LINK_WINDOW_DAYS);
+  let openCount = 0;
+  for (const dose of iteratePlannedDoses(schedule, convertToEpochDay(endDate) + 1)) {
+    endDate = dose.date;
+    if (!recordedDoseIds.has(dose.id)) openCount += 1;
+    if (openCount >= minimumCount) break;
+  }
+
+  const range = { startDate: addDays(today, -LINK_WINDOW_DAYS), endDate };
+  return generateDosesOfSchedule(records, schedule, range, clock).filter(
+    ({ status }) => status === 'upcoming',
+  );
+}
+
+export function generateDosesOfSchedule(
+  records: ScheduleRecords,
+  { protocolCompound }: CompoundSchedule,
+  range: DateRange,
+  clock: Clock,
+): ScheduledDose[] {
+  const compoundRecords = selectCompoundRecords(records, protocolCompound.compoundId);
+  return generateScheduledDoses(compoundRecords, range, clock).filter(
+    ({ protocolCompoundId }) => protocolCompoundId === protocolCompound.id,
+  );
+}
+
+/** Returns the dose ids that a log or a skip names. */
+export function getRecordedDoseIds({ doseLog, doseSkip }: ScheduleRecords): Set<string> {
+  return new Set([
+    ...doseLog.flatMap(({ scheduledDoseId }) => scheduledDoseId ?? []),
+    ...doseSkip.map(({ id }) => id),
+  ]);
+}
+
+function findRecentMissedDose(
+  records: ScheduleRecords,
+  schedule: CompoundSchedule,
+  clock: Clock,
+): ScheduledDose | null {
+  const currentDay = getCurrentDay(schedule, clock);
+  const latestDose = findLastPlannedDose(schedule, currentDay, ({ isActive }) => isActive);
+  if (!latestDose || latestDose.day === currentDay) return null;
+
+  const { date, time, day, slot, period } = latestDose;
+  const wasPausedSince = schedule.inactiveIntervals.some(
+    ({ startAt }) => startAt >= joinDateTime(date, time),
+  );
+  // The final dose of a plan has no successor, so it expires when one would have been due.
+  const hasExpired =
+    !findNextPlannedDose(schedule, slot + 1) && currentDay >= day + getPatternDays(period.stage);
+  if (wasPausedSince || hasExpired) return null;
+
+  // A later dose that was taken early also supersedes the missed one.
+  const endDate = findNextPlannedDose(schedule, getSlot(currentDay + 1))?.date ?? date;
+  const doses = generateDosesOfSchedule(records, schedule, { startDate: date, endDate }, clock);
+  const dose = doses.findLast(({ id, log }) => id === latestDose.id || log !== null);
+  return dose?.status === 'missed' ? dose : null;
+}
+
+function isRunning(schedule: CompoundSchedule): boolean {
+  return schedule.status === 'active' && !isRemoved(schedule);
+}
+
+function sortByDueAt(doses: readonly ScheduledDose[]): ScheduledDose[] {
+  return sortBy(doses, ({ dueAt }) => dueAt);
+}
