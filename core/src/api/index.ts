@@ -1,5 +1,6 @@
 export * from './analytics';
 export * from './auth';
+export * from './coach';
 export * from './entitlement';
 export * from './errors';
 export * from './sync';

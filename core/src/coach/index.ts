@@ -1,0 +1,4 @@
+export * from './coachRecords';
+export * from './containsDoseAdvice';
+export * from './conversation';
+export * from './selectCoachRecords';
