@@ -3,4 +3,5 @@ export * from './auth';
 export * from './coach';
 export * from './entitlement';
 export * from './errors';
+export * from './parseChange';
 export * from './sync';

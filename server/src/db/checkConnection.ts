@@ -1,0 +1,26 @@
+import type { Database } from './database';
+
+/** Rejects with a message that names DATABASE_URL and its address, without the password. */
+export async function checkConnection(database: Database): Promise<void> {
+  try {
+    const client = await database.$client.connect();
+    client.release();
+  } catch (error) {
+    const address = formatAddress(database.$client.options.connectionString ?? '');
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${address} (${describeFailure(error)}). ` +
+        'Start PostgreSQL, or set DATABASE_URL to its address and login.',
+    );
+  }
+}
+
+function formatAddress(databaseUrl: string): string {
+  const { username, host } = new URL(databaseUrl);
+  return username === '' ? host : `${username}@${host}`;
+}
+
+/** Node reports a host with several addresses as an AggregateError that has no message. */
+function describeFailure(error: unknown): string {
+  if (error instanceof AggregateError) return describeFailure(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}

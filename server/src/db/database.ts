@@ -1,0 +1,44 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** A database or a transaction. `transaction` is omitted so that callers use `runTransaction`. */
+export type QueryExecutor = Omit<NodePgDatabase, 'transaction'>;
+export type Database = QueryExecutor & { $client: pg.Pool };
+
+/** Opens a connection pool. A dropped connection is reported and replaced on demand. */
+export function openDatabase(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void = () => undefined,
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An 'error' event without a listener ends the process. Every client emits one when its
+  // connection drops, and the pool emits the same error again if that client was idle.
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  pool.on('error', () => undefined);
+  return drizzle(pool);
+}
+
+export function closeDatabase(database: Database): Promise<void> {
+  return database.$client.end();
+}
+
+/**
+ * Checks out the connection itself, because Drizzle never releases one whose BEGIN fails, so
+ * dropped connections would exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: QueryExecutor) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client).transaction(callback);
+  } finally {
+    client.release();
+  }
+}
