@@ -1,0 +1,50 @@
+const CM_PER_METER = 100;
+const CM_PER_INCH = 2.54;
+const INCHES_PER_FOOT = 12;
+
+/** Below half of the 0.1 lb that the app displays, and above any conversion error. */
+const GOAL_TOLERANCE_KG = 0.02;
+
+export interface GoalWeights {
+  startKg: number;
+  currentKg: number;
+  goalKg: number;
+}
+
+export interface GoalProgress {
+  /** The part of the distance from start to goal that is covered, from 0 to 1. */
+  ratio: number;
+  /** Never negative; 0 once the goal is reached or passed. */
+  remainingKg: number;
+}
+
+export interface ImperialHeight {
+  feet: number;
+  inches: number;
+}
+
+export function calculateBmi(weightKg: number, heightCm: number): number {
+  return weightKg / (heightCm / CM_PER_METER) ** 2;
+}
+
+/** The goal can be below, above or equal to the start weight. */
+export function calculateGoalProgress({ startKg, currentKg, goalKg }: GoalWeights): GoalProgress {
+  const remainingKg = Math.abs(goalKg - currentKg);
+  const isPassed = (goalKg - startKg) * (goalKg - currentKg) < 0;
+  if (isPassed || remainingKg < GOAL_TOLERANCE_KG) return { ratio: 1, remainingKg: 0 };
+  return { ratio: Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg)), remainingKg };
+}
+
+export function convertToCm({ feet, inches }: ImperialHeight): number {
+  return (feet * INCHES_PER_FOOT + inches) * CM_PER_INCH;
+}
+
+/** Rounds to 0.1 in before splitting, so that `inches` is always below 12. */
+export function convertFromCm(heightCm: number): ImperialHeight {
+  const tenthCount = Math.round((heightCm / CM_PER_INCH) * 10);
+  const tenthsPerFoot = INCHES_PER_FOOT * 10;
+  return {
+    feet: Math.floor(tenthCount / tenthsPerFoot),
+    inches: (tenthCount % tenthsPerFoot) / 10,
+  };
+}

@@ -1,0 +1,113 @@
+import { sortBy } from '../collections';
+import type { CheckIn, WeightEntry, Workout } from '../records';
+import { generateScheduledDoses, type ScheduleRecords } from '../schedule';
+import { buildSchedules, findSchedule } from '../schedule/compoundSchedule';
+import { selectCompoundRecords } from '../schedule/generateScheduledDoses';
+import { addDays, DAYS_PER_WEEK, type Clock, type DateRange } from '../time';
+import { calculateAdherence, type Adherence } from './adherence';
+import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
+import { groupByDaysSinceDose, type DaysSinceDoseGroup } from './daysSinceDose';
+import type { DoseHistory } from './doseSpans';
+import { listWeekRanges } from './periods';
+import { createRangeLookup, getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
+import { DOSE_LOOKBACK_DAYS, listStageBands, type StageBand } from './stageBands';
+import type { InsightSubject } from './subjects';
+import { summarizeWeeks, type RecordLookups, type WeeklySummary } from './weeklySummaries';
+import {
+  calculateWeightFigures,
+  calculateWeightTrend,
+  type WeightFigures,
+  type WeightTrendPoint,
+} from './weightFigures';
+import { calculateWorkoutFigures, type WorkoutFigures } from './workoutFigures';
+
+/** Keyed by entity like a DiarySnapshot. Records outside the requested range are ignored. */
+export interface InsightRecords extends ScheduleRecords {
+  weightEntry: readonly WeightEntry[];
+  workout: readonly Workout[];
+  checkIn: readonly CheckIn[];
+}
+
+export interface InsightOptions {
+  subject: InsightSubject;
+  range: DateRange;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export interface StageSummary extends StageBand {
+  weight: WeightFigures;
+  workouts: WorkoutFigures;
+}
+
+/** Every list is in chronological order. */
+export interface Insights {
+  adherence: Adherence;
+  weightEntries: WeightEntry[];
+  weightTrend: WeightTrendPoint[];
+  checkIns: CheckInFigures;
+  stages: StageSummary[];
+  weeks: WeeklySummary[];
+  daysSinceDose: DaysSinceDoseGroup[];
+}
+
+/** `records` needs the subject's logs from DOSE_LOOKBACK_DAYS before `range`. */
+export function calculateInsights(
+  records: InsightRecords,
+  { subject, range, firstWeekday }: InsightOptions,
+  clock: Clock,
+): Insights {
+  const history = buildDoseHistory(records, subject, range, clock);
+  const lookups = createRecordLookups(records, subject, history);
+  const weightEntries = lookups.listWeights(range);
+  const checkIns = lookups.listCheckIns(range);
+  return {
+    adherence: calculateAdherence(lookups.listDoses(range)),
+    weightEntries,
+    weightTrend: calculateWeightTrend(weightEntries),
+    checkIns: calculateCheckInFigures(checkIns),
+    stages: listStageBands(history, range).map((band) => ({
+      ...band,
+      weight: calculateWeightFigures(lookups.listWeights(band)),
+      workouts: calculateWorkoutFigures(lookups.listWorkouts(band), band),
+    })),
+    weeks: summarizeWeeks(listWeekRanges(range, firstWeekday), lookups),
+    daysSinceDose: groupByDaysSinceDose(checkIns, history.logs),
+  };
+}
+
+function buildDoseHistory(
+  records: ScheduleRecords,
+  { compoundId, protocolCompoundId }: InsightSubject,
+  { startDate, endDate }: DateRange,
+  clock: Clock,
+): DoseHistory {
+  const compoundRecords = selectCompoundRecords(records, compoundId);
+  const schedules = buildSchedules(compoundRecords);
+  // A log inside the range can be linked to a dose after it, when that dose was taken early.
+  const doseRange = {
+    startDate: addDays(startDate, -DOSE_LOOKBACK_DAYS),
+    endDate: addDays(endDate, DAYS_PER_WEEK),
+  };
+  return {
+    schedule: protocolCompoundId === null ? null : findSchedule(schedules, protocolCompoundId),
+    doses: generateScheduledDoses(compoundRecords, doseRange, clock),
+    logs: compoundRecords.doseLog,
+  };
+}
+
+function createRecordLookups(
+  records: InsightRecords,
+  { protocolCompoundId }: InsightSubject,
+  history: DoseHistory,
+): RecordLookups {
+  const doses = history.doses.filter((dose) => dose.protocolCompoundId === protocolCompoundId);
+  const weightEntries = sortBy(records.weightEntry, ({ measuredAt }) => measuredAt);
+  return {
+    listDoses: createRangeLookup(doses, ({ date }) => date),
+    listDoseLogs: createRangeLookup(history.logs, getDoseLogDate),
+    listWeights: createRangeLookup(weightEntries, getWeightDate),
+    listWorkouts: createRangeLookup(records.workout, getWorkoutDate),
+    listCheckIns: createRangeLookup(records.checkIn, ({ date }) => date),
+  };
+}

@@ -1,0 +1,39 @@
+import { groupBy, sortBy } from '../collections';
+import type { CheckIn } from '../records';
+import { calculateAverage, type Average } from './statistics';
+
+export interface SideEffectCount {
+  sideEffect: string;
+  /** The number of check-ins that list it. */
+  count: number;
+}
+
+export interface CheckInFigures {
+  entryCount: number;
+  mood: Average | null;
+  energy: Average | null;
+  appetite: Average | null;
+  /** The number of check-ins that list at least one side effect. */
+  sideEffectEntryCount: number;
+  /** Most frequent first. */
+  sideEffects: SideEffectCount[];
+}
+
+export function calculateCheckInFigures(checkIns: readonly CheckIn[]): CheckInFigures {
+  return {
+    entryCount: checkIns.length,
+    mood: calculateAverage(checkIns.map(({ mood }) => mood)),
+    energy: calculateAverage(checkIns.map(({ energy }) => energy)),
+    appetite: calculateAverage(checkIns.map(({ appetite }) => appetite)),
+    sideEffectEntryCount: checkIns.filter(({ sideEffects }) => sideEffects.length > 0).length,
+    sideEffects: countSideEffects(checkIns),
+  };
+}
+
+function countSideEffects(checkIns: readonly CheckIn[]): SideEffectCount[] {
+  const occurrences = checkIns.flatMap(({ sideEffects }) => [...new Set(sideEffects)]);
+  const counts = [...groupBy(occurrences, (sideEffect) => sideEffect)].map(
+    ([sideEffect, group]) => ({ sideEffect, count: group.length }),
+  );
+  return sortBy(counts, ({ count }) => -count);
+}

@@ -1,0 +1,25 @@
+export { calculateAdherence, roundRatio, type Adherence } from './adherence';
+export { calculateBmi, calculateGoalProgress, convertFromCm, convertToCm } from './bodyFigures';
+export {
+  calculateInsights,
+  type InsightRecords,
+  type Insights,
+  type StageSummary,
+} from './calculateInsights';
+export { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
+export { MAX_DAYS_SINCE_DOSE, type DaysSinceDoseGroup } from './daysSinceDose';
+export { getPeriodRange, PERIODS, type Period } from './periods';
+export { getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
+export { listRequirements, type Requirement } from './requirements';
+export { DOSE_LOOKBACK_DAYS, type StageBand } from './stageBands';
+export type { Average } from './statistics';
+export { listSubjectOptions, type InsightSubject, type SubjectOption } from './subjects';
+export type { WeeklySummary } from './weeklySummaries';
+export {
+  calculateWeightFigures,
+  calculateWeightTrend,
+  MIN_RATE_DAY_COUNT,
+  MIN_RATE_WEIGHT_COUNT,
+  type WeightTrendPoint,
+} from './weightFigures';
+export { calculateWorkoutFigures, type WorkoutTotal } from './workoutFigures';

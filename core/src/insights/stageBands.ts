@@ -1,0 +1,60 @@
+import { LIMITS } from '../records';
+import { convertFromEpochDay, convertToEpochDay, type DateRange } from '../time';
+import { convertAmount, type Quantity } from '../units';
+import { listDoseSpans, type DoseHistory, type DoseSpan } from './doseSpans';
+
+/** A band continues over missed, skipped or moved doses for at most this many days. */
+const MAX_BRIDGED_DAYS = 14;
+
+/** The logs of this many days before a range can affect its figures. */
+export const DOSE_LOOKBACK_DAYS = LIMITS.intervalDays.max + MAX_BRIDGED_DAYS;
+
+/** Consecutive days on which the logged amount and the stage stayed the same. */
+export interface StageBand extends DateRange {
+  /** The logged amount, in mg where the log has `equivalentMg`. */
+  quantity: Quantity;
+  /** Null for doses that were logged outside the protocol's schedule. */
+  stageIndex: number | null;
+}
+
+/** Returns the bands that overlap `range`, clipped to it, in order and without overlaps. */
+export function listStageBands(history: DoseHistory, range: DateRange): StageBand[] {
+  const rangeStartDay = convertToEpochDay(range.startDate);
+  const rangeLastDay = convertToEpochDay(range.endDate);
+  return mergeSpans(listDoseSpans(history))
+    .filter(({ startDay, endDay }) => startDay <= rangeLastDay && endDay > rangeStartDay)
+    .map(({ quantity, period, startDay, endDay }) => ({
+      quantity,
+      stageIndex: period?.stageIndex ?? null,
+      startDate: convertFromEpochDay(Math.max(startDay, rangeStartDay)),
+      endDate: convertFromEpochDay(Math.min(endDay - 1, rangeLastDay)),
+    }));
+}
+
+function mergeSpans(spans: readonly DoseSpan[]): DoseSpan[] {
+  const mergedSpans: DoseSpan[] = [];
+  for (const span of spans) {
+    const previous = mergedSpans.at(-1);
+    if (!previous || hasGapBetween(previous, span)) {
+      mergedSpans.push({ ...span });
+    } else if (isSameBand(previous, span)) {
+      previous.endDay = span.endDay;
+      previous.gapStartDay = span.gapStartDay;
+    } else {
+      previous.endDay = span.startDay;
+      mergedSpans.push({ ...span });
+    }
+  }
+  return mergedSpans;
+}
+
+function hasGapBetween(previous: DoseSpan, next: DoseSpan): boolean {
+  return next.startDay > Math.min(previous.gapStartDay, previous.endDay + MAX_BRIDGED_DAYS);
+}
+
+/** An unlinked log of the same amount, such as a late dose, continues the stage before it. */
+function isSameBand(previous: DoseSpan, next: DoseSpan): boolean {
+  const isSameStage = !next.period || next.period.stage.id === previous.period?.stage.id;
+  const { amount, unit } = previous.quantity;
+  return isSameStage && convertAmount(next.quantity, unit) === amount;
+}
