@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { databaseUrlSchema, parseEnvironment } from '@halflight/server/config';
-import { checkConnection } from '@halflight/server/db/checkConnection';
-import { closeDatabase, openDatabase } from '@halflight/server/db/database';
+import { runWithDatabase } from '@halflight/server/db/database';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -71,12 +70,7 @@ function buildDatabaseUrl(databaseName: string): string {
 
 /** Returns the number of result rows. */
 async function runMaintenanceQuery(query: SQL): Promise<number> {
-  const database = openDatabase(buildDatabaseUrl(MAINTENANCE_DATABASE_NAME));
-  try {
-    await checkConnection(database);
-    const { rows } = await database.execute(query);
-    return rows.length;
-  } finally {
-    await closeDatabase(database);
-  }
+  const maintenanceUrl = buildDatabaseUrl(MAINTENANCE_DATABASE_NAME);
+  const { rows } = await runWithDatabase(maintenanceUrl, (database) => database.execute(query));
+  return rows.length;
 }

@@ -12,7 +12,6 @@ import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { GoogleConfig } from './auth/googleIdToken';
 import type { CoachConfig } from './config';
-import { checkConnection } from './db/checkConnection';
 import { closeDatabase, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { registerEntitlementRoutes } from './entitlement/entitlementRoutes';
@@ -71,10 +70,9 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
 }
 
 async function registerDatabase(app: App, databaseUrl: string): Promise<void> {
-  const database = openDatabase(databaseUrl, (error) =>
+  const database = await openDatabase(databaseUrl, (error) =>
     app.log.warn({ err: error }, 'Database connection dropped'),
   );
-  await checkConnection(database);
   await migrateDatabase(database);
   app.decorate('database', database);
   app.addHook('onClose', () => closeDatabase(database));

@@ -1,12 +1,12 @@
-import type { Database } from './database';
+import type { Pool } from 'pg';
 
 /** Rejects with a message that names DATABASE_URL and its address, without the password. */
-export async function checkConnection(database: Database): Promise<void> {
+export async function checkConnection(pool: Pool): Promise<void> {
   try {
-    const client = await database.$client.connect();
+    const client = await pool.connect();
     client.release();
   } catch (error) {
-    const address = formatAddress(database.$client.options.connectionString ?? '');
+    const address = formatAddress(pool.options.connectionString ?? '');
     throw new Error(
       `Cannot connect to PostgreSQL at ${address} (${describeFailure(error)}). ` +
         'Start PostgreSQL, or set DATABASE_URL to its address and login.',

@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { checkConnection } from './checkConnection';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -7,11 +8,11 @@ const CONNECTION_TIMEOUT_MS = 5000;
 export type QueryExecutor = Omit<NodePgDatabase, 'transaction'>;
 export type Database = QueryExecutor & { $client: pg.Pool };
 
-/** Opens a connection pool. A dropped connection is reported and replaced on demand. */
-export function openDatabase(
+/** Opens and checks a connection pool. A dropped connection is reported and replaced on demand. */
+export async function openDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void = () => undefined,
-): Database {
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -20,11 +21,25 @@ export function openDatabase(
   // connection drops, and the pool emits the same error again if that client was idle.
   pool.on('connect', (client) => client.on('error', onConnectionError));
   pool.on('error', () => undefined);
+  await checkConnection(pool);
   return drizzle(pool);
 }
 
 export function closeDatabase(database: Database): Promise<void> {
   return database.$client.end();
+}
+
+/** Opens the database for the duration of `callback`. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(databaseUrl);
+  try {
+    return await callback(database);
+  } finally {
+    await closeDatabase(database);
+  }
 }
 
 /**
