@@ -1,16 +1,14 @@
 import { sortBy } from '../collections';
 import type { CheckIn, WeightEntry, Workout } from '../records';
-import { generateScheduledDoses, type ScheduleRecords } from '../schedule';
-import { buildSchedules, findSchedule } from '../schedule/compoundSchedule';
-import { selectCompoundRecords } from '../schedule/generateScheduledDoses';
-import { addDays, DAYS_PER_WEEK, type Clock, type DateRange } from '../time';
+import type { ScheduleRecords } from '../schedule';
+import type { Clock, DateRange } from '../time';
 import { calculateAdherence, type Adherence } from './adherence';
 import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
 import { groupByDaysSinceDose, type DaysSinceDoseGroup } from './daysSinceDose';
-import type { DoseHistory } from './doseSpans';
+import { buildDoseHistory, type DoseHistory } from './doseHistory';
 import { listWeekRanges } from './periods';
 import { createRangeLookup, getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
-import { DOSE_LOOKBACK_DAYS, listStageBands, type StageBand } from './stageBands';
+import { listStageBands, type StageBand } from './stageBands';
 import type { InsightSubject } from './subjects';
 import { summarizeWeeks, type RecordLookups, type WeeklySummary } from './weeklySummaries';
 import {
@@ -51,14 +49,14 @@ export interface Insights {
   daysSinceDose: DaysSinceDoseGroup[];
 }
 
-/** `records` needs the subject's logs from DOSE_LOOKBACK_DAYS before `range`. */
+/** `records` needs the subject's logs within LOG_MARGIN_DAYS of `range`. */
 export function calculateInsights(
   records: InsightRecords,
   { subject, range, firstWeekday }: InsightOptions,
   clock: Clock,
 ): Insights {
   const history = buildDoseHistory(records, subject, range, clock);
-  const lookups = createRecordLookups(records, subject, history);
+  const lookups = createRecordLookups(records, history);
   const weightEntries = lookups.listWeights(range);
   const checkIns = lookups.listCheckIns(range);
   return {
@@ -72,39 +70,14 @@ export function calculateInsights(
       workouts: calculateWorkoutFigures(lookups.listWorkouts(band), band),
     })),
     weeks: summarizeWeeks(listWeekRanges(range, firstWeekday), lookups),
-    daysSinceDose: groupByDaysSinceDose(checkIns, history.logs),
+    daysSinceDose: groupByDaysSinceDose(checkIns, history.compoundLogs),
   };
 }
 
-function buildDoseHistory(
-  records: ScheduleRecords,
-  { compoundId, protocolCompoundId }: InsightSubject,
-  { startDate, endDate }: DateRange,
-  clock: Clock,
-): DoseHistory {
-  const compoundRecords = selectCompoundRecords(records, compoundId);
-  const schedules = buildSchedules(compoundRecords);
-  // A log inside the range can be linked to a dose after it, when that dose was taken early.
-  const doseRange = {
-    startDate: addDays(startDate, -DOSE_LOOKBACK_DAYS),
-    endDate: addDays(endDate, DAYS_PER_WEEK),
-  };
-  return {
-    schedule: protocolCompoundId === null ? null : findSchedule(schedules, protocolCompoundId),
-    doses: generateScheduledDoses(compoundRecords, doseRange, clock),
-    logs: compoundRecords.doseLog,
-  };
-}
-
-function createRecordLookups(
-  records: InsightRecords,
-  { protocolCompoundId }: InsightSubject,
-  history: DoseHistory,
-): RecordLookups {
-  const doses = history.doses.filter((dose) => dose.protocolCompoundId === protocolCompoundId);
+function createRecordLookups(records: InsightRecords, history: DoseHistory): RecordLookups {
   const weightEntries = sortBy(records.weightEntry, ({ measuredAt }) => measuredAt);
   return {
-    listDoses: createRangeLookup(doses, ({ date }) => date),
+    listDoses: createRangeLookup(history.doses, ({ date }) => date),
     listDoseLogs: createRangeLookup(history.logs, getDoseLogDate),
     listWeights: createRangeLookup(weightEntries, getWeightDate),
     listWorkouts: createRangeLookup(records.workout, getWorkoutDate),

@@ -1,115 +1,66 @@
-import { indexById, sortBy } from '../collections';
-import type { DoseLog } from '../records';
-import type { ScheduledDose } from '../schedule';
+import { sortBy } from '../collections';
+import type { ScheduledDose, StageDateRange } from '../schedule';
 import { getPatternDays } from '../schedule/cadence';
-import {
-  getFirstSlot,
-  getSlot,
-  getSlotDay,
-  type CompoundSchedule,
-} from '../schedule/compoundSchedule';
-import {
-  findNextPlannedDose,
-  iteratePlannedDoses,
-  type PlannedDose,
-} from '../schedule/plannedDoses';
-import type { StagePeriod } from '../schedule/stagePeriods';
-import { convertToEpochDay, DAYS_PER_WEEK, getDatePart, joinDateTime } from '../time';
+import { convertToEpochDay, DAYS_PER_WEEK } from '../time';
 import { getEffectiveQuantity, type Quantity } from '../units';
+import type { DoseHistory } from './doseHistory';
 import { getDoseLogDate } from './recordDates';
 
-/** The interval assumed for a log that has no scheduled dose. */
-const UNSCHEDULED_SPAN_DAYS = DAYS_PER_WEEK;
-
-/** The logs and scheduled doses of one compound, in every protocol. */
-export interface DoseHistory {
-  /** The schedule of the selected protocol compound. Null for a compound without a protocol. */
-  schedule: CompoundSchedule | null;
-  /** Ordered by `dueAt`. */
-  doses: readonly ScheduledDose[];
-  logs: readonly DoseLog[];
-}
-
-/** The days that one logged dose accounts for. Days are epoch days, and end days are exclusive. */
+/** The days that one logged dose accounts for. Days are epoch days, and `endDay` is exclusive. */
 export interface DoseSpan {
   quantity: Quantity;
-  /** Null when the log is not linked to a dose of the schedule. */
-  period: StagePeriod | null;
+  /** Null when the log is not linked to a dose of the subject's schedule. */
+  dose: ScheduledDose | null;
   startDay: number;
   endDay: number;
-  /** The first day of the next pause, rest or end of the protocol, or Infinity. */
   gapStartDay: number;
 }
 
+interface SpanLimits {
+  intervalDays: number;
+  /** The first day of the next pause or rest, or the day after the schedule ends. */
+  gapStartDay: number;
+}
+
+const UNSCHEDULED_LIMITS: SpanLimits = { intervalDays: DAYS_PER_WEEK, gapStartDay: Infinity };
+
 /** Returns at most one span per day, in order. Extra doses within a scheduled span are omitted. */
 export function listDoseSpans(history: DoseHistory): DoseSpan[] {
-  const candidates = listCandidateSpans(history).sort(
-    (first, second) =>
-      first.startDay - second.startDay || Number(!first.period) - Number(!second.period),
-  );
+  const linkedFirst = sortBy(listCandidateSpans(history), ({ dose }) => (dose ? 0 : 1));
   const spans: DoseSpan[] = [];
-  for (const span of candidates) {
+  for (const span of sortBy(linkedFirst, ({ startDay }) => startDay)) {
     const previous = spans.at(-1);
-    const isExtra = !span.period && previous?.period && span.startDay < previous.endDay;
+    const isExtra = !span.dose && previous?.dose && span.startDay < previous.endDay;
     if (!isExtra && span.startDay !== previous?.startDay) spans.push(span);
   }
   return spans;
 }
 
-function listCandidateSpans({ schedule, doses, logs }: DoseHistory): DoseSpan[] {
-  const sortedLogs = sortBy(logs, ({ takenAt }) => takenAt);
-  if (!schedule) return sortedLogs.map((log) => createSpan(log, null, []));
+function listCandidateSpans({ doses, logs, stageRanges }: DoseHistory): DoseSpan[] {
+  const dosesByLog = new Map(doses.map((dose) => [dose.log, dose]));
+  const limitsByDay = indexLimitsByDay(stageRanges);
 
-  const doseIdsByLog = new Map(doses.map(({ log, id }) => [log, id]));
-  const plannedDosesById = indexById(listPlannedDoses(schedule, doses));
-  const inactiveStartDays = listInactiveStartDays(schedule);
-  const scheduleStartDay = getSlotDay(getFirstSlot(schedule));
-
-  return sortedLogs.flatMap((log) => {
-    const doseId = doseIdsByLog.get(log);
-    const period = (doseId && plannedDosesById.get(doseId)?.period) || null;
-    const span = createSpan(log, period, inactiveStartDays);
-    const isOfOtherProtocol = doseId !== undefined && period === null;
-    return isOfOtherProtocol && span.startDay >= scheduleStartDay ? [] : span;
+  return sortBy(logs, ({ takenAt }) => takenAt).map((log) => {
+    const dose = dosesByLog.get(log) ?? null;
+    const startDay = convertToEpochDay(getDoseLogDate(log));
+    const scheduleDay = dose ? convertToEpochDay(dose.date) : startDay;
+    const limits = limitsByDay.get(scheduleDay) ?? UNSCHEDULED_LIMITS;
+    // A late log can fall on a rest day, and still accounts for its own day.
+    const gapStartDay = Math.max(startDay + 1, limits.gapStartDay);
+    const endDay = Math.min(startDay + limits.intervalDays, gapStartDay);
+    return { quantity: getEffectiveQuantity(log), dose, startDay, endDay, gapStartDay };
   });
 }
 
-function createSpan(
-  log: DoseLog,
-  period: StagePeriod | null,
-  inactiveStartDays: readonly number[],
-): DoseSpan {
-  const startDay = convertToEpochDay(getDoseLogDate(log));
-  const restStartDay = period && period.stage.restWeeks > 0 ? period.endDay : Infinity;
-  const inactiveStartDay = inactiveStartDays.find((day) => day > startDay) ?? Infinity;
-  // A late log can fall on a rest day, and still accounts for its own day.
-  const gapStartDay = Math.max(startDay + 1, Math.min(restStartDay, inactiveStartDay));
-  const dayCount = period ? getPatternDays(period.stage) : UNSCHEDULED_SPAN_DAYS;
-  const endDay = Math.min(startDay + dayCount, gapStartDay);
-  return { quantity: getEffectiveQuantity(log), period, startDay, endDay, gapStartDay };
-}
-
-function listPlannedDoses(
-  schedule: CompoundSchedule,
-  doses: readonly ScheduledDose[],
-): PlannedDose[] {
-  const [first] = doses;
-  const last = doses.at(-1);
-  if (!first || !last) return [];
-  return [
-    ...iteratePlannedDoses(schedule, convertToEpochDay(first.date), convertToEpochDay(last.date)),
-  ];
-}
-
-/** Returns the day after each pause or end. A pause that removed no dose changed nothing. */
-function listInactiveStartDays(schedule: CompoundSchedule): number[] {
-  return schedule.inactiveIntervals.flatMap(({ startAt }) => {
-    const day = convertToEpochDay(getDatePart(startAt));
-    const nextDose = findNextPlannedDose(
-      schedule,
-      getSlot(day),
-      ({ date, time }) => joinDateTime(date, time) > startAt,
-    );
-    return nextDose?.isActive ? [] : day + 1;
-  });
+function indexLimitsByDay(stageRanges: readonly StageDateRange[]): Map<number, SpanLimits> {
+  const limitsByDay = new Map<number, SpanLimits>();
+  for (const { stage, startDate, endDate } of stageRanges.toReversed()) {
+    const endDay = convertToEpochDay(endDate) + 1;
+    const gapStartDay = limitsByDay.get(endDay)?.gapStartDay ?? endDay;
+    const limits = { intervalDays: getPatternDays(stage), gapStartDay };
+    for (let day = convertToEpochDay(startDate); day < endDay; day += 1) {
+      limitsByDay.set(day, limits);
+    }
+  }
+  return limitsByDay;
 }

@@ -1,13 +1,7 @@
-import { LIMITS } from '../records';
 import { convertFromEpochDay, convertToEpochDay, type DateRange } from '../time';
 import { convertAmount, type Quantity } from '../units';
-import { listDoseSpans, type DoseHistory, type DoseSpan } from './doseSpans';
-
-/** A band continues over missed, skipped or moved doses for at most this many days. */
-const MAX_BRIDGED_DAYS = 14;
-
-/** The logs of this many days before a range can affect its figures. */
-export const DOSE_LOOKBACK_DAYS = LIMITS.intervalDays.max + MAX_BRIDGED_DAYS;
+import { MAX_DOSE_DELAY_DAYS, type DoseHistory } from './doseHistory';
+import { listDoseSpans, type DoseSpan } from './doseSpans';
 
 /** Consecutive days on which the logged amount and the stage stayed the same. */
 export interface StageBand extends DateRange {
@@ -23,9 +17,9 @@ export function listStageBands(history: DoseHistory, range: DateRange): StageBan
   const rangeLastDay = convertToEpochDay(range.endDate);
   return mergeSpans(listDoseSpans(history))
     .filter(({ startDay, endDay }) => startDay <= rangeLastDay && endDay > rangeStartDay)
-    .map(({ quantity, period, startDay, endDay }) => ({
+    .map(({ quantity, dose, startDay, endDay }) => ({
       quantity,
-      stageIndex: period?.stageIndex ?? null,
+      stageIndex: dose?.stageIndex ?? null,
       startDate: convertFromEpochDay(Math.max(startDay, rangeStartDay)),
       endDate: convertFromEpochDay(Math.min(endDay - 1, rangeLastDay)),
     }));
@@ -49,12 +43,12 @@ function mergeSpans(spans: readonly DoseSpan[]): DoseSpan[] {
 }
 
 function hasGapBetween(previous: DoseSpan, next: DoseSpan): boolean {
-  return next.startDay > Math.min(previous.gapStartDay, previous.endDay + MAX_BRIDGED_DAYS);
+  return next.startDay > Math.min(previous.gapStartDay, previous.endDay + MAX_DOSE_DELAY_DAYS);
 }
 
 /** An unlinked log of the same amount, such as a late dose, continues the stage before it. */
 function isSameBand(previous: DoseSpan, next: DoseSpan): boolean {
-  const isSameStage = !next.period || next.period.stage.id === previous.period?.stage.id;
+  const isSameStage = !next.dose || next.dose.stageId === previous.dose?.stageId;
   const { amount, unit } = previous.quantity;
   return isSameStage && convertAmount(next.quantity, unit) === amount;
 }

@@ -1,0 +1,139 @@
+import {
+  calculateInsights,
+  LOG_MARGIN_DAYS,
+  getDoseLogDate,
+  getPeriodRange,
+  getWeightDate,
+  getWorkoutDate,
+  listRequirements,
+  listSubjectOptions,
+  type InsightRecords,
+  type Insights,
+  type Period,
+  type Requirement,
+  type SubjectOption,
+} from '@halflight/core/insights';
+import type { DoseLog } from '@halflight/core/records';
+import type { PlanRecords } from '@halflight/core/schedule';
+import {
+  addDays,
+  getEarlierDate,
+  getToday,
+  type Clock,
+  type DateRange,
+  type LocalDate,
+} from '@halflight/core/time';
+import { and, count, eq } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { findFirstCheckIn, listCheckInsInRange } from './checkInRepository';
+import type { Database } from './database';
+import { doseLogs, weightEntries } from './entityTables';
+import { matchDateRange } from './matchDateRange';
+import { listRecords } from './recordRepository';
+import { readPlanRecords, SCHEDULE_TABLE_NAMES } from './scheduleRepository';
+import { findFirstWeightEntry, listWeightEntriesInRange } from './weightEntryRepository';
+import { findFirstWorkout, listWorkoutsInRange } from './workoutRepository';
+
+/** The tables that readInsights reads. */
+export const INSIGHTS_TABLE_NAMES = [
+  ...SCHEDULE_TABLE_NAMES,
+  'weightEntry',
+  'workout',
+  'checkIn',
+] as const;
+
+export interface InsightsSelection {
+  period: Period;
+  /** Null, or the id of a subject that no longer exists, selects the first subject. */
+  subjectId: string | null;
+  firstWeekday: number;
+}
+
+export interface InsightsReport extends Insights {
+  range: DateRange;
+  subject: SubjectOption;
+  subjects: SubjectOption[];
+}
+
+export interface InsightsResult {
+  requirements: Requirement[];
+  /** Null until every requirement is met. */
+  report: InsightsReport | null;
+}
+
+export function readInsights(
+  database: Database,
+  { period, subjectId, firstWeekday }: InsightsSelection,
+  clock: Clock,
+): InsightsResult {
+  const today = getToday(clock);
+  const requirements = readRequirements(database, today);
+  const plan = readPlanRecords(database);
+  const subjects = listSubjectOptions(plan, listLoggedCompoundIds(database));
+  const subject = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+  if (!subject || requirements.some(({ isMet }) => !isMet)) return { requirements, report: null };
+
+  const firstDate = listFirstRecordDates(database, plan).reduce(getEarlierDate, today);
+  const range = getPeriodRange(period, firstDate, today);
+  const records = { ...plan, ...readEntries(database, subject.compoundId, range) };
+  const insights = calculateInsights(records, { subject, range, firstWeekday }, clock);
+  return { requirements, report: { ...insights, range, subject, subjects } };
+}
+
+function readRequirements(database: Database, today: LocalDate): Requirement[] {
+  const firstLog = findFirstDoseLog(database);
+  const totals = {
+    firstDoseLogDate: firstLog && getDoseLogDate(firstLog),
+    doseLogCount: countRows(database, doseLogs),
+    weightCount: countRows(database, weightEntries),
+  };
+  return listRequirements(totals, today);
+}
+
+function readEntries(
+  database: Database,
+  compoundId: string,
+  range: DateRange,
+): Omit<InsightRecords, keyof PlanRecords> {
+  const logRange = {
+    startDate: addDays(range.startDate, -LOG_MARGIN_DAYS),
+    endDate: addDays(range.endDate, LOG_MARGIN_DAYS),
+  };
+  const logCondition = and(
+    eq(doseLogs.compoundId, compoundId),
+    matchDateRange(doseLogs.takenAt, doseLogs.utcOffsetMinutes, logRange),
+  );
+  return {
+    doseLog: listRecords(database, 'doseLog', logCondition),
+    doseSkip: listRecords(database, 'doseSkip'),
+    weightEntry: listWeightEntriesInRange(database, range),
+    workout: listWorkoutsInRange(database, range),
+    checkIn: listCheckInsInRange(database, range),
+  };
+}
+
+function listFirstRecordDates(database: Database, plan: PlanRecords): LocalDate[] {
+  const log = findFirstDoseLog(database);
+  const weightEntry = findFirstWeightEntry(database);
+  const workout = findFirstWorkout(database);
+  return [
+    ...plan.protocol.map(({ startDate }) => startDate),
+    log && getDoseLogDate(log),
+    weightEntry && getWeightDate(weightEntry),
+    workout && getWorkoutDate(workout),
+    findFirstCheckIn(database)?.date ?? null,
+  ].filter((date) => date !== null);
+}
+
+function findFirstDoseLog(database: Database): DoseLog | null {
+  return database.select().from(doseLogs).orderBy(doseLogs.takenAt).limit(1).get() ?? null;
+}
+
+function listLoggedCompoundIds(database: Database): string[] {
+  const rows = database.selectDistinct({ compoundId: doseLogs.compoundId }).from(doseLogs).all();
+  return rows.map(({ compoundId }) => compoundId);
+}
+
+function countRows(database: Database, table: SQLiteTable): number {
+  return database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
+}
