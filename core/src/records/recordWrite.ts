@@ -7,6 +7,8 @@ export interface RecordWrite<E extends Entity = Entity> {
   entity: E;
   id: string;
   data: RecordData<E> | null;
+  /** When the user made this edit, if that was before now, as for a record restored from a backup. */
+  editedAt?: Instant;
 }
 
 /** A write with its last-write-wins timestamp, as stored and synced. */

@@ -5,10 +5,15 @@ export function getDecimalSeparator(locale: string): ',' | '.' {
   return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
 }
 
+/** Returns the separator of text that has the form of grouped thousands, otherwise null. */
+export function findThousandsSeparator(text: string): string | null {
+  return THOUSANDS_PATTERN.exec(text)?.[1] ?? null;
+}
+
 /** Returns true when `text` could be a decimal or grouped thousands, such as "1,000" in en-US. */
 export function isAmbiguousDecimal(text: string, locale: string): boolean {
-  const separator = THOUSANDS_PATTERN.exec(text.trim())?.[1];
-  return separator !== undefined && separator !== getDecimalSeparator(locale);
+  const separator = findThousandsSeparator(text.trim());
+  return separator !== null && separator !== getDecimalSeparator(locale);
 }
 
 /**

@@ -22,9 +22,9 @@ export function writeRecords(
     for (const [entity, entityWrites] of writesByEntity) {
       const writesById = indexById(entityWrites);
       const previousUpdatedAtById = getUpdatedAtById(database, entity, [...writesById.keys()]);
-      const changes = [...writesById.values()].map(({ id, data }): Change => {
+      const changes = [...writesById.values()].map(({ id, data, editedAt = now }): Change => {
         // An edit must win against the version that it replaces, even if this clock is behind.
-        const updatedAt = Math.max(now, (previousUpdatedAtById.get(id) ?? 0) + 1);
+        const updatedAt = Math.max(editedAt, (previousUpdatedAtById.get(id) ?? 0) + 1);
         return { entity, id, updatedAt, deleted: data === null, data };
       });
       storeChanges(database, entity, changes);
@@ -41,5 +41,5 @@ function validateWrite(write: RecordWrite): RecordWrite {
   const result = parseRecordWrite(write);
   if (!result.success)
     throw new Error(`Invalid ${write.entity} record ${write.id}: ${result.message}`);
-  return result.write;
+  return { ...write, data: result.write.data };
 }
