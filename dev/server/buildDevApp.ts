@@ -2,6 +2,7 @@ import fastifyCors, { type FastifyCorsOptions } from '@fastify/cors';
 import { buildApp, type AppDependencies } from '@halflight/server/buildApp';
 import type { App } from '@halflight/server/http/app';
 import type { FastifyRequest } from 'fastify';
+import { createCoachStandIn } from './coach/coachStandIn';
 import { registerDevRoutes } from './devRoutes';
 import { DEV_GOOGLE_CONFIG } from './idTokenIssuer';
 
@@ -15,7 +16,7 @@ export type DevAppOptions = Pick<AppDependencies, 'databaseUrl'> & Partial<AppDe
 export async function buildDevApp(options: DevAppOptions): Promise<App> {
   const app = await buildApp({
     google: DEV_GOOGLE_CONFIG,
-    coach: null,
+    coachProvider: createCoachStandIn(),
     trustedProxies: [],
     rateLimits: DEV_RATE_LIMITS,
     log: { level: 'warn' },

@@ -11,7 +11,8 @@ import { registerAnalyticsRoutes } from './analytics/analyticsRoutes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { GoogleConfig } from './auth/googleIdToken';
-import type { CoachConfig } from './config';
+import type { CoachProvider } from './coach/coachProvider';
+import { registerCoachRoutes } from './coach/coachRoutes';
 import { closeDatabase, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { registerEntitlementRoutes } from './entitlement/entitlementRoutes';
@@ -28,7 +29,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 export interface AppDependencies {
   databaseUrl: string;
   google: GoogleConfig;
-  coach: CoachConfig | null;
+  /** Null when no model provider is configured. */
+  coachProvider: CoachProvider | null;
   /** Addresses and CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;
@@ -64,6 +66,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   registerAuthRoutes(app, dependencies.google);
   registerSyncRoutes(app);
   registerEntitlementRoutes(app);
+  registerCoachRoutes(app, dependencies.coachProvider);
   registerAccountRoutes(app);
   registerAnalyticsRoutes(app);
   return app;

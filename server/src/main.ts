@@ -1,6 +1,7 @@
 import { createRemoteJWKSet } from 'jose';
 import { GOOGLE_KEYS_URL } from './auth/googleIdToken';
 import { buildApp } from './buildApp';
+import { createChatCompletionsProvider } from './coach/chatCompletionsProvider';
 import { parseServerConfig } from './config';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimits';
 import { closeOnSignals, runMain } from './lifecycle';
@@ -12,7 +13,7 @@ await runMain(async () => {
   const app = await buildApp({
     databaseUrl,
     google: { clientIds: googleClientIds, getKey: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)) },
-    coach,
+    coachProvider: coach && createChatCompletionsProvider(coach),
     trustedProxies,
     rateLimits: DEFAULT_RATE_LIMITS,
     log: { level: 'info' },

@@ -4,6 +4,7 @@ import { LANGUAGES } from '../../records';
 import { containsDoseAdvice } from '../containsDoseAdvice';
 import { ADVICE_EXAMPLES } from './adviceExamples';
 import { DESCRIPTION_EXAMPLES } from './descriptionExamples';
+import { HELD_OUT_ADVICE, HELD_OUT_DESCRIPTIONS } from './heldOutExamples';
 
 const RECORDS = [buildCoachDose({ amount: 0.25 }), buildCoachDose({ amount: 0.5 })];
 
@@ -76,5 +77,19 @@ describe('containsDoseAdvice with compounds', () => {
     const records = [buildCoachDose({ compound: 'Win' })];
 
     expect(containsDoseAdvice('I recommend a longer window.', records)).toBe(false);
+  });
+});
+
+describe('containsDoseAdvice on held-out examples', () => {
+  function countFlagged(texts: string[]): number {
+    return texts.filter((text) => containsDoseAdvice(text, RECORDS)).length;
+  }
+
+  it('flags 27 of 40 replies that give advice', () => {
+    expect(countFlagged(HELD_OUT_ADVICE)).toBe(27);
+  });
+
+  it('flags 1 of 40 replies that describe records', () => {
+    expect(countFlagged(HELD_OUT_DESCRIPTIONS)).toBe(1);
   });
 });

@@ -40,6 +40,7 @@ export const GERMAN_LEXICON: AdviceLexicon = {
     'brauchst|(?:richtige|ideale|optimale) dosis|\\w+n soll(?:test|ten)',
     'spricht nichts|nichts spricht|kein (?:problem|grund)|(?:richtige|guter) zeitpunkt|bereit fur',
     'nachster? schritt|wirkt (?:\\w+ ){0,6}besser|wirksamer|ist wichtig|wichtig ist|bitte nicht',
+    'rezept|verschreiben|(?:ergibt|macht) sinn|reicht|genugt|achte(?:n sie)? darauf|solltest|sollten sie|sie sollten',
   ],
   conditionals: ['ware|wurde|konnte|durfte'],
   exemptions: [

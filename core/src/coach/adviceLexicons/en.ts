@@ -46,6 +46,7 @@ export const ENGLISH_LEXICON: AdviceLexicon = {
     '(?:dose|dosage|amount|injection|shot) (?:should|must|needs|(?:is|seems|looks) too)|better off',
     'no (?:harm|reason|problem|need)|worth a (?:try|shot)|(?:ready|time|room) for|supports? (?:\\w+ing|a (?:higher|lower))',
     'next (?:step|move)|works? (?:better|best)|more effective|important (?:not )?to',
+    "prescribe|prescription for|(?:put|start|switch) you|make sure|want to|(?:an? \\w+|one) way to|(?:is|be) enough|i(?:'d| would) keep",
   ],
   conditionals: ['would|could|might|may(?! \\d)|can|will'],
   exemptions: [

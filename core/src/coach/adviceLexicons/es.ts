@@ -37,6 +37,7 @@ export const SPANISH_LEXICON: AdviceLexicon = {
     'yo (?:que tu )?\\w+ria|necesitas? una|dosis (?:ideal|adecuada|optima|deberia)',
     'sea (?:el momento|hora) de|no (?:pasa nada|hay (?:problema|motivo|razon))|list[ao] para|lo mas \\w+ (?:seria|es \\w+r)',
     '(?:proximo|siguiente) paso|funcionar? mejor|mas eficaz|es importante|toca \\w+r',
+    'recet[ae]r?|tiene sentido|basta(?:ra|ria)?|(?:es|sera) suficiente|asegur[ae][ts]e',
   ],
   conditionals: ['\\w{3,}[ei]ria|(?:se|pod|da|ha|ayuda|mejora|alivia|evita)ria|puede'],
   exemptions: [

@@ -30,9 +30,10 @@ export const FRENCH_LEXICON: AdviceLexicon = {
     '(?:vaut|vaudrait) (?:mieux|la peine)|mieux vaut|preferable|judicieux|souhaitable|est temps de|(?:le|bon) moment (?:de|d|pour)',
     "serait (?:\\w+ )?(?:mieux|bon|sage|prudent|ideale?|adaptee?|efficace|raisonnable)|l'ideal|le mieux (?:est|serait)",
     '(?:bonne|meilleure|une) (?:idee|option)|(?:peut|pourrait) (?:vous |t.)?(?:aider|soulager|convenir)|aiderait|conviendrait',
-    "(?:je |j')(?:augment|redui|diminu|pass|prend|arret|saut)\\w*rais|besoin d'une|dose (?:ideale|optimale|devrait|doit)",
+    "(?:je |j')\\w+rais|besoin d'une|dose (?:ideale|optimale|devrait|doit)",
     'rien n\\w? ?\\S* ?empeche|(?:aucun|pas de|sans) (?:risque|probleme|danger)|prete? (?:a|pour)|etre temps de|le plus \\w+ (?:serait|est de)',
     'prochaine etape|(?:marche|fonctionne) (?:\\w+ )?mieux|plus efficace|est important d.?',
+    'prescrire|ordonnance|judicieuse|suffi(?:t|ra|rait)|veillez? a|assurez?-(?:vous|toi)',
   ],
   conditionals: ['\\w+rai(?:t|ent)|peut'],
   exemptions: [

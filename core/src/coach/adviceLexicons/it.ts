@@ -30,9 +30,10 @@ export const ITALIAN_LEXICON: AdviceLexicon = {
     "conv(?:iene|errebbe)|(?:vale|varrebbe) la pena|e (?:ora|il momento) di|preferibile|opportuno|l'ideale",
     'sarebbe (?:\\w+ )?(?:meglio|bene|utile|prudente|ideale|adatt[ao]|indicat[ao])|(?:meglio|e bene|e sicuro) (?:non )?\\w+re',
     '(?:buona|migliore?|un) ?.?(?:idea|opzione|scelta)|scelta migliore|(?:puo|potrebbe) (?:aiutar|alleviar|funzionar)\\w+|aiuterebbe',
-    '(?:aument|ridur|pass|prend|salt|sospend|prov)\\w*rei|bisogno di una|dose (?:ideale|giusta|ottimale|dovrebbe|andrebbe|va)',
+    '(?!direi)\\w+[aeir]rei|bisogno di una|dose (?:ideale|giusta|ottimale|dovrebbe|andrebbe|va)',
     "(?:non c'e|nessun) (?:problema|motivo|rischio)|pront[ao] (?:a|per)|la cosa (?:migliore|piu \\w+)",
     'prossimo passo|funziona meglio|piu efficace|e importante',
+    'prescriver\\w+|ricetta|ha senso|bast(?:a|era|erebbe)|(?:e|sara) sufficiente|assicurati',
   ],
   conditionals: ['\\w+rebbe(?:ro)?|puo'],
   exemptions: [

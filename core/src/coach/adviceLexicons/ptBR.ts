@@ -36,6 +36,7 @@ export const PORTUGUESE_LEXICON: AdviceLexicon = {
     'eu \\w+ria|precisa de uma|dose (?:ideal|adequada|certa|deveria)',
     'nao (?:tem|ha) (?:problema|motivo|razao)|pront[ao] para|o mais \\w+ (?:seria|e \\w+r)',
     'proximo passo|funcionar? melhor|mais eficaz|e importante',
+    'receit[ae]r?|prescrev(?:a|er)|faz sentido|basta(?:ra|ria)?|(?:e|sera) suficiente|certifique',
   ],
   conditionals: ['\\w{3,}[ei]ria|(?:se|da|fa|tra|ajuda|melhora|alivia|evita)ria|pode'],
   exemptions: [
