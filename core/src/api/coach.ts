@@ -52,7 +52,7 @@ const coachRecordSchema = z.discriminatedUnion('kind', [
   doseLogSchema
     .pick({ amount: true, unit: true, equivalentMg: true, site: true })
     .extend({ ...doseFields, kind: z.literal('dose'), note: sharedNoteSchema }),
-  doseLogSchema.pick({ amount: true, unit: true }).extend({
+  z.strictObject({
     ...doseFields,
     kind: z.literal('untakenDose'),
     status: z.enum(['missed', 'skipped']),

@@ -1,9 +1,9 @@
 import type { CoachRecord } from '../api';
 import { sortBy } from '../collections';
+import { getWeightDate, getWorkoutDate } from '../insights';
 import type { CheckIn, DoseLog, WeightEntry, Workout } from '../records';
 import type { ScheduledDose } from '../schedule';
 import {
-  convertToLocalDateAtOffset,
   convertToLocalDateTimeAtOffset,
   countDaysBetween,
   getDatePart,
@@ -68,17 +68,17 @@ function convertDoseLog(log: DoseLog, options: CoachRecordOptions): CoachRecord 
 
 /** Returns null for a taken dose, which its log represents, and for an upcoming dose. */
 function convertUntakenDose(dose: ScheduledDose, options: CoachRecordOptions): CoachRecord | null {
-  const { id, date, time, amount, unit, status } = dose;
+  const { id, date, time, status } = dose;
   if (status !== 'missed' && status !== 'skipped') return null;
   const compound = options.getCompoundName(dose.compoundId);
-  return { id, kind: 'untakenDose', date, time, compound, amount, unit, status };
+  return { id, kind: 'untakenDose', date, time, compound, status };
 }
 
 function convertWeightEntry(entry: WeightEntry, { weightUnit }: CoachRecordOptions): CoachRecord {
   return {
     id: entry.id,
     kind: 'weight',
-    date: convertToLocalDateAtOffset(entry.measuredAt, entry.utcOffsetMinutes),
+    date: getWeightDate(entry),
     value: Math.round(convertFromKg(entry.valueKg, weightUnit) * 10) / 10,
     unit: weightUnit,
   };
@@ -86,8 +86,7 @@ function convertWeightEntry(entry: WeightEntry, { weightUnit }: CoachRecordOptio
 
 function convertWorkout(workout: Workout): CoachRecord {
   const { id, type, minutes, sets } = workout;
-  const date = convertToLocalDateAtOffset(workout.loggedAt, workout.utcOffsetMinutes);
-  return { id, kind: 'workout', date, type, minutes, sets };
+  return { id, kind: 'workout', date: getWorkoutDate(workout), type, minutes, sets };
 }
 
 /** `doseDates` must be in ascending order. */

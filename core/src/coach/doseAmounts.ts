@@ -74,8 +74,7 @@ function listAmountMentions(normalizedText: string): AmountMention[] {
 }
 
 function listQuantities(record: CoachRecord): Quantity[] {
-  if (record.kind === 'dose') return [record, getEffectiveQuantity(record)];
-  return record.kind === 'untakenDose' ? [record] : [];
+  return record.kind === 'dose' ? [record, getEffectiveQuantity(record)] : [];
 }
 
 function isRecorded({ numberText, unit }: AmountMention, quantities: readonly Quantity[]): boolean {
