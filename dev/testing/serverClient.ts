@@ -14,6 +14,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Sets up and reads a dev server's data over HTTP. Each function rejects on a status outside 2xx. */
 export interface ServerClient {
+  requestIdToken: (subject: string) => Promise<string>;
   signIn: (subject: string) => Promise<SignInResponse>;
   /** Pushes any number of writes. `updatedAt` defaults to the current time. */
   pushWrites: (
@@ -50,11 +51,16 @@ export function createServerClient(url: string): ServerClient {
     return response.json();
   }
 
+  async function requestIdToken(subject: string): Promise<string> {
+    const response = await sendRequest('/dev/id-token', { body: { subject } });
+    return z.object({ idToken: z.string() }).parse(response).idToken;
+  }
+
   return {
+    requestIdToken,
+
     async signIn(subject) {
-      const { idToken } = z
-        .object({ idToken: z.string() })
-        .parse(await sendRequest('/dev/id-token', { body: { subject } }));
+      const idToken = await requestIdToken(subject);
       const body = { idToken, ageConfirmed: true, disclaimerAcceptedAt: Date.now() };
       return signInResponseSchema.parse(await sendRequest('/auth/google', { body }));
     },

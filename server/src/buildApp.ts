@@ -1,4 +1,3 @@
-import fastifyHelmet from '@fastify/helmet';
 import type { Instant } from '@halflight/core/time';
 import Fastify from 'fastify';
 import {
@@ -21,6 +20,7 @@ import { handleError, handleNotFound } from './http/errorHandlers';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerRateLimits, type RateLimits } from './http/rateLimits';
+import { registerResponseHeaders } from './http/responseHeaders';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
 /** The time allowed for receiving a request, not for handling it. */
@@ -44,6 +44,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     logger: createLoggerOptions(dependencies.log),
     trustProxy: dependencies.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -54,11 +55,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
-  await app.register(fastifyHelmet);
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('Cache-Control', 'no-store');
-    done();
-  });
+  await registerResponseHeaders(app);
   registerAuthentication(app);
   await registerRateLimits(app, dependencies.rateLimits);
 

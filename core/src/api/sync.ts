@@ -3,9 +3,11 @@ import * as z from 'zod';
 export const MAX_PUSH_CHANGE_COUNT = 500;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 export const MAX_ACCOUNT_RECORD_COUNT = 500_000;
+/** The message of a change that was rejected because the account is full. */
+export const RECORD_LIMIT_MESSAGE = `account: the limit of ${MAX_ACCOUNT_RECORD_COUNT} records is reached`;
 
 /**
- * Only the envelope of a change. Its content is validated per change with `parseRecordWrite`, so
+ * Only the envelope of a change. Its content is validated per change with `parseChange`, so
  * that an invalid change is reported by id instead of failing the whole request.
  */
 export const changeEnvelopeSchema = z.object({

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { MS_PER_DAY, MS_PER_HOUR, type Instant } from '@halflight/core/time';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
+import { memoize } from '../db/memoize';
 import { deletedAccountTokens, sessions } from '../db/tables';
 import { hashToken } from './hashToken';
 
@@ -17,6 +18,14 @@ export interface ActiveSession {
 }
 
 export type Session = ActiveSession | { status: 'invalid' | 'accountDeleted' };
+
+const prepareSessionQuery = memoize((database: QueryExecutor) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
+);
 
 /** Returns the session token. Only its hash is stored. */
 export async function createSession(
@@ -41,7 +50,7 @@ export async function resumeSession(
   now: Instant,
 ): Promise<Session> {
   const tokenHash = hashToken(sessionToken);
-  const [session] = await database.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));
+  const [session] = await prepareSessionQuery(database).execute({ tokenHash });
   if (!session) {
     const deletedTokenCount = await database.$count(
       deletedAccountTokens,

@@ -1,12 +1,18 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { checkConnection } from './checkConnection';
+import { memoize } from './memoize';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the row locks of an instance that vanishes during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** A database or a transaction. `transaction` is omitted so that callers use `runTransaction`. */
 export type QueryExecutor = Omit<NodePgDatabase, 'transaction'>;
 export type Database = QueryExecutor & { $client: pg.Pool };
+
+/** One executor per connection lets memoized prepared statements outlive a transaction. */
+const getConnection = memoize((client: pg.PoolClient) => drizzle(client));
 
 /** Opens and checks a connection pool. A dropped connection is reported and replaced on demand. */
 export async function openDatabase(
@@ -16,6 +22,7 @@ export async function openDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. Every client emits one when its
   // connection drops, and the pool emits the same error again if that client was idle.
@@ -52,7 +59,8 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(callback);
+    const connection = getConnection(client);
+    return await connection.transaction(() => callback(connection));
   } finally {
     client.release();
   }

@@ -1,4 +1,4 @@
-import { MAX_ACCOUNT_RECORD_COUNT } from '@halflight/core/api';
+import { MAX_ACCOUNT_RECORD_COUNT, RECORD_LIMIT_MESSAGE } from '@halflight/core/api';
 import type { Change } from '@halflight/core/records';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
@@ -31,8 +31,7 @@ export async function enforceRecordLimit(
   const excessInsertions = insertions.slice(Math.max(0, MAX_ACCOUNT_RECORD_COUNT - recordCount));
   if (excessInsertions.length === 0) return;
 
-  const message = `account: the limit of ${MAX_ACCOUNT_RECORD_COUNT} records is reached`;
   throw createChangesRejectedError(
-    excessInsertions.map(({ entity, id }) => ({ entity, id, message })),
+    excessInsertions.map(({ entity, id }) => ({ entity, id, message: RECORD_LIMIT_MESSAGE })),
   );
 }

@@ -1,0 +1,12 @@
+import fastifyHelmet from '@fastify/helmet';
+import type { App } from './app';
+
+export async function registerResponseHeaders(app: App): Promise<void> {
+  await app.register(fastifyHelmet);
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    void reply.header('Cache-Control', 'no-store');
+    // A connection that stays alive after its last response would delay a graceful shutdown.
+    if (!app.server.listening) void reply.header('Connection', 'close');
+    done(null, payload);
+  });
+}
