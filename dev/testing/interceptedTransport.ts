@@ -12,8 +12,8 @@ export interface InterceptedRequest {
   route: string;
   authorization: unknown;
   bodyText: string;
-  /** Sends the request to the server. */
-  forward: () => Promise<TransportResponse>;
+  /** Sends the request to the server, with `bodyText` in place of its body if given. */
+  forward: (bodyText?: string) => Promise<TransportResponse>;
 }
 
 /** A handler that throws simulates a request that receives no response. */
@@ -44,7 +44,10 @@ export function createInterceptedTransport(serverUrl: string | null): Intercepte
       route: `${config.method?.toUpperCase()} ${config.url}`,
       authorization: config.headers.get('Authorization'),
       bodyText: typeof config.data === 'string' ? config.data : '',
-      forward: () => (serverUrl === null ? dropRequest(request) : axios.getAdapter('http')(config)),
+      forward: (bodyText) =>
+        serverUrl === null
+          ? dropRequest(request)
+          : axios.getAdapter('http')({ ...config, data: bodyText ?? request.bodyText }),
     };
     requests.push(request);
     const interceptor = [...interceptors].findLast(({ route }) => route === request.route);

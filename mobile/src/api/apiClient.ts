@@ -40,44 +40,66 @@ export function createApiClient(
 ): ApiClient {
   const client = axios.create({ baseURL: baseUrl, adapter, validateStatus: () => true });
 
-  return {
-    async sendRequest(request) {
-      const { method, path, query, body, responseSchema, timeoutMs } = request;
-      const route = `${method} ${path}`;
-      const sessionGeneration = credentials.getSessionGeneration();
-      const isSessionBound = !request.isAnonymous && request.sessionToken === undefined;
-      const sessionToken = isSessionBound
-        ? await credentials.readSessionToken()
-        : request.sessionToken;
-      // The `timeout` option of axios measures idle time on iOS and reports ERR_NETWORK on Android.
-      const deadline = new AbortController();
-      const timer = setTimeout(() => deadline.abort(), timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  async function sendWithToken<ResponseBody>(
+    request: ApiRequest<ResponseBody>,
+    sessionToken: string | null,
+  ): Promise<ResponseBody> {
+    // The `timeout` option of axios measures idle time on iOS and reports ERR_NETWORK on Android.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
 
-      const response = await client
-        .request<unknown>({
-          method,
-          url: path,
-          params: query,
-          data: body,
-          signal: deadline.signal,
-          headers: sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {},
-        })
-        .catch(() => {
-          // The axios error is not kept as the cause, because it holds the token and the body.
-          throw new NetworkError(route, deadline.signal.aborted);
-        })
-        .finally(() => clearTimeout(timer));
+    const response = await client
+      .request<unknown>({
+        method: request.method,
+        url: request.path,
+        params: request.query,
+        data: request.body,
+        signal: deadline.signal,
+        headers: sessionToken === null ? {} : { Authorization: `Bearer ${sessionToken}` },
+      })
+      .catch(() => {
+        // The axios error is not kept as the cause, because it holds the token and the body.
+        throw new NetworkError(formatRoute(request), deadline.signal.aborted);
+      })
+      .finally(() => clearTimeout(timer));
 
-      if (isSessionBound && sessionGeneration !== credentials.getSessionGeneration()) {
-        throw new SessionChangedError(route);
+    const isSuccess = response.status >= 200 && response.status < 300;
+    if (!isSuccess) throw new HttpError(formatRoute(request), response);
+    return request.responseSchema.parse(response.data);
+  }
+
+  /** Neither the request nor its response may cross from one session into the next. */
+  async function sendInSession<ResponseBody>(
+    request: ApiRequest<ResponseBody>,
+  ): Promise<ResponseBody> {
+    const sessionGeneration = credentials.getSessionGeneration();
+    function assertSameSession(): void {
+      if (credentials.getSessionGeneration() !== sessionGeneration) {
+        throw new SessionChangedError(formatRoute(request));
       }
-      if (response.status >= 200 && response.status < 300) {
-        return responseSchema.parse(response.data);
-      }
+    }
 
-      const error = new HttpError(route, response);
-      if (error.status === 401 && isSessionBound) await credentials.onUnauthorized(error);
+    const sessionToken = await credentials.readSessionToken();
+    assertSameSession();
+    try {
+      return await sendWithToken(request, sessionToken).finally(assertSameSession);
+    } catch (error) {
+      if (error instanceof HttpError && error.status === 401) {
+        await credentials.onUnauthorized(error);
+      }
       throw error;
+    }
+  }
+
+  return {
+    sendRequest(request) {
+      if (request.isAnonymous) return sendWithToken(request, null);
+      if (request.sessionToken !== undefined) return sendWithToken(request, request.sessionToken);
+      return sendInSession(request);
     },
   };
+}
+
+function formatRoute({ method, path }: ApiRequest<unknown>): string {
+  return `${method} ${path}`;
 }

@@ -31,12 +31,12 @@ export class HttpError extends Error {
   }
 }
 
-/** The response was discarded, because the session that sent the request has ended. */
+/** The session ended during the request, so any response was discarded. */
 export class SessionChangedError extends Error {
   override readonly name = 'SessionChangedError';
 
   constructor(route: string) {
-    super(`${route} responded after its session ended`);
+    super(`The session ended during ${route}`);
   }
 }
 

@@ -1,11 +1,12 @@
 import {
   ERROR_CODES,
+  parseChange,
   pullResponseSchema,
   type ChangeEnvelope,
   type PullResponse,
 } from '@halflight/core/api';
 import { groupBy } from '@halflight/core/collections';
-import { parseRecordWrite, type Change, type Entity } from '@halflight/core/records';
+import type { Change, Entity } from '@halflight/core/records';
 import type { ApiClient } from '../api/apiClient';
 import { HttpError } from '../api/apiErrors';
 import { getUpdatedAtById, storeChanges } from '../db/changeRepository';
@@ -96,10 +97,10 @@ function mergeChanges(database: Database, entity: Entity, changes: readonly Chan
   deleteOutboxEntries(database, replacedVersions);
 }
 
-function parsePulledChange({ entity, id, updatedAt, deleted, data }: ChangeEnvelope): Change {
-  const result = parseRecordWrite({ entity, id, data: deleted ? null : data });
-  if (!result.success) {
-    throw new UnsupportedRecordError(`Cannot store ${entity} record ${id}: ${result.message}`);
-  }
-  return { ...result.write, updatedAt, deleted };
+function parsePulledChange(envelope: ChangeEnvelope): Change {
+  const result = parseChange(envelope);
+  if (result.success) return result.change;
+  throw new UnsupportedRecordError(
+    `Cannot store ${envelope.entity} record ${envelope.id}: ${result.message}`,
+  );
 }
