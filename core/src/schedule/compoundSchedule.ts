@@ -76,6 +76,30 @@ export function findSchedule(
   return schedules.find((schedule) => schedule.protocolCompound.id === protocolCompoundId) ?? null;
 }
 
+export function getSchedule(
+  schedules: readonly CompoundSchedule[],
+  protocolCompoundId: string,
+): CompoundSchedule {
+  const schedule = findSchedule(schedules, protocolCompoundId);
+  if (!schedule) throw new Error(`No schedule has protocolCompoundId ${protocolCompoundId}`);
+  return schedule;
+}
+
+export function listProtocolSchedules(
+  records: PlanRecords,
+  protocolId: string,
+): CompoundSchedule[] {
+  const protocol = records.protocol.filter(({ id }) => id === protocolId);
+  return buildSchedules({ ...records, protocol });
+}
+
+/** A new revision succeeds every head, so it would resolve a conflict without the user's answer. */
+export function assertNoConflict(schedule: CompoundSchedule): void {
+  if (hasConflict(schedule)) {
+    throw new Error(`Schedule ${schedule.protocolCompound.id} has an unresolved conflict`);
+  }
+}
+
 /** An ended protocol has no conflict, because no answer could change one of its doses. */
 export function hasConflict({ headRevisions, status }: CompoundSchedule): boolean {
   return headRevisions.length > 1 && status !== 'ended';

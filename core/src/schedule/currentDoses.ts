@@ -12,7 +12,9 @@ import {
 import { getPatternDays } from './cadence';
 import {
   buildSchedules,
+  convertFromSlot,
   getCurrentDay,
+  getFirstSlot,
   getSlot,
   isRemoved,
   type CompoundSchedule,
@@ -32,6 +34,12 @@ export interface DoseAgenda {
   nextDoses: ScheduledDose[];
 }
 
+export interface NextDoseFilter {
+  count: number;
+  protocolId?: string;
+  protocolCompoundId?: string;
+}
+
 export interface LatestDoseDate {
   protocolCompound: ProtocolCompound;
   date: LocalDate;
@@ -40,11 +48,14 @@ export interface LatestDoseDate {
 /** Returns the first `count` upcoming doses of active protocols, overdue ones included. */
 export function listNextDoses(
   records: ScheduleRecords,
-  { count, protocolId }: { count: number; protocolId?: string },
+  { count, protocolId, protocolCompoundId }: NextDoseFilter,
   clock: Clock,
 ): ScheduledDose[] {
   const doses = buildSchedules(records)
     .filter(({ protocolCompound }) => !protocolId || protocolCompound.protocolId === protocolId)
+    .filter(
+      ({ protocolCompound }) => !protocolCompoundId || protocolCompound.id === protocolCompoundId,
+    )
     .flatMap((schedule) => listUpcomingDoses(records, schedule, count, clock));
   return sortByDueAt(doses).slice(0, count);
 }
@@ -65,16 +76,17 @@ export function buildDoseAgenda(records: ScheduleRecords, clock: Clock): DoseAge
 }
 
 /**
- * Returns the date of the latest dose of each schedule that has not ended. Functions that describe
- * or change the present need the logs of that dose, however old it is.
+ * Returns, for each schedule that has not ended, the date of its latest dose before today, or else
+ * its start date. Functions that describe or change the present need the logs from that date on.
  */
 export function listLatestDoseDates(records: PlanRecords, clock: Clock): LatestDoseDate[] {
   return buildSchedules(records)
     .filter(({ status }) => status !== 'ended')
-    .flatMap((schedule) => {
+    .map((schedule) => {
       const currentDay = getCurrentDay(schedule, clock);
-      const dose = findLastPlannedDose(schedule, currentDay, ({ isActive }) => isActive);
-      return dose ? { protocolCompound: schedule.protocolCompound, date: dose.date } : [];
+      const dose = findLastPlannedDose(schedule, currentDay - 1, ({ isActive }) => isActive);
+      const { date } = dose ?? convertFromSlot(getFirstSlot(schedule));
+      return { protocolCompound: schedule.protocolCompound, date };
     });
 }
 

@@ -91,3 +91,18 @@ export function* iterateDoseDays(
     previous = { day: getPreviousCadenceDay(stage, day), period };
   }
 }
+
+export function findNextDoseDay(timing: ScheduleTiming, fromDay: number): DoseDay | null {
+  return iterateDoseDays(timing, fromDay).next().value ?? null;
+}
+
+/** Returns the last dose day before `endDay` that `layout` has when followed from its start. */
+export function findLastLayoutDoseDay(layout: StageLayout, endDay: number): DoseDay | null {
+  const timing = { ...layout, firstDueDate: layout.scheduleStartDate };
+  let lastDoseDay: DoseDay | null = null;
+  for (const doseDay of iterateDoseDays(timing, -Infinity)) {
+    if (doseDay.day >= endDay) break;
+    lastDoseDay = doseDay;
+  }
+  return lastDoseDay;
+}

@@ -6,7 +6,7 @@ import type {
   ProtocolStatusChange,
   ScheduleRevision,
 } from '../records';
-import type { Instant, LocalDate, TimeOfDay } from '../time';
+import type { Clock, Instant, LocalDate, TimeOfDay } from '../time';
 import type { DoseUnit } from '../units';
 
 /** The records that determine when doses are due, keyed by entity like a DiarySnapshot. */
@@ -49,4 +49,12 @@ export interface ScheduledDose {
   status: DoseStatus;
   /** The linked log, set exactly when `status` is "taken". */
   log: DoseLog | null;
+}
+
+/** The part of a revision that the user enters. */
+export type ScheduleContent = Pick<ScheduleRevision, 'unit' | 'isRepeating' | 'stages'>;
+
+export interface WriteContext {
+  clock: Clock;
+  createId: () => string;
 }

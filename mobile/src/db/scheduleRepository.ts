@@ -1,11 +1,13 @@
 import { LIMITS } from '@halflight/core/records';
 import {
   buildDoseAgenda,
+  findMovableDoseIds,
   formatScheduledDoseId,
   generateScheduledDose,
   generateScheduledDoses,
   getLinkRange,
   listLatestDoseDates,
+  listRecentScheduleIds,
   parseScheduledDoseId,
   proposeLink,
   RANGE_MARGIN_DAYS,
@@ -42,6 +44,7 @@ export const SCHEDULE_TABLE_NAMES = [
   'doseSkip',
 ] as const satisfies readonly (keyof ScheduleRecords)[];
 
+const OPEN_START_DATE = '1900-01-01';
 const OPEN_END_DATE = '9999-01-01';
 
 interface DoseIdRange extends DateRange {
@@ -70,8 +73,8 @@ export function readScheduleRecords(
 }
 
 /**
- * Returns every plan record, and the logs and skips that can affect the latest dose of a schedule
- * or any dose from `startDate` on.
+ * Returns every plan record, and the logs and skips that can affect any dose from `startDate` on,
+ * the latest dose of a schedule, or whether an edit is a correction.
  */
 export function readCurrentScheduleRecords(
   database: Database,
@@ -92,6 +95,9 @@ export function readCurrentScheduleRecords(
         matchLogTimes({ startDate: date, endDate: date }),
       ),
     );
+  }
+  for (const protocolCompoundId of listRecentScheduleIds(plan, clock)) {
+    idRanges.push({ protocolCompoundId, startDate: OPEN_START_DATE, endDate: startDate });
   }
   return { ...plan, ...readLogsAndSkips(database, idRanges, timeConditions) };
 }
@@ -121,6 +127,10 @@ export function getDoseAgenda(database: Database, clock: Clock): DoseAgenda {
 
 export function listProtocolSummaries(database: Database, clock: Clock): ProtocolSummary[] {
   return summarizeProtocols(readCurrentScheduleRecords(database, clock), clock);
+}
+
+export function listMovableDoseIds(database: Database, clock: Clock): string[] {
+  return findMovableDoseIds(readCurrentScheduleRecords(database, clock), clock);
 }
 
 export function getLinkProposal(

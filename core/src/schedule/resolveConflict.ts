@@ -1,0 +1,68 @@
+import type { RecordWrite, ScheduleRevision } from '../records';
+import { convertFromEpochDay, type LocalDate } from '../time';
+import { appendRevisions } from './appendRevisions';
+import { getMinimumGapDays } from './cadence';
+import { findNextOpenDose, getChangeBoundary } from './changeBoundary';
+import {
+  buildSchedules,
+  convertFromSlot,
+  convertToSlot,
+  getSchedule,
+  getSlotDay,
+} from './compoundSchedule';
+import { generateScheduledDose } from './generateScheduledDoses';
+import { findLastPlannedDose, type PlannedDose } from './plannedDoses';
+import { hasSameTimesOfDay } from './scheduleContent';
+import { iterateDoseDays } from './stagePeriods';
+import type { ScheduleRecords, WriteContext } from './types';
+
+/**
+ * Returns the writes that make `chosen`, one of the competing revisions, decide every open dose.
+ * Unlike an edit, this includes an overdue dose, whose amount was in question.
+ */
+export function resolveConflict(
+  records: ScheduleRecords,
+  chosen: ScheduleRevision,
+  context: WriteContext,
+): RecordWrite[] {
+  const { clock } = context;
+  const schedule = getSchedule(buildSchedules(records), chosen.protocolCompoundId);
+  const firstOpenSlot = Math.min(
+    getChangeBoundary(records, schedule, clock).startSlot,
+    findNextOpenDose(records, schedule, clock)?.slot ?? Infinity,
+  );
+  const firstDisputedSlot = Math.min(
+    ...schedule.headRevisions.map(({ effectiveFrom }) => convertToSlot(effectiveFrom)),
+  );
+  const startSlot = Math.max(firstOpenSlot, firstDisputedSlot);
+
+  const previousDose = findLastPlannedDose(
+    schedule,
+    getSlotDay(startSlot),
+    ({ slot }) => slot < startSlot,
+  );
+  const wasTakenUnderOtherRevision =
+    previousDose !== null &&
+    previousDose.slot >= firstDisputedSlot &&
+    previousDose.revision.id !== chosen.id &&
+    generateScheduledDose(records, previousDose.id, clock)?.status === 'taken';
+  const firstDueDate = wasTakenUnderOtherRevision
+    ? getFirstDateAfterGap(chosen, previousDose)
+    : chosen.firstDueDate;
+
+  const revision = { ...chosen, firstDueDate, effectiveFrom: convertFromSlot(startSlot) };
+  return appendRevisions(records, schedule, { revisions: [revision] }, context);
+}
+
+/** Skips the doses of `chosen` that would repeat `takenDose` or follow it within the minimum gap. */
+function getFirstDateAfterGap(chosen: ScheduleRevision, takenDose: PlannedDose): LocalDate {
+  const takenStage = takenDose.period.stage;
+  let firstDueDate = chosen.firstDueDate;
+  for (const { day, period } of iterateDoseDays(chosen, takenDose.day)) {
+    const isSameDayPlan = day === takenDose.day && hasSameTimesOfDay(takenStage, period.stage);
+    const isAfterGap = day >= takenDose.day + getMinimumGapDays(takenStage, period.stage);
+    if (isSameDayPlan || isAfterGap) return convertFromEpochDay(day);
+    if (period.stage.durationWeeks !== null) firstDueDate = convertFromEpochDay(period.endDay);
+  }
+  return firstDueDate;
+}
