@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createThemedStyles, useTheme } from '../themeContext';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** "radio" selects one of several, "checkbox" any of several, and "button" runs an action. */
+  role?: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  icon,
+  accessibilityLabel = label,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Icon = role === 'checkbox' && isSelected ? Check : icon;
+  const foreground = isSelected ? 'onAccent' : 'text';
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+    >
+      {Icon && <Icon size={16} color={colors[foreground]} />}
+      <Text variant="label" color={foreground}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls through the page margins. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../themeContext';
+import type { ColorPair, Tone } from '../themes';
+import { spacing } from '../tokens';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowContentProps {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  tone?: Tone | ColorPair;
+}
+
+interface ListRowProps extends RowContentProps {
+  /** Rendered before the text, in place of an icon. */
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** Rendered at the end of the row. It must not be a control when `onPress` is set. */
+  trailing?: ReactNode;
+  /** Makes the whole row a button, with a chevron unless `trailing` is set. */
+  onPress?: () => void;
+  /** Defaults to the title, description and value. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  leading,
+  value,
+  trailing,
+  onPress,
+  accessibilityLabel,
+  ...contentProps
+}: ListRowProps): ReactNode {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading}
+      <RowContent {...contentProps} />
+      {value !== undefined && (
+        <Text variant="caption" color="secondary" align="right" style={rowStyles.trailing}>
+          {value}
+        </Text>
+      )}
+      {trailing ? <View style={rowStyles.trailing}>{trailing}</View> : null}
+    </>
+  );
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
+
+  const defaultLabel = [contentProps.title, contentProps.description, value]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? defaultLabel}
+      onPress={onPress}
+      style={rowStyles.row}
+    >
+      {content}
+      {!trailing && <ChevronRight size={20} color={colors.secondary} />}
+    </Touchable>
+  );
+}
+
+export function RowContent({ title, description, icon, tone }: RowContentProps): ReactNode {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={rowStyles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        {description ? (
+          <Text variant="caption" color="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  trailing: { maxWidth: '42%' },
+});

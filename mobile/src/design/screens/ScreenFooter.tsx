@@ -1,0 +1,57 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/IconButton';
+import { Column, Row } from '../components/Layout';
+import { createThemedStyles } from '../themeContext';
+import { spacing } from '../tokens';
+import { useScreenStyles } from './screenStyles';
+
+interface ScreenFooterProps {
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+/** Stays above the keyboard, with a button that dismisses it: iOS number pads have no return key. */
+export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { contentColumn } = useScreenStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      >
+        <Row gap="sm" style={contentColumn}>
+          <Column fill gap="sm">
+            {children}
+          </Column>
+          {isKeyboardVisible && (
+            <IconButton
+              icon={KeyboardOff}
+              label={t('hideKeyboard')}
+              variant="inset"
+              onPress={() => Keyboard.dismiss()}
+            />
+          )}
+        </Row>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,1 @@
+export const doseLog = {} as const;

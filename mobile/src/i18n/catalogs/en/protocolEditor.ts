@@ -1,0 +1,1 @@
+export const protocolEditor = {} as const;
