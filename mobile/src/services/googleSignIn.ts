@@ -9,3 +9,6 @@ export type GoogleSignInResult =
 export interface GoogleSignIn {
   requestIdToken: () => Promise<GoogleSignInResult>;
 }
+
+/** The scheme is the application id in app.json. Google requires exactly one slash. */
+export const GOOGLE_REDIRECT_URI = 'app.halflight.diary:/oauthredirect';
