@@ -14,6 +14,17 @@ export function mergeCompounds(storedCompounds: readonly Compound[]): Map<string
   return indexById([...BUNDLED_COMPOUNDS, ...storedCompounds]);
 }
 
+export function createUserCompound(id: string, name: string): Compound {
+  return {
+    id,
+    name,
+    externalId: null,
+    halfLifeHours: null,
+    halfLifeSource: null,
+    userDefined: true,
+  };
+}
+
 export function findBundledCompound(compoundId: string): Compound | null {
   return BUNDLED_COMPOUNDS.find((compound) => compound.id === compoundId) ?? null;
 }

@@ -1,0 +1,31 @@
+import type { Language } from '@halflight/core/records';
+import { getDefaultWeightUnit, type WeightUnit } from '@halflight/core/units';
+import * as z from 'zod';
+import type { Database } from '../db/database';
+import type { DeviceValue } from '../db/deviceValueRepository';
+import { findSetting } from '../db/settingRepository';
+import { selectDeviceLanguage } from '../i18n/languages';
+import type { RegionalSettings } from '../services/deviceSettings';
+
+/** Null follows the system. */
+export const THEME_PREFERENCE: DeviceValue<'light' | 'dark' | null> = {
+  key: 'theme',
+  schema: z.enum(['light', 'dark']).nullable(),
+  defaultValue: null,
+};
+
+export interface LocalePreferences {
+  language: Language;
+  weightUnit: WeightUnit;
+}
+
+/** Returns the user's choices, with the device's defaults for those that are unset. */
+export function readLocalePreferences(
+  database: Database,
+  { languageCodes, locale }: RegionalSettings,
+): LocalePreferences {
+  return {
+    language: findSetting(database, 'locale') ?? selectDeviceLanguage(languageCodes),
+    weightUnit: findSetting(database, 'weightUnit') ?? getDefaultWeightUnit(locale),
+  };
+}

@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import type { Services } from '../services/services';
+import type { Runtime } from './createRuntime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime must be called inside RuntimeProvider');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
