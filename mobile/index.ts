@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerApp } from './src/registerApp';
+import { createDeviceServices } from './src/services/device/deviceServices';
+
+registerApp(createDeviceServices());
