@@ -84,6 +84,8 @@ export default defineConfig(
     rules: {
       eqeqeq: ['error', 'always'],
       'no-empty': 'error',
+      // Playwright requires an object pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
@@ -99,6 +101,10 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
     files: ['{core,server,mobile,dev}/**/*.{ts,tsx}'],

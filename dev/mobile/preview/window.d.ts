@@ -1,0 +1,8 @@
+import type { DeviceStandIns } from '../standIns/deviceStandIns';
+
+declare global {
+  interface Window {
+    /** Controls the preview from a browser test or the console. */
+    halflight: DeviceStandIns & { navigate: (path: string) => void };
+  }
+}
