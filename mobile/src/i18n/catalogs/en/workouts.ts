@@ -1,1 +1,10 @@
-export const workouts = {} as const;
+export const workouts = {
+  types: {
+    strength: 'Strength',
+    walk: 'Walk',
+    run: 'Run',
+    cycling: 'Cycling',
+    swim: 'Swim',
+    yoga: 'Yoga',
+  },
+} as const;
