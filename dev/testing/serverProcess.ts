@@ -13,7 +13,7 @@ export interface ServerProcessOptions {
   port?: number;
   /** Arguments of `node`. Defaults to running the dev server. */
   nodeArguments?: string[];
-  /** Additional variables. The child inherits none from this process. */
+  /** Additional environment variables. */
   environment?: Record<string, string>;
 }
 
@@ -31,9 +31,13 @@ export async function spawnServer({
   nodeArguments = DEV_SERVER_ARGUMENTS,
   environment,
 }: ServerProcessOptions): Promise<ServerProcess> {
+  // A developer's model provider must not receive a test's requests.
+  const inheritedVariables = Object.entries(process.env).filter(
+    ([name]) => !name.startsWith('COACH_'),
+  );
   const child = spawn(process.execPath, nodeArguments, {
     env: {
-      NODE_ENV: 'production',
+      ...Object.fromEntries(inheritedVariables),
       DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',
       PORT: String(port),

@@ -15,8 +15,10 @@ export async function checkConnection(pool: Pool): Promise<void> {
 }
 
 function formatAddress(databaseUrl: string): string {
-  const { username, host } = new URL(databaseUrl);
-  return username === '' ? host : `${username}@${host}`;
+  const { username, host, searchParams } = new URL(databaseUrl);
+  // The `host` parameter names the directory of a Unix socket.
+  const address = searchParams.get('host') ?? host;
+  return username === '' ? address : `${username}@${address}`;
 }
 
 /** Node reports a host with several addresses as an AggregateError that has no message. */
