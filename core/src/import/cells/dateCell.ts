@@ -1,0 +1,106 @@
+import {
+  convertToLocalDateTimeAtOffset,
+  getDatePart,
+  getTimePart,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+  type LocalDate,
+} from '../../time';
+import { findMonth } from '../vocabulary/months';
+import { foldText } from './text';
+import { padTwoDigits, parseFoldedTime, type TimeCell } from './timeCell';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+type DateByOrder = Record<DateOrder, LocalDate | null>;
+
+export interface DateCell {
+  /** The date under each order, null where it is invalid. At least one is set. */
+  dateByOrder: DateByOrder;
+  time: TimeCell | null;
+}
+
+const MIN_YEAR = 1971;
+const MAX_YEAR = 2199;
+const TWO_DIGIT_YEAR_BASE = 2000;
+const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+const DATE_AND_TIME_PATTERN =
+  /^(.*?\d)(?:t|,? (?:(?:at|um|a|as|alle|a las|-) )?)(\d{1,2}(?:[:.]\d\d| ?h| ?[ap]\.? ?m).*)$/;
+/** The optional leading word is a weekday. */
+const NUMERIC_DATE_PATTERN = /^(?:[a-z-]+\.?,? )?(\d{1,4})([-/.]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/;
+const COMPACT_DATE_PATTERN = /^(20\d\d)(\d\d)(\d\d)$/;
+/** Days since the spreadsheet epoch, from 2009 to 2064. */
+const SERIAL_DATE_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
+const EPOCH_SECONDS_PATTERN = /^1\d{9}$/;
+const EPOCH_MS_PATTERN = /^1\d{12}$/;
+
+/** Parses a date with an optional time. Returns null when no order gives a valid date. */
+export function parseDateCell(cellText: string): DateCell | null {
+  const text = foldText(cellText);
+  if (SERIAL_DATE_PATTERN.test(text)) return convertSerialDate(Number(text.replace(',', '.')));
+  if (EPOCH_SECONDS_PATTERN.test(text)) return convertEpochMs(Number(text) * MS_PER_SECOND, 'utc');
+  if (EPOCH_MS_PATTERN.test(text)) return convertEpochMs(Number(text), 'utc');
+
+  const [, dateText = text, timeText] = DATE_AND_TIME_PATTERN.exec(text) ?? [];
+  const time = timeText === undefined ? null : parseFoldedTime(timeText);
+  if (timeText !== undefined && time === null) return null;
+
+  const dateByOrder = parseNumericDate(dateText) ?? assignToEveryOrder(parseNamedDate(dateText));
+  return DATE_ORDERS.some((order) => dateByOrder[order] !== null) ? { dateByOrder, time } : null;
+}
+
+function parseNumericDate(text: string): DateByOrder | null {
+  const match = NUMERIC_DATE_PATTERN.exec(text.replace(COMPACT_DATE_PATTERN, '$1-$2-$3'));
+  if (!match) return null;
+  const [, first = '', , second = '', third = ''] = match;
+  const yearFirst = createDate(first, Number(second), Number(third));
+  if (first.length === 4) return assignToEveryOrder(yearFirst);
+  return {
+    dayFirst: createDate(third, Number(second), Number(first)),
+    monthFirst: createDate(third, Number(first), Number(second)),
+    // Year-first formats pad the month.
+    yearFirst: second.length === 2 ? yearFirst : null,
+  };
+}
+
+/** Parses "31 Jan 2026", "Monday, March 2nd, 2026", "5 de octubre de 2026" and "31-Jan-26". */
+function parseNamedDate(text: string): LocalDate | null {
+  const [first, second, ...otherNumbers] = text.match(/\d+/g) ?? [];
+  if (first === undefined || second === undefined || otherNumbers.length > 0) return null;
+  // The last match is the month: a leading "mar" can be Tuesday in Spanish, French or Italian.
+  const month = (text.match(/[a-z]+/g) ?? []).map(findMonth).findLast((value) => value !== null);
+  if (month === undefined) return null;
+  return first.length === 4
+    ? createDate(first, month, Number(second))
+    : createDate(second, month, Number(first));
+}
+
+function createDate(yearText: string, month: number, day: number): LocalDate | null {
+  const year = Number(yearText) + (yearText.length === 2 ? TWO_DIGIT_YEAR_BASE : 0);
+  if (year < MIN_YEAR || year > MAX_YEAR) return null;
+  // Date.UTC carries an out-of-range month or day into the next field.
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const isValid = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return isValid ? `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}` : null;
+}
+
+function convertSerialDate(dayCount: number): DateCell {
+  const secondCount = Math.round((dayCount * MS_PER_DAY) / MS_PER_SECOND);
+  const cell = convertEpochMs(SPREADSHEET_EPOCH_MS + secondCount * MS_PER_SECOND, null);
+  return Number.isInteger(dayCount) ? { ...cell, time: null } : cell;
+}
+
+function convertEpochMs(epochMs: number, offset: TimeCell['offset']): DateCell {
+  const dateTime = convertToLocalDateTimeAtOffset(epochMs, 0);
+  return {
+    dateByOrder: assignToEveryOrder(getDatePart(dateTime)),
+    time: { time: getTimePart(dateTime), remainderMs: epochMs % MS_PER_MINUTE, offset },
+  };
+}
+
+function assignToEveryOrder(date: LocalDate | null): DateByOrder {
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
+}

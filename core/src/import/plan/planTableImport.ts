@@ -1,0 +1,186 @@
+import { indexById, sortBy, sumBy } from '../../collections';
+import { normalizeCompoundName } from '../../compounds';
+import {
+  createUpsert,
+  LIMITS,
+  MAX_FUTURE_ENTRY_MS,
+  type CheckIn,
+  type Compound,
+  type DoseLog,
+  type WeightEntry,
+} from '../../records';
+import { getToday } from '../../time';
+import { joinNotes } from '../cells/text';
+import type { RowError } from '../rowErrors';
+import type { ImportedCheckIn, ImportedDose, ImportedWeight, ParsedImport } from '../types';
+import { findDuplicateLogs, findDuplicateWeights } from './duplicates';
+import { linkLogs } from './links';
+import { EMPTY_PLAN, type ImportPlan, type PlanContext } from './types';
+
+type EntityPlan = Pick<ImportPlan, 'writes' | 'duplicateWrites' | 'defaultTimeCount'>;
+
+export function planTableImport(parsed: ParsedImport, context: PlanContext): ImportPlan {
+  const { doses, weights, checkIns, rowErrors } = rejectFutureRows(parsed, context);
+  const plans = [
+    planDoses(doses, context),
+    planWeights(weights, context),
+    planCheckIns(checkIns, context),
+  ];
+  return {
+    ...EMPTY_PLAN,
+    writes: plans.flatMap((plan) => plan.writes),
+    duplicateWrites: plans.flatMap((plan) => plan.duplicateWrites),
+    defaultTimeCount: sumBy(plans, (plan) => plan.defaultTimeCount),
+    truncatedNoteCount: [...doses, ...checkIns].filter(({ note }) => truncateNote(note) !== note)
+      .length,
+    rowErrors,
+  };
+}
+
+/** A spreadsheet often lists planned doses, which must not count as taken. */
+function rejectFutureRows(parsed: ParsedImport, { clock }: PlanContext): ParsedImport {
+  const latestAt = clock.now + MAX_FUTURE_ENTRY_MS;
+  const today = getToday(clock);
+  const futureLines = new Set<number>();
+  function selectPastRows<Row extends { line: number }>(
+    rows: Row[],
+    isFuture: (row: Row) => boolean,
+  ): Row[] {
+    rows.filter(isFuture).forEach(({ line }) => futureLines.add(line));
+    return rows.filter((row) => !isFuture(row));
+  }
+
+  const doses = selectPastRows(parsed.doses, ({ takenAt }) => takenAt > latestAt);
+  const weights = selectPastRows(parsed.weights, ({ measuredAt }) => measuredAt > latestAt);
+  const checkIns = selectPastRows(parsed.checkIns, ({ date }) => date > today);
+  const futureErrors = [...futureLines].map((line): RowError => ({
+    line,
+    code: 'futureDate',
+    value: '',
+  }));
+  const rowErrors = sortBy([...parsed.rowErrors, ...futureErrors], ({ line }) => line);
+  return { ...parsed, doses, weights, checkIns, rowErrors };
+}
+
+function planDoses(doses: readonly ImportedDose[], context: PlanContext): EntityPlan {
+  const { diary, clock, createId } = context;
+  const { newCompounds, getCompoundId } = createCompoundResolver(context);
+  const logs = doses.map((dose): DoseLog => ({
+    id: createId(),
+    compoundId: dose.compoundId ?? getCompoundId(dose.compoundName),
+    protocolCompoundId: null,
+    stageId: null,
+    scheduledDoseId: null,
+    isExtra: dose.isExtra,
+    isLinkManual: false,
+    amount: dose.amount,
+    unit: dose.unit,
+    equivalentMg: dose.equivalentMg,
+    takenAt: dose.takenAt,
+    utcOffsetMinutes: dose.utcOffsetMinutes,
+    site: dose.site,
+    siteZone: dose.siteZone,
+    supplyId: null,
+    note: truncateNote(dose.note),
+  }));
+  const duplicates = findDuplicateLogs(logs, diary, clock);
+  const newLogs = linkLogs(
+    logs.filter((log) => !duplicates.has(log)),
+    diary,
+    clock,
+  );
+  return {
+    writes: [
+      ...newCompounds.map((compound) => createUpsert('compound', compound)),
+      ...newLogs.map((log) => createUpsert('doseLog', log)),
+    ],
+    // As an extra dose, a duplicate cannot take the next scheduled dose and cancel its reminder.
+    duplicateWrites: [...duplicates].map((log) =>
+      createUpsert('doseLog', { ...log, isExtra: true }),
+    ),
+    defaultTimeCount: logs.filter((log, index) => !doses[index]?.hasTime && !duplicates.has(log))
+      .length,
+  };
+}
+
+/** Resolves a name outside the catalog to the user's compound, which it creates on first use. */
+function createCompoundResolver({ diary, createId }: PlanContext): {
+  newCompounds: Compound[];
+  getCompoundId: (name: string) => string;
+} {
+  const idsByName = new Map(
+    diary.compound.map(({ id, name }) => [normalizeCompoundName(name), id]),
+  );
+  const newCompounds: Compound[] = [];
+  function getCompoundId(name: string): string {
+    const existingId = idsByName.get(normalizeCompoundName(name));
+    if (existingId !== undefined) return existingId;
+    const id = createId();
+    idsByName.set(normalizeCompoundName(name), id);
+    newCompounds.push({
+      id,
+      name,
+      externalId: null,
+      halfLifeHours: null,
+      halfLifeSource: null,
+      userDefined: true,
+    });
+    return id;
+  }
+  return { newCompounds, getCompoundId };
+}
+
+function planWeights(
+  weights: readonly ImportedWeight[],
+  { diary, createId }: PlanContext,
+): EntityPlan {
+  const entries = weights.map(({ valueKg, measuredAt, utcOffsetMinutes }): WeightEntry => ({
+    id: createId(),
+    valueKg,
+    measuredAt,
+    utcOffsetMinutes,
+  }));
+  const duplicates = findDuplicateWeights(entries, diary.weightEntry);
+  const isNew = (entry: WeightEntry): boolean => !duplicates.has(entry);
+  return {
+    writes: entries.filter(isNew).map((entry) => createUpsert('weightEntry', entry)),
+    duplicateWrites: [...duplicates].map((entry) => createUpsert('weightEntry', entry)),
+    defaultTimeCount: entries.filter((entry, index) => !weights[index]?.hasTime && isNew(entry))
+      .length,
+  };
+}
+
+function planCheckIns(checkIns: readonly ImportedCheckIn[], { diary }: PlanContext): EntityPlan {
+  const existingById = indexById(diary.checkIn);
+  const plan: EntityPlan = { writes: [], duplicateWrites: [], defaultTimeCount: 0 };
+  for (const { line, ...values } of checkIns) {
+    const checkIn = { ...values, id: values.date, note: truncateNote(values.note) };
+    const existing = existingById.get(checkIn.id);
+    if (existing)
+      plan.duplicateWrites.push(createUpsert('checkIn', extendCheckIn(existing, checkIn)));
+    else plan.writes.push(createUpsert('checkIn', checkIn));
+  }
+  return plan;
+}
+
+/** A date has one check-in, so an imported duplicate adds to the existing one and replaces nothing. */
+function extendCheckIn(existing: CheckIn, imported: CheckIn): CheckIn {
+  const sideEffects = [...new Set([...existing.sideEffects, ...imported.sideEffects])];
+  const note = joinNotes([existing.note, imported.note]);
+  const isNoteAppended =
+    !existing.note.includes(imported.note) && note.length <= LIMITS.noteLength.max;
+  return {
+    ...existing,
+    mood: existing.mood ?? imported.mood,
+    energy: existing.energy ?? imported.energy,
+    appetite: existing.appetite ?? imported.appetite,
+    sideEffects: sideEffects.slice(0, LIMITS.sideEffectCount.max),
+    note: isNoteAppended ? note : existing.note,
+  };
+}
+
+function truncateNote(note: string): string {
+  const { max } = LIMITS.noteLength;
+  // A trailing high surrogate is half of a character.
+  return note.length <= max ? note : `${note.slice(0, max - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}

@@ -1,0 +1,63 @@
+import { groupBy } from '../../collections';
+import { unescapeFormula } from '../../export';
+import { parseCompoundCell, parseCompoundName, type CompoundCell } from '../cells/compoundCell';
+import { parseDateCell, type DateCell } from '../cells/dateCell';
+import { parseQuantityCell, parseWeightCell, type QuantityCell } from '../cells/quantityCell';
+import { parseSiteCell, type SiteCell } from '../cells/siteCell';
+import { isBlank, memoizeParser } from '../cells/text';
+import { parseTimeCell, type TimeCell } from '../cells/timeCell';
+import { findFlag, findTakenStatus } from '../vocabulary/flags';
+import type { ColumnRole } from '../vocabulary/headers';
+import type { Column } from './columns';
+import type { Cell } from './drafts';
+
+type CellParser<Value> = (text: string) => Cell<Value>;
+
+/** Access to the cells of one table by role, with parsers that cache their results for that table. */
+export interface CellReader {
+  listColumns: (role: ColumnRole) => readonly Column[];
+  /** Joins the cells of `role` that are not blank. The result is not trimmed. */
+  readText: (cells: readonly string[], role: ColumnRole, separator?: string) => string;
+  /** Splits a cell that the doses of one day share. */
+  splitByDose: (text: string) => string[];
+  parseDate: CellParser<DateCell>;
+  parseTime: CellParser<TimeCell>;
+  parseCompound: CellParser<CompoundCell>;
+  parseQuantity: CellParser<QuantityCell>;
+  parseWeight: CellParser<QuantityCell>;
+  parseStatus: CellParser<'taken' | 'untaken'>;
+  parseFlag: CellParser<'yes' | 'no'>;
+  parseSite: (text: string) => SiteCell;
+}
+
+/** In Halflight's own export a row is one dose, and a compound cell is exactly a name. */
+export function createCellReader(columns: readonly Column[], isOwnExport: boolean): CellReader {
+  const columnsByRole = groupBy(columns, (column) => column.role);
+  return {
+    listColumns: (role) => columnsByRole.get(role) ?? [],
+    readText(cells, role, separator = '\n') {
+      const texts = columnsByRole.get(role)?.map(({ index }) => cells[index] ?? '');
+      return (
+        texts
+          ?.filter((text) => !isBlank(text))
+          .map(unescapeFormula)
+          .join(separator) ?? ''
+      );
+    },
+    splitByDose: (text) => (isOwnExport ? [text] : text.split(/[\n|]/)),
+    parseDate: createCellParser(parseDateCell),
+    parseTime: createCellParser(parseTimeCell),
+    parseCompound: createCellParser(isOwnExport ? parseCompoundName : parseCompoundCell),
+    parseQuantity: createCellParser(parseQuantityCell),
+    parseWeight: createCellParser(parseWeightCell),
+    parseStatus: createCellParser(findTakenStatus),
+    parseFlag: createCellParser(findFlag),
+    parseSite: memoizeParser((text) => parseSiteCell(text.trim())),
+  };
+}
+
+function createCellParser<Value>(parse: (text: string) => Value | null): CellParser<Value> {
+  return memoizeParser((text) =>
+    isBlank(text) ? { text: '', value: null } : { text: text.trim(), value: parse(text) },
+  );
+}
