@@ -29,7 +29,7 @@ function createDateOptions(
   };
 }
 
-function IosPicker({
+export function IosPicker({
   label,
   locale,
   timeZone,
@@ -50,7 +50,7 @@ function IosPicker({
   );
 }
 
-async function openAndroidDialog(
+export async function openAndroidDialog(
   request: DateTimeRequest,
   settings: RegionalSettings,
 ): Promise<LocalDateTime | null> {
