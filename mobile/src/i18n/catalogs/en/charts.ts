@@ -1,1 +1,4 @@
-export const charts = {} as const;
+export const charts = {
+  now: 'Now',
+  adjustHint: 'Adjust to hear earlier or later values.',
+} as const;

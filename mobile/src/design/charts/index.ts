@@ -1,0 +1,5 @@
+export type { ChartBand } from './ChartBands';
+export type { ChartPoint, TimeDomain } from './chartGeometry';
+export type { ChartSeries } from './ChartSeriesLayer';
+export { Sparkline } from './Sparkline';
+export { TimeChart } from './TimeChart';
