@@ -1,0 +1,8 @@
+export {
+  isAbdomenSite,
+  isRecentUse,
+  listLastUses,
+  RECENT_SITE_DAYS,
+  type SiteSelection,
+  type SiteUse,
+} from './siteUses';
