@@ -1,6 +1,11 @@
 import { canChangeStartDate, generateScheduledDoses } from '@halflight/core/schedule';
 import { MS_PER_HOUR } from '@halflight/core/time';
-import { buildDiary, buildPlan, convertToWrites, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
+import {
+  buildDiary,
+  buildPlan,
+  convertToWrites,
+  type DiaryRecords,
+} from '@halflight/dev/testing/diaryBuilders';
 import { createTestStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog, buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
@@ -34,12 +39,17 @@ const quarterlyPlan = buildPlan({ stages: [buildStage({ intervalDays: 90 })] });
 const firstDoseId = `${quarterlyPlan.protocolCompound[0].id}:2027-01-04:0`;
 
 describe('scheduleRepository', () => {
-  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('returns the same doses as the whole diary in %s', async (timeZone) => {
-    const database = await createDatabase(importedDiary);
-    const clock = { ...CLOCK, timeZone };
+  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    'returns the same doses as the whole diary in %s',
+    async (timeZone) => {
+      const database = await createDatabase(importedDiary);
+      const clock = { ...CLOCK, timeZone };
 
-    expect(listScheduledDoses(database, RANGE, clock)).toEqual(generateScheduledDoses(importedDiary, RANGE, clock));
-  });
+      expect(listScheduledDoses(database, RANGE, clock)).toEqual(
+        generateScheduledDoses(importedDiary, RANGE, clock),
+      );
+    },
+  );
 
   it('reads only the logs near the range', async () => {
     const database = await createDatabase(importedDiary);
@@ -57,16 +67,28 @@ describe('scheduleRepository', () => {
   it.each([
     { name: 'no record', records: {}, expectedCount: 1 },
     { name: 'an unlinked log', records: { doseLog: [buildDoseLog()] }, expectedCount: 0 },
-    { name: 'a skip', records: { doseSkip: [{ id: firstDoseId, skippedAt: 1 }] }, expectedCount: 0 },
-  ])('has $expectedCount missed doses when an old latest dose has $name', async ({ records, expectedCount }) => {
-    const database = await createDatabase({ ...quarterlyPlan, ...records });
+    {
+      name: 'a skip',
+      records: { doseSkip: [{ id: firstDoseId, skippedAt: 1 }] },
+      expectedCount: 0,
+    },
+  ])(
+    'has $expectedCount missed doses when an old latest dose has $name',
+    async ({ records, expectedCount }) => {
+      const database = await createDatabase({ ...quarterlyPlan, ...records });
 
-    expect(getDoseAgenda(database, CLOCK).missedDoses).toHaveLength(expectedCount);
-  });
+      expect(getDoseAgenda(database, CLOCK).missedDoses).toHaveLength(expectedCount);
+    },
+  );
 
   it('proposes an old missed dose as taken late', async () => {
     const database = await createDatabase(quarterlyPlan);
-    const request = { compoundId: 'semaglutide', takenAt: CLOCK.now, openedDoseId: null, editedLog: null };
+    const request = {
+      compoundId: 'semaglutide',
+      takenAt: CLOCK.now,
+      openedDoseId: null,
+      editedLog: null,
+    };
 
     expect(getLinkProposal(database, request, CLOCK).lateDose?.id).toBe(firstDoseId);
   });
@@ -75,7 +97,11 @@ describe('scheduleRepository', () => {
     const plan = buildPlan();
     const protocolCompound = { ...plan.protocolCompound[0], createdAt: CLOCK.now };
     const log = buildDoseLog({ scheduledDoseId: `${protocolCompound.id}:2027-01-04:0` });
-    const database = await createDatabase({ ...plan, protocolCompound: [protocolCompound], doseLog: [log] });
+    const database = await createDatabase({
+      ...plan,
+      protocolCompound: [protocolCompound],
+      doseLog: [log],
+    });
 
     const records = readCurrentScheduleRecords(database, CLOCK);
 

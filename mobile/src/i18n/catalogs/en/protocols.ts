@@ -1,1 +1,117 @@
-export const protocols = {} as const;
+export const protocols = {
+  list: {
+    title: 'Protocols',
+    new: 'New',
+    newLabel: 'New protocol',
+    inactiveTitle: 'Paused and ended',
+    pausedSince: 'Paused on {{date}}',
+    endedOn: 'Ended on {{date}}',
+    compoundCount_one: '{{count}} compound',
+    compoundCount_other: '{{count}} compounds',
+  },
+  status: { active: 'Active', paused: 'Paused', ended: 'Ended', complete: 'Complete' },
+  detail: {
+    edit: 'Edit protocol',
+    reminderOff: 'Reminder off',
+    reminderAtTime: 'Reminder at dose time',
+    reminderBefore: 'Reminder {{duration}} before',
+    stageLabel: 'Stage {{number}}',
+    finishedStageLabel: 'Stage {{number}}, finished',
+    repeats: 'Repeats after the last stage',
+    nextDoses_one: 'Next dose',
+    nextDoses_other: 'Next {{count}} doses',
+    doses: 'Doses',
+    history: 'History',
+    stageStarts: 'Stage {{number}} starts',
+  },
+  empty: {
+    paused: {
+      title: 'No doses while paused',
+      message:
+        'Reminders are off and nothing counts as missed. When you resume, your stages continue where they stopped.',
+    },
+    ended: {
+      title: 'This protocol has ended',
+      message: 'Its past doses stay in your calendar and history.',
+    },
+    active: {
+      title: 'This plan is complete',
+      message: 'Its last stage has no more doses. If your plan continues, edit it and add a stage.',
+    },
+  },
+  doseActions: {
+    log: 'Log dose',
+    skip: 'Skip dose',
+    skipped: 'Dose skipped',
+    move: 'Move this and later doses',
+    changeAmount: 'Change amount from this dose',
+  },
+  pause: { action: 'Pause', done: 'Protocol paused' },
+  resume: {
+    action: 'Resume',
+    title: 'Resume this protocol?',
+    message:
+      'Your stages continue where they stopped, with the amounts you entered. Check that this is still your plan.',
+    confirm: 'Resume protocol',
+    done: 'Protocol resumed',
+  },
+  end: {
+    action: 'End',
+    title: 'End this protocol?',
+    message:
+      'Its doses and reminders stop for good, and it cannot be resumed. Past doses stay in your calendar and history.',
+    confirm: 'End protocol',
+    done: 'Protocol ended',
+  },
+  delete: {
+    title: 'Delete this protocol?',
+    message:
+      'Its schedule, reminders, and missed and skipped doses are removed. The doses you logged stay in your history.',
+    confirm: 'Delete protocol',
+    done: 'Protocol deleted',
+  },
+  move: {
+    title: 'Move dose',
+    dueOn: 'Planned for {{dateTime}}',
+    newDate: 'New date',
+    hint: 'All later doses and stages move by the same number of days.',
+    dateRequired: 'Choose a different date.',
+    dateRange: 'Choose a date from {{startDate}} to {{endDate}}.',
+    submit: 'Move doses',
+    done: 'Doses moved',
+    unavailableTitle: 'This dose cannot be moved',
+    unavailableMessage:
+      'You can move the next open dose of a schedule that repeats every few days, if it is the first of its day. For other changes, edit the protocol.',
+  },
+  changeAmount: {
+    title: 'Change amount',
+    current: '{{amount}} planned for {{date}}',
+    newAmount: 'New amount',
+    hint: 'Applies to this dose and the rest of its stage. Earlier doses stay as they are.',
+    repeatingHint:
+      'Applies to this stage from this dose on, in later cycles too. Earlier doses stay as they are.',
+    muchHigher: 'This is at least 5 times your planned {{amount}}. Check the number and the unit.',
+    muchLower: 'This is a fifth or less of your planned {{amount}}. Check the number and the unit.',
+    submit: 'Save amount',
+    done: 'Amount changed',
+    unavailableTitle: 'The amount cannot change from this dose',
+    unavailableMessage: 'Choose your next open dose, or edit the stages of the protocol.',
+  },
+  openProtocol: 'Open protocol',
+  previewTitle: 'After this change',
+  conflict: {
+    title: 'Which {{compound}} schedule is right?',
+    message:
+      '“{{protocol}}” was changed on more than one device. No amount is filled in until you choose.',
+    version: 'Saved {{dateTime}}',
+    removed: 'Removed from the protocol',
+    review: 'Continue',
+    choiceRequired: 'Choose a schedule.',
+    confirmTitle: 'Use this schedule?',
+    confirm: 'Use this schedule',
+    done: 'Schedule confirmed',
+    blockedTitle: 'Choose a schedule first',
+    blockedMessage:
+      'This protocol was changed on more than one device. Choose which schedule is right before you change it again.',
+  },
+} as const;

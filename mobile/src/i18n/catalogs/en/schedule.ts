@@ -1,1 +1,32 @@
-export const schedule = {} as const;
+export const schedule = {
+  stage: {
+    daily: '{{amount}} every day',
+    interval_one: '{{amount}} every {{count}} day',
+    interval_other: '{{amount}} every {{count}} days',
+    weekdays: '{{amount}} on {{weekdays}}',
+    timesPerDay_one: '{{schedule}}, {{count}} time a day',
+    timesPerDay_other: '{{schedule}}, {{count}} times a day',
+    amountWithEquivalent: '{{amount}} ({{equivalent}})',
+    rest: 'Then {{duration}} of rest',
+    from: 'From {{date}}',
+  },
+  progress: {
+    notStarted: 'Starts {{date}}',
+    complete: 'Plan complete',
+    cycle: 'Cycle {{number}}',
+    stage: 'Stage {{number}} of {{total}}',
+    week: 'week {{number}} of {{total}}',
+    ongoingWeek: 'week {{number}}',
+    onlyStageWeek: 'Week {{number}} of {{total}}',
+    onlyStageOngoing: 'Week {{number}} · ongoing',
+    restWeek: 'rest week {{number}} of {{total}}',
+  },
+  amountUncertain: 'Amount to confirm',
+  preview: {
+    noDoses: 'No further doses.',
+    sameDay: 'The next dose is on the same day as your last logged dose.',
+    daysSinceLast_one: 'The next dose is {{count}} day after your last logged dose ({{date}}).',
+    daysSinceLast_other: 'The next dose is {{count}} days after your last logged dose ({{date}}).',
+    noLog: 'You have not logged a dose of this compound yet.',
+  },
+} as const;

@@ -1,0 +1,70 @@
+import type { ScheduledDose } from '@halflight/core/schedule';
+import type { LocalDate } from '@halflight/core/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, createThemedStyles, ListRow, radii, spacing, Text } from '../../design';
+import { useFormatters } from '../../runtime';
+import { useScheduleFormatters } from './useScheduleFormatters';
+
+interface UpcomingDoseRowProps {
+  dose: ScheduledDose;
+  /** Shown before the amount in a list of several compounds. */
+  compoundName?: string;
+  badgeLabel?: string;
+  onPress?: () => void;
+}
+
+export function UpcomingDoseRow({
+  dose,
+  compoundName,
+  badgeLabel,
+  onPress,
+}: UpcomingDoseRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const { formatDoseAmount } = useScheduleFormatters();
+  const title = [compoundName, formatDoseAmount(dose)]
+    .filter(Boolean)
+    .join(dose.hasConflict ? ' · ' : ' ');
+  const time = formatTime(dose.time);
+
+  return (
+    <ListRow
+      leading={<DateTile date={dose.date} />}
+      title={title}
+      description={t('dayAndTime', { day: formatDate(dose.date, 'weekday'), time })}
+      trailing={badgeLabel && <Badge label={badgeLabel} tone="accent" />}
+      accessibilityLabel={[title, formatDate(dose.date, 'long'), time, badgeLabel]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+    />
+  );
+}
+
+function DateTile({ date }: { date: LocalDate }): ReactNode {
+  const styles = useStyles();
+  const { formatCount, formatDate } = useFormatters();
+  return (
+    <View accessible role="img" aria-label={formatDate(date)} style={styles.tile}>
+      <Text variant="micro" color="secondary">
+        {formatDate(date, 'month')}
+      </Text>
+      <Text variant="cardTitle" style={styles.dayOfMonth}>
+        {formatCount(Number(date.slice(-2)))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    minWidth: 46,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.inset,
+  },
+  dayOfMonth: { marginTop: -2 },
+}));
