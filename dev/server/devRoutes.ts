@@ -7,8 +7,10 @@ import {
 } from '@halflight/server/entitlement/entitlementRepository';
 import type { App } from '@halflight/server/http/app';
 import * as z from 'zod';
+import { TEST_ACCOUNTS } from '../testAccounts';
 import { getBillingPeriodEnd } from './billingPeriod';
 import { signIdToken } from './idTokenIssuer';
+import { seedTestAccount } from './seedTestAccount';
 
 const idTokenRequestSchema = z.object({
   /** As in a Google token, at most 255 ASCII characters. */
@@ -33,8 +35,10 @@ export function registerDevRoutes(app: App): void {
       schema: { body: idTokenRequestSchema, response: { 200: z.object({ idToken: z.string() }) } },
     },
     async (request) => {
-      const { subject } = request.body;
+      const { subject, timeZone } = request.body;
       const now = app.getNow();
+      const account = TEST_ACCOUNTS.find((testAccount) => testAccount.subject === subject);
+      if (account?.hasSampleData) await seedTestAccount(app.database, account, { now, timeZone });
       return { idToken: await signIdToken({ sub: subject }, now) };
     },
   );

@@ -6,6 +6,8 @@ import { createServerClient, type ServerClient } from './serverClient';
 
 const DEV_SERVER_ARGUMENTS = ['--import', 'tsx', join(import.meta.dirname, '../server/main.ts')];
 const LISTENING_PATTERN = /listening at (http:\/\/[\d.]+:\d+)/;
+/** A developer's model provider must not receive a test's requests. */
+const UNSET_COACH_VARIABLES = { COACH_BASE_URL: '', COACH_MODEL: '', COACH_API_KEY: '' };
 
 export interface ServerProcessOptions {
   databaseUrl: string;
@@ -31,13 +33,10 @@ export async function spawnServer({
   nodeArguments = DEV_SERVER_ARGUMENTS,
   environment,
 }: ServerProcessOptions): Promise<ServerProcess> {
-  // A developer's model provider must not receive a test's requests.
-  const inheritedVariables = Object.entries(process.env).filter(
-    ([name]) => !name.startsWith('COACH_'),
-  );
   const child = spawn(process.execPath, nodeArguments, {
     env: {
-      ...Object.fromEntries(inheritedVariables),
+      ...process.env,
+      ...UNSET_COACH_VARIABLES,
       DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',
       PORT: String(port),
