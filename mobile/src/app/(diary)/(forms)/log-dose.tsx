@@ -1,0 +1,1 @@
+export { LogDoseScreen as default } from '../../../features/doseLog/LogDoseScreen';

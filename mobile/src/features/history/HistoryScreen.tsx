@@ -1,0 +1,122 @@
+import { idSchema } from '@halflight/core/records';
+import type { LocalDate } from '@halflight/core/time';
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Plus from 'lucide-react-native/icons/plus';
+import Syringe from 'lucide-react-native/icons/syringe';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Column,
+  IconButton,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  spacing,
+  StackScreen,
+  StatusCard,
+} from '../../design';
+import { useFormatters } from '../../runtime';
+import { DoseLogRow } from '../doseLog/DoseLogRow';
+import { CardSegment } from './CardSegment';
+import { HistoryFilters } from './HistoryFilters';
+import type { HistoryItem } from './historyItems';
+import type { HistoryFilter } from './historyPage';
+import { useHistoryQuery } from './useHistoryQuery';
+
+const NO_FILTER: HistoryFilter = { compoundId: null, protocolId: null };
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation(['history', 'doseLog', 'sites']);
+  const insets = useSafeAreaInsets();
+  const protocolId = idSchema.safeParse(useLocalSearchParams().protocolId).data ?? null;
+  const [filter, setFilter] = useState({ ...NO_FILTER, protocolId });
+  const { items, loadNextPage } = useHistoryQuery(filter);
+
+  const isFiltered = filter.compoundId !== null || filter.protocolId !== null;
+  const logDoseAction = { label: t('doseLog:title'), onPress: () => router.push('/log-dose') };
+
+  if (items.length === 0 && !isFiltered) {
+    return (
+      <StackScreen title={t('title')}>
+        <StatusCard
+          icon={Syringe}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={logDoseAction}
+        />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('title')}
+      isScrollable={false}
+      headerAction={<IconButton icon={Plus} {...logDoseAction} />}
+    >
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        // FlashList holds the scroll position by default, which would hide a new first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: insets.bottom + spacing.xl,
+        }}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.header}>
+            <ListCard>
+              <ListRow
+                icon={PersonStanding}
+                title={t('sites:map.title')}
+                description={t('sites:map.description')}
+                onPress={() => router.push('/sites')}
+              />
+            </ListCard>
+            <HistoryFilters filter={filter} onChange={setFilter} />
+            {items.length === 0 && (
+              <StatusCard
+                icon={Syringe}
+                tone="neutral"
+                title={t('emptyTitle')}
+                message={t('emptyFilterMessage')}
+                secondaryAction={{ label: t('filters.clear'), onPress: () => setFilter(NO_FILTER) }}
+              />
+            )}
+          </Column>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+function renderItem({ item }: { item: HistoryItem }): ReactElement {
+  if (item.type === 'month') return <MonthHeader startDate={item.startDate} />;
+  return (
+    <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+      <DoseLogRow log={item.log} isPossibleDuplicate={item.isPossibleDuplicate} />
+    </CardSegment>
+  );
+}
+
+function MonthHeader({ startDate }: { startDate: LocalDate }): ReactNode {
+  const { formatDate } = useFormatters();
+  return (
+    <Column style={styles.month}>
+      <SectionHeader title={formatDate(startDate, 'monthYear')} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+  month: { paddingVertical: spacing.md },
+});
