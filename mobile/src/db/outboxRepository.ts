@@ -22,6 +22,11 @@ export function countOutboxEntries(database: Database): OutboxCounts {
   return counts ?? { totalCount: 0, failedCount: 0 };
 }
 
+export function hasFailureMessage(database: Database, failureMessage: string): boolean {
+  const condition = eq(outbox.failureMessage, failureMessage);
+  return database.select().from(outbox).where(condition).limit(1).get() !== undefined;
+}
+
 export function listPendingChanges(database: Database, limit: number): Change[] {
   return listChanges(database, isNull(outbox.failureMessage), limit);
 }
@@ -45,6 +50,10 @@ export function setFailureMessage(
   failureMessage: string | null,
 ): void {
   database.update(outbox).set({ failureMessage }).where(matchVersions(versions)).run();
+}
+
+export function clearFailureMessages(database: Database): void {
+  database.update(outbox).set({ failureMessage: null }).run();
 }
 
 /** Adds a pending entry for every record and tombstone that has no entry. */

@@ -1,16 +1,23 @@
 import type { LocalStore } from '../db/localStore';
 import {
+  clearFailureMessages,
   deleteUnsyncedVersion,
   setFailureMessage,
   type RecordVersion,
 } from '../db/outboxRepository';
 import { updateSyncCheckpoint } from './syncCheckpoint';
 
-// Both commits have the origin "user", so that a started sync engine syncs after them.
+// These commits have the origin "user", so that a started sync engine syncs after them.
 
 export function retryFailedChange({ database, commit }: LocalStore, version: RecordVersion): void {
   commit({ origin: 'user', tableNames: ['outbox'] }, () => {
     setFailureMessage(database, [version], null);
+  });
+}
+
+export function retryAllFailedChanges({ database, commit }: LocalStore): void {
+  commit({ origin: 'user', tableNames: ['outbox'] }, () => {
+    clearFailureMessages(database);
   });
 }
 

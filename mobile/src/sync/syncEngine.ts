@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/apiClient';
 import { HttpError, NetworkError } from '../api/apiErrors';
 import type { LocalStore } from '../db/localStore';
+import { isStorageFullError } from '../db/storageErrors';
 import type { AppLifecycle } from '../services/appLifecycle';
 import type { Connectivity } from '../services/connectivity';
 import { coalesceCalls } from './coalesceCalls';
@@ -12,8 +13,9 @@ import { createRetryScheduler } from './retryScheduler';
 import type { SessionState } from './sessionStorage';
 import { readSyncCheckpoint, updateSyncCheckpoint } from './syncCheckpoint';
 
-/** "unexpected" covers local faults, such as a full disk, and a malformed response. */
-export type SyncFailure = 'offline' | 'serverUnavailable' | 'updateRequired' | 'unexpected';
+/** "unexpected" covers a malformed response and local faults, such as an unavailable secure store. */
+export type SyncFailure =
+  'offline' | 'serverUnavailable' | 'updateRequired' | 'storageFull' | 'unexpected';
 
 export interface SyncState {
   isSyncing: boolean;
@@ -126,5 +128,5 @@ function readInitialState({ database }: LocalStore): SyncState {
 function classifyError(error: unknown): SyncFailure {
   if (error instanceof UnsupportedRecordError) return 'updateRequired';
   if (error instanceof NetworkError || error instanceof HttpError) return 'serverUnavailable';
-  return 'unexpected';
+  return isStorageFullError(error) ? 'storageFull' : 'unexpected';
 }

@@ -1,1 +1,105 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  status: {
+    upToDate: {
+      title: 'Up to date',
+      message: 'Your diary is saved to your account. Sign in on another device to see it there.',
+    },
+    syncing: {
+      title: 'Syncing',
+      message: 'You can keep using your diary while it is being saved to your account.',
+    },
+    changesFailed: {
+      title: 'Needs your attention',
+      message: 'The server did not accept everything. The rest of your diary syncs as usual.',
+    },
+    offline: {
+      title: 'Offline',
+      message: 'What you log is kept on this phone. Sync continues when you are back online.',
+    },
+    serverUnavailable: {
+      title: 'Server not reachable',
+      message: 'What you log is kept on this phone. Halflight will keep trying.',
+    },
+    updateRequired: {
+      title: 'Update Halflight to sync',
+      message:
+        'Your diary has entries from a newer version of the app. Until you update, what you log stays on this phone, and changes from your other devices do not appear here.',
+    },
+    storageFull: {
+      title: 'Your phone is out of space',
+      message: 'Changes from your other devices cannot be saved here until you free up some space.',
+    },
+    unexpected: {
+      title: 'Sync did not finish',
+      message: 'What you log is kept on this phone. Halflight will keep trying.',
+    },
+  },
+  lastSynced: 'Last synced',
+  neverSynced: 'Not yet',
+  waitingChanges: 'Changes waiting',
+  noWaitingChanges: 'None',
+  syncNow: 'Sync now',
+  firstPull: {
+    title: 'Getting your diary',
+    starting: 'Looking for entries in your account.',
+    progress_one: '{{formattedCount}} entry so far',
+    progress_other: '{{formattedCount}} entries so far',
+    interruptedTitle: 'Your diary is not here yet',
+    offline: 'This phone is offline. The download continues when you reconnect.',
+    failed:
+      'The download did not finish. Your account is unchanged, and Halflight will keep trying.',
+    logDose: 'Log dose',
+  },
+  failed: {
+    bannerTitle_one: '{{formattedCount}} change did not sync',
+    bannerTitle_other: '{{formattedCount}} changes did not sync',
+    bannerMessage_one: 'It is saved on this phone only.',
+    bannerMessage_other: 'They are saved on this phone only.',
+    review: 'Review',
+    title: 'Only on this phone',
+    accountFull:
+      'Your account has reached its limit of {{limit}} entries. Delete some that you no longer need, then retry.',
+    hidden_one: '{{formattedCount}} more change did not sync.',
+    hidden_other: '{{formattedCount}} more changes did not sync.',
+    deleted: 'Deleted',
+    retry: 'Retry',
+    retryAll: 'Retry all',
+    discard: 'Discard',
+    editLabel: 'Edit {{name}}',
+    retryLabel: 'Retry {{name}}',
+    discardLabel: 'Discard {{name}}',
+    discardTitle: 'Discard this change?',
+    discardMessage:
+      'Your change to “{{name}}” is removed from this phone. If your account has an earlier version, it comes back with the next sync.',
+    discardConfirm: 'Discard change',
+  },
+  entities: {
+    setting: 'Setting',
+    compound: 'Compound',
+    protocol: 'Protocol',
+    protocolStatusChange: 'Protocol status',
+    protocolCompound: 'Compound in a protocol',
+    scheduleRevision: 'Schedule',
+    doseLog: 'Logged dose',
+    doseSkip: 'Skipped dose',
+    supply: 'Pen or vial',
+    weightEntry: 'Weight',
+    checkIn: 'Check-in',
+    workout: 'Workout',
+    coachMessage: 'Coach message',
+  },
+  settings: {
+    weightUnit: 'Weight unit',
+    locale: 'Language',
+    analyticsOn: 'Share usage counts',
+    heightCm: 'Height',
+    goalWeightKg: 'Goal weight',
+    reminderDetailsOn: 'Details in reminders',
+    reminderFollowUpOn: 'Follow-up reminder',
+    coachConsentedAt: 'Sharing with the Coach',
+    coachWindowDays: 'Period shared with the Coach',
+    coachNotesOn: 'Notes shared with the Coach',
+    coachContextChangedAt: 'Sharing with the Coach',
+  },
+} as const;

@@ -1,0 +1,65 @@
+import type { Change } from '@halflight/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, IconTile, Row, Text, useConfirmation } from '../../design';
+import { useAttemptWrite, useRuntime } from '../../runtime';
+import { discardFailedChange, retryFailedChange } from '../../sync/failedChanges';
+import { ENTITY_ICONS } from './entityIcons';
+import { useChangeDescription } from './useChangeDescription';
+
+export function FailedChangeCard({ change }: { change: Change }): ReactNode {
+  const { t } = useTranslation(['sync', 'common']);
+  const { store } = useRuntime();
+  const attemptWrite = useAttemptWrite();
+  const requestConfirmation = useConfirmation();
+  const { name, details, openEditor } = useChangeDescription(change);
+
+  async function confirmAndDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('failed.discardTitle'),
+      message: t('failed.discardMessage', { name }),
+      confirmLabel: t('failed.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) attemptWrite(() => discardFailedChange(store, change));
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={ENTITY_ICONS[change.entity]} tone="notice" />
+        <Column fill>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="secondary">
+            {details}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap="sm">
+        {openEditor && (
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('common:edit')}
+            accessibilityLabel={t('failed.editLabel', { name })}
+            onPress={openEditor}
+          />
+        )}
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('failed.retry')}
+          accessibilityLabel={t('failed.retryLabel', { name })}
+          onPress={() => attemptWrite(() => retryFailedChange(store, change))}
+        />
+        <Button
+          variant="destructive"
+          size="small"
+          label={t('failed.discard')}
+          accessibilityLabel={t('failed.discardLabel', { name })}
+          onPress={() => void confirmAndDiscard()}
+        />
+      </Row>
+    </Card>
+  );
+}
