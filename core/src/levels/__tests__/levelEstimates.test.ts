@@ -90,9 +90,9 @@ describe('projection', () => {
   });
 
   it('leaves scheduled doses out of the decay', () => {
-    const [estimate] = buildEstimates(FIRST_MONDAY, plan, buildLog(FIRST_MONDAY));
+    const [estimate] = buildEstimates('2027-01-05T12:00', plan, buildLog('2027-01-04T09:00'));
 
-    expect(findValue(estimate?.decayPoints, SECOND_MONDAY)).toBeCloseTo(0.5, 10);
+    expect(findValue(estimate?.decayPoints, '2027-01-11T09:00')).toBeCloseTo(0.5, 10);
   });
 
   it('gives 0.988 at 09:00 for a dose due at 08:00 and logged at 06:00', () => {
