@@ -1,3 +1,4 @@
+import { MIN_DISPLAYED_ESTIMATE } from '@halflight/core/levels';
 import {
   convertFromKg,
   getDecimalSeparator,
@@ -9,7 +10,6 @@ import type { TFunction } from 'i18next';
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
-const MIN_DISPLAYED_ESTIMATE = 0.001;
 /** A count that selects the general plural form in every supported language. */
 const PLURAL_COUNT = 2;
 
