@@ -15,11 +15,17 @@ import {
   UNCERTAINTY_LEVELS,
   workoutSchema,
 } from '../records';
+import { MS_PER_DAY, type Instant } from '../time';
 import { WEIGHT_UNITS } from '../units';
 
 export const MAX_COACH_QUESTION_LENGTH = 2000;
 export const MAX_COACH_HISTORY_COUNT = 10;
 export const COACH_DAILY_QUOTA = 50;
+
+/** Returns the next UTC midnight. */
+export function getCoachQuotaResetAt(now: Instant): Instant {
+  return (Math.floor(now / MS_PER_DAY) + 1) * MS_PER_DAY;
+}
 
 export const COACH_ERROR_CODES = {
   /** 403: the account has no active subscription. */

@@ -3,8 +3,9 @@ import {
   COACH_ERROR_CODES,
   coachRequestSchema,
   coachResponseSchema,
+  getCoachQuotaResetAt,
 } from '@halflight/core/api';
-import { convertToLocalDateAtOffset, MS_PER_DAY, MS_PER_SECOND } from '@halflight/core/time';
+import { convertToLocalDateAtOffset, MS_PER_SECOND } from '@halflight/core/time';
 import { requireSession } from '../auth/authentication';
 import { getEntitlement } from '../entitlement/entitlementRepository';
 import { ApiError } from '../http/apiError';
@@ -49,7 +50,7 @@ export function registerCoachRoutes(app: App, provider: CoachProvider | null): v
 
       const usageKey = { userId, utcDate: convertToLocalDateAtOffset(now, 0) };
       if (!(await reserveQuestion(app.database, usageKey))) {
-        const resetDelayMs = MS_PER_DAY - (now % MS_PER_DAY);
+        const resetDelayMs = getCoachQuotaResetAt(now) - now;
         void reply.header('Retry-After', Math.ceil(resetDelayMs / MS_PER_SECOND));
         const message = `The quota of ${COACH_DAILY_QUOTA} questions per UTC day is reached`;
         throw new ApiError(429, COACH_ERROR_CODES.quotaExceeded, message);

@@ -1,32 +1,22 @@
-import { createSettingWrite } from '@halflight/core/records';
 import { router } from 'expo-router';
+import Eraser from 'lucide-react-native/icons/eraser';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, useConfirmation } from '../../design';
-import { useSaveRecords, useSettingQuery } from '../../runtime';
+import { ListCard, ListRow } from '../../design';
+import { useSettingQuery } from '../../runtime';
+import { useConversationQuery } from '../coach/coachQueries';
+import { useCoachPrivacyActions } from '../coach/useCoachPrivacyActions';
 import { useEntitlement } from './useEntitlement';
 
+/** The Coach rows do not depend on Pro, so they stay available after a subscription ends. */
 export function ProSettingsCard(): ReactNode {
   const { t } = useTranslation(['paywall', 'coach']);
   const { entitlement } = useEntitlement();
   const hasConsent = useSettingQuery('coachConsentedAt') !== null;
-  const requestConfirmation = useConfirmation();
-  const saveRecords = useSaveRecords();
-
-  async function withdrawConsent(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('coach:withdraw.confirmTitle'),
-      message: t('coach:withdraw.confirmMessage'),
-      confirmLabel: t('coach:withdraw.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    saveRecords([createSettingWrite('coachConsentedAt', null)], {
-      message: t('coach:withdraw.done'),
-    });
-  }
+  const messageCount = useConversationQuery().messages.length;
+  const { clearConversation, withdrawConsent } = useCoachPrivacyActions();
 
   return (
     <ListCard>
@@ -41,7 +31,15 @@ export function ProSettingsCard(): ReactNode {
           icon={MessageCircleOff}
           title={t('coach:withdraw.title')}
           description={t('coach:withdraw.description')}
-          onPress={() => void withdrawConsent()}
+          onPress={withdrawConsent}
+        />
+      )}
+      {messageCount > 0 && (
+        <ListRow
+          icon={Eraser}
+          title={t('coach:clear.title')}
+          description={t('coach:clear.description', { count: messageCount })}
+          onPress={clearConversation}
         />
       )}
     </ListCard>

@@ -54,14 +54,15 @@ export const coach = {
     appetite: 'How has my appetite been?',
     doses: 'Did I miss any doses?',
   },
-  contextSummary_one: 'Last {{duration}} · {{count}} record',
-  contextSummary_other: 'Last {{duration}} · {{count}} records',
+  contextSummary_one: 'Last {{windowDays}} days · {{count}} record',
+  contextSummary_other: 'Last {{windowDays}} days · {{count}} records',
+  truncatedSummary: 'Last {{windowDays}} days · newest {{sentCount}} records',
   questionLabel: 'Ask about your records',
   questionTooLong: 'Shorten your question to {{maxLength}} characters or fewer.',
   send: 'Send',
   pending: 'Reading your records',
   showEarlier: 'Show earlier messages',
-  refusalTitle: 'One for your clinician',
+  refusalTitle: 'A question for your clinician',
   uncertainty: {
     low: 'Uncertainty: low',
     medium: 'Uncertainty: medium',
@@ -96,6 +97,10 @@ export const coach = {
       title: 'The Coach is not available',
       message: 'It has not been set up for this version of Halflight yet.',
     },
+    proRequired: {
+      title: 'The Coach needs Halflight Pro',
+      message: 'Your subscription is no longer active.',
+    },
     failed: {
       title: 'No answer this time',
       message: 'Your question is still here. Please try again.',
@@ -118,6 +123,7 @@ export const coach = {
   },
   records: {
     title: '{{name}}, {{date}}',
+    equivalent: 'Same as {{amount}}',
     missed: 'Missed dose',
     skipped: 'Skipped dose',
     weight: 'Weight',

@@ -1,0 +1,1 @@
+export { CoachContextScreen as default } from '../../features/coach/CoachContextScreen';

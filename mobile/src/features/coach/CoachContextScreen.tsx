@@ -1,0 +1,82 @@
+import { selectCoachHistory } from '@halflight/core/coach';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Banner,
+  Column,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  spacing,
+  StackScreen,
+} from '../../design';
+import { CardSegment } from '../history/CardSegment';
+import { useCoachContextQuery, useConversationQuery, type CoachContext } from './coachQueries';
+import { CoachRecordRow } from './CoachRecordRow';
+import { ContextOptionsCard } from './ContextOptionsCard';
+
+/** Sets and previews what the next question sends. */
+export function CoachContextScreen(): ReactNode {
+  const { t } = useTranslation('coach');
+  const insets = useSafeAreaInsets();
+  const context = useCoachContextQuery();
+  const { records } = context;
+
+  return (
+    <StackScreen title={t('context.title')} isScrollable={false}>
+      <FlashList
+        data={records}
+        keyExtractor={(record) => record.id}
+        ListHeaderComponent={<ContextHeader context={context} />}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>
+            <CoachRecordRow record={item} />
+          </CardSegment>
+        )}
+        // Holding the first row in place would move the options when the header changes height.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.xl }}
+      />
+    </StackScreen>
+  );
+}
+
+function ContextHeader({ context }: { context: CoachContext }): ReactNode {
+  const { t } = useTranslation('coach');
+  const history = selectCoachHistory(useConversationQuery());
+  const sentCount = context.records.length;
+  const totalCount = sentCount + context.omittedCount;
+
+  return (
+    <Column gap="md" style={styles.header}>
+      <ContextOptionsCard context={context} />
+      <Banner tone="accent" message={t('context.explanation')} />
+      {history.length > 0 && (
+        <>
+          <SectionHeader title={t('context.messages')} />
+          <ListCard>
+            {history.map(({ role, text }, index) => (
+              <ListRow key={index} title={t(`context.roles.${role}`)} description={text} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <SectionHeader title={t('context.records', { count: sentCount })} />
+      {sentCount < totalCount && (
+        <Banner
+          title={t('context.truncatedTitle', { sentCount, totalCount })}
+          message={t('context.truncatedMessage')}
+        />
+      )}
+      {sentCount === 0 && <Banner tone="neutral" message={t('empty.noRecords')} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,79 @@
+import type { CoachRecord } from '@halflight/core/api';
+import { convertToKg, getEffectiveQuantity } from '@halflight/core/units';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../runtime';
+import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
+import { useSiteLabel } from '../sites/useSiteLabel';
+import { useWorkoutTypeLabel } from '../workouts/useWorkoutTypeLabel';
+
+const RATING_SCALES = ['mood', 'energy', 'appetite'] as const;
+
+interface RecordLabels {
+  name: string;
+  details: (string | null)[];
+}
+
+/** Covers every field besides the id and the date, because the preview promises to be exact. */
+export function useRecordLabels(record: CoachRecord): RecordLabels {
+  const { t } = useTranslation('coach');
+  const { formatAmount, formatDuration, formatTime, formatWeight } = useFormatters();
+  const getSideEffectLabel = useSideEffectLabel();
+  const getSiteLabel = useSiteLabel();
+  const getWorkoutTypeLabel = useWorkoutTypeLabel();
+
+  function formatNote(note: string | null): string | null {
+    return note === null ? null : t('records.note', { note });
+  }
+
+  function formatDaysSinceDose(count: number | null): string | null {
+    if (count === null) return null;
+    return count === 0 ? t('records.doseDay') : t('records.daysSinceDose', { count });
+  }
+
+  switch (record.kind) {
+    case 'dose':
+      return {
+        name: record.compound,
+        details: [
+          formatAmount(record),
+          record.equivalentMg === null
+            ? null
+            : t('records.equivalent', { amount: formatAmount(getEffectiveQuantity(record)) }),
+          formatTime(record.time),
+          getSiteLabel({ site: record.site, siteZone: null }),
+          formatNote(record.note),
+        ],
+      };
+    case 'untakenDose':
+      return {
+        name: t(`records.${record.status}`),
+        details: [record.compound, formatTime(record.time)],
+      };
+    case 'weight':
+      return {
+        name: t('records.weight'),
+        details: [formatWeight(convertToKg(record.value, record.unit))],
+      };
+    case 'checkIn':
+      return {
+        name: t('records.checkIn'),
+        details: [
+          ...record.sideEffects.map(getSideEffectLabel),
+          formatDaysSinceDose(record.daysSinceDose),
+          ...RATING_SCALES.map((scale) => {
+            const rating = record[scale];
+            return rating === null ? null : t(`records.${scale}`, { rating });
+          }),
+          formatNote(record.note),
+        ],
+      };
+    case 'workout':
+      return {
+        name: getWorkoutTypeLabel(record.type),
+        details: [
+          formatDuration(record.minutes, 'minutes'),
+          record.sets === null ? null : t('records.sets', { count: record.sets }),
+        ],
+      };
+  }
+}
