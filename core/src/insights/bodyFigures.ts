@@ -1,9 +1,9 @@
 const CM_PER_METER = 100;
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
-/** Below half of the 0.1 lb that the app displays, and above any conversion error. */
-const GOAL_TOLERANCE_KG = 0.02;
+/** A smaller remainder would be displayed as 0 kg. */
+const GOAL_TOLERANCE_KG = 0.05;
 
 export interface GoalWeights {
   startKg: number;

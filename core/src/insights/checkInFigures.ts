@@ -30,6 +30,19 @@ export function calculateCheckInFigures(checkIns: readonly CheckIn[]): CheckInFi
   };
 }
 
+/** Returns the share of check-ins that list `sideEffect`, or any side effect when it is null. */
+export function calculateSideEffectShare(
+  { entryCount, sideEffectEntryCount, sideEffects }: CheckInFigures,
+  sideEffect: string | null,
+): Average | null {
+  if (entryCount === 0) return null;
+  const namedCount = sideEffects.find((entry) => entry.sideEffect === sideEffect)?.count ?? 0;
+  return {
+    value: (sideEffect === null ? sideEffectEntryCount : namedCount) / entryCount,
+    entryCount,
+  };
+}
+
 function countSideEffects(checkIns: readonly CheckIn[]): SideEffectCount[] {
   const occurrences = checkIns.flatMap(({ sideEffects }) => [...new Set(sideEffects)]);
   const counts = [...groupBy(occurrences, (sideEffect) => sideEffect)].map(

@@ -1,12 +1,22 @@
 export { calculateAdherence, roundRatio, type Adherence } from './adherence';
-export { calculateBmi, calculateGoalProgress, convertFromCm, convertToCm } from './bodyFigures';
+export {
+  calculateBmi,
+  calculateGoalProgress,
+  convertFromCm,
+  convertToCm,
+  INCHES_PER_FOOT,
+} from './bodyFigures';
 export {
   calculateInsights,
   type InsightRecords,
   type Insights,
   type StageSummary,
 } from './calculateInsights';
-export { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
+export {
+  calculateCheckInFigures,
+  calculateSideEffectShare,
+  type CheckInFigures,
+} from './checkInFigures';
 export { MAX_DAYS_SINCE_DOSE, type DaysSinceDoseGroup } from './daysSinceDose';
 export { LOG_MARGIN_DAYS } from './doseHistory';
 export { getPeriodRange, PERIODS, type Period } from './periods';

@@ -1,5 +1,7 @@
+export { BarChart, BarLabels } from './BarChart';
 export type { ChartBand } from './ChartBands';
 export type { ChartPoint, TimeDomain } from './chartGeometry';
 export type { ChartSeries } from './ChartSeriesLayer';
+export { ProgressRing } from './ProgressRing';
 export { Sparkline } from './Sparkline';
 export { TimeChart } from './TimeChart';

@@ -1,5 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EqualColumns, TabScreen } from '../../design';
+import { AddWeightCard } from '../weight/AddWeightCard';
+import { AddWorkoutCard } from '../workouts/AddWorkoutCard';
+import { CheckInCard } from './CheckInCard';
+import { DayButton } from './DayButton';
+import { RecordLinks } from './RecordLinks';
+import { useCheckInDate } from './useCheckInDate';
 
 export function CheckInScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('checkIn');
+  const { date, selectDate, setDraftDate } = useCheckInDate();
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+
+  return (
+    <TabScreen
+      title={t('title')}
+      headerAction={<DayButton date={date} onChange={selectDate} />}
+      submitCount={invalidSubmitCount}
+    >
+      <CheckInCard
+        key={date}
+        date={date}
+        onDraftDateChange={setDraftDate}
+        onInvalidSubmit={() => setInvalidSubmitCount((count) => count + 1)}
+      />
+      <EqualColumns gap="md">
+        <AddWeightCard />
+        <AddWorkoutCard />
+      </EqualColumns>
+      <RecordLinks />
+    </TabScreen>
+  );
 }

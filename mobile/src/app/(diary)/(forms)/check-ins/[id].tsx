@@ -1,0 +1,1 @@
+export { EditCheckInScreen as default } from '../../../../features/checkIn/EditCheckInScreen';

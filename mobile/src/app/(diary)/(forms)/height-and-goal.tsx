@@ -1,0 +1,1 @@
+export { HeightAndGoalScreen as default } from '../../../features/insights/HeightAndGoalScreen';

@@ -1,0 +1,1 @@
+export { WeightFormScreen as default } from '../../../../features/weight/WeightFormScreen';

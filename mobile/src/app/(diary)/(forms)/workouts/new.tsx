@@ -1,0 +1,1 @@
+export { WorkoutFormScreen as default } from '../../../../features/workouts/WorkoutFormScreen';

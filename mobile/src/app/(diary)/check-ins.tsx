@@ -1,0 +1,1 @@
+export { CheckInListScreen as default } from '../../features/checkIn/CheckInListScreen';

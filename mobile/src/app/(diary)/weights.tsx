@@ -1,0 +1,1 @@
+export { WeightListScreen as default } from '../../features/weight/WeightListScreen';

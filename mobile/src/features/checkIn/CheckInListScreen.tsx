@@ -1,0 +1,60 @@
+import type { CheckIn } from '@halflight/core/records';
+import { router } from 'expo-router';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listCheckIns } from '../../db/checkInRepository';
+import { ListRow, StatusCard } from '../../design';
+import { useDatabaseQuery, useFormatters } from '../../runtime';
+import { EntryListScreen } from '../entries/EntryListScreen';
+import { MOOD_ICONS } from './moodIcons';
+import { RATING_SCALES } from './useCheckInForm';
+import { useSideEffectLabel } from './useSideEffectLabel';
+
+export function CheckInListScreen(): ReactNode {
+  const { t } = useTranslation('checkIn');
+  const checkIns = useDatabaseQuery({
+    queryKey: ['checkIns'],
+    tableNames: ['checkIn'],
+    read: listCheckIns,
+  });
+  return (
+    <EntryListScreen
+      title={t('list.title')}
+      entries={checkIns}
+      renderRow={(checkIn) => <CheckInRow checkIn={checkIn} />}
+      emptyState={
+        <StatusCard
+          icon={NotebookText}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={{ label: t('list.emptyAction'), onPress: () => router.dismissTo('/check-in') }}
+        />
+      }
+    />
+  );
+}
+
+function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
+  const { t } = useTranslation('checkIn');
+  const { formatDay } = useFormatters();
+  const getSideEffectLabel = useSideEffectLabel();
+  const ratings = RATING_SCALES.flatMap((scale) => {
+    const rating = checkIn[scale];
+    return rating === null ? [] : t('ratingSummary', { scale: t(`${scale}.label`), rating });
+  });
+  const lines = [
+    ratings.join(' · '),
+    checkIn.sideEffects.map(getSideEffectLabel).join(', '),
+    checkIn.note,
+  ];
+
+  return (
+    <ListRow
+      icon={checkIn.mood === null ? NotebookText : MOOD_ICONS[checkIn.mood]}
+      title={formatDay(checkIn.date)}
+      description={lines.filter(Boolean).join('\n')}
+      onPress={() => router.push(`/check-ins/${checkIn.id}`)}
+    />
+  );
+}

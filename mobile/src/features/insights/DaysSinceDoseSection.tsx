@@ -1,0 +1,115 @@
+import {
+  calculateSideEffectShare,
+  roundRatio,
+  type DaysSinceDoseGroup,
+} from '@halflight/core/insights';
+import { LIMITS } from '@halflight/core/records';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipScroller,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '../../design';
+import { useFormatters } from '../../runtime';
+import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
+import { DaysSinceDoseChart } from './DaysSinceDoseChart';
+
+const METRICS = ['sideEffects', 'appetite'] as const;
+
+interface DaysSinceDoseSectionProps {
+  groups: readonly DaysSinceDoseGroup[];
+  /** The side effects of the period, most frequent first. */
+  sideEffects: readonly string[];
+}
+
+export function DaysSinceDoseSection(props: DaysSinceDoseSectionProps): ReactNode {
+  const { t } = useTranslation('insights');
+  return (
+    <>
+      <SectionHeader title={t('daysSinceDose.title')} />
+      {props.groups.length > 0 ? (
+        <MetricCard {...props} />
+      ) : (
+        <Card>
+          <Text color="secondary">{t('daysSinceDose.empty')}</Text>
+          <Button
+            label={t('daysSinceDose.checkIn')}
+            variant="tinted"
+            onPress={() => router.navigate('/check-in')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+function MetricCard({ groups, sideEffects }: DaysSinceDoseSectionProps): ReactNode {
+  const { t } = useTranslation('insights');
+  const { formatNumber } = useFormatters();
+  const [metric, setMetric] = useState<(typeof METRICS)[number]>('sideEffects');
+  const options = METRICS.map((value) => ({ value, label: t(`daysSinceDose.${value}`) }));
+
+  return (
+    <Card>
+      <SegmentedControl
+        label={t('daysSinceDose.title')}
+        options={options}
+        value={metric}
+        onChange={setMetric}
+      />
+      {metric === 'sideEffects' ? (
+        <SideEffectChart groups={groups} sideEffects={sideEffects} />
+      ) : (
+        <DaysSinceDoseChart
+          caption={t('daysSinceDose.appetiteCaption')}
+          averages={groups.map(({ appetite }) => appetite)}
+          maxValue={LIMITS.rating.max}
+          formatValue={(value) => formatNumber(value, 1)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function SideEffectChart({ groups, sideEffects }: DaysSinceDoseSectionProps): ReactNode {
+  const { t } = useTranslation('insights');
+  const { formatPercent } = useFormatters();
+  const getSideEffectLabel = useSideEffectLabel();
+  const [selectedTag, setSelectedTag] = useState<string | null>(null);
+  // The selected side effect can be absent from a newly chosen period.
+  const sideEffect = sideEffects.find((tag) => tag === selectedTag) ?? null;
+
+  return (
+    <>
+      {sideEffects.length > 0 && (
+        <ChipScroller>
+          {[null, ...sideEffects].map((tag) => (
+            <Chip
+              key={tag ?? ''}
+              role="radio"
+              label={tag === null ? t('daysSinceDose.anySideEffect') : getSideEffectLabel(tag)}
+              isSelected={tag === sideEffect}
+              onPress={() => setSelectedTag(tag)}
+            />
+          ))}
+        </ChipScroller>
+      )}
+      <DaysSinceDoseChart
+        caption={
+          sideEffect === null
+            ? t('daysSinceDose.sideEffectsCaption')
+            : t('daysSinceDose.sideEffectCaption', { sideEffect: getSideEffectLabel(sideEffect) })
+        }
+        averages={groups.map((group) => calculateSideEffectShare(group, sideEffect))}
+        maxValue={1}
+        formatValue={(ratio) => formatPercent(roundRatio(ratio))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import type { CheckInFigures, WeeklySummary } from '@halflight/core/insights';
+import { LIMITS } from '@halflight/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Column, EqualColumns, Row, SectionHeader, Text } from '../../design';
+import { useFormatters } from '../../runtime';
+import { RATING_SCALES } from '../checkIn/useCheckInForm';
+import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
+import { RecentItems } from './RecentItems';
+import { Statistic } from './Statistic';
+
+export function WeekSection({ weeks }: { weeks: readonly WeeklySummary[] }): ReactNode {
+  const { t } = useTranslation('insights');
+  return (
+    <>
+      <SectionHeader title={t('weeks.title')} />
+      <RecentItems
+        items={weeks}
+        renderItem={(week) => <WeekCard key={week.startDate} week={week} />}
+        showEarlierLabel={t('weeks.showEarlier')}
+      />
+    </>
+  );
+}
+
+function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
+  const { adherence, doseLogCount, weightKg, weightChangeKg, checkIns } = week;
+  const { takenCount, dueCount } = adherence;
+  const { minutes } = week.workouts;
+  const { t } = useTranslation(['insights', 'workouts']);
+  const { formatCount, formatDateRange, formatWeight, formatWeightChange } = useFormatters();
+
+  return (
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
+        <Text role="heading" variant="bodyStrong">
+          {formatDateRange(week)}
+        </Text>
+        {dueCount > 0 && <Badge label={t('weeks.takenDoses', { takenCount, count: dueCount })} />}
+        {(dueCount === 0 || doseLogCount > takenCount) && (
+          <Badge label={t('weeks.loggedDoses', { count: doseLogCount })} />
+        )}
+      </Row>
+      <Column gap="sm">
+        <EqualColumns>
+          <Statistic
+            label={t('weeks.weight')}
+            value={weightKg ? formatWeight(weightKg.value) : t('noEntries')}
+            isMissing={!weightKg}
+            caption={
+              weightChangeKg === null
+                ? undefined
+                : t('weeks.weightChange', { change: formatWeightChange(weightChangeKg) })
+            }
+          />
+          <Statistic
+            label={t('weeks.workouts')}
+            value={t('workouts:duration', { minutes: formatCount(minutes.total) })}
+            caption={t('workoutCount', { count: minutes.entryCount })}
+          />
+        </EqualColumns>
+        {checkIns.entryCount > 0 ? (
+          <CheckInSummary checkIns={checkIns} />
+        ) : (
+          <Text variant="caption" color="secondary">
+            {t('weeks.noCheckIns')}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+function CheckInSummary({ checkIns }: { checkIns: CheckInFigures }): ReactNode {
+  const { t } = useTranslation(['insights', 'checkIn']);
+  const { formatNumber } = useFormatters();
+  const getSideEffectLabel = useSideEffectLabel();
+
+  return (
+    <>
+      <EqualColumns>
+        {RATING_SCALES.map((scale) => {
+          const average = checkIns[scale];
+          const value = average
+            ? t('weeks.rating', { value: formatNumber(average.value, 1), max: LIMITS.rating.max })
+            : t('noEntries');
+          return (
+            <Statistic
+              key={scale}
+              label={t(`checkIn:${scale}.label`)}
+              value={value}
+              isMissing={!average}
+            />
+          );
+        })}
+      </EqualColumns>
+      <Row wrap gap="sm">
+        <Text variant="caption" color="secondary">
+          {t('checkInCount', { count: checkIns.entryCount })}
+        </Text>
+        {checkIns.sideEffects.length === 0 && <Badge label={t('weeks.noSideEffects')} />}
+        {checkIns.sideEffects.map(({ sideEffect, count }) => (
+          <Badge
+            key={sideEffect}
+            tone="notice"
+            label={t('weeks.sideEffectCount', {
+              sideEffect: getSideEffectLabel(sideEffect),
+              count,
+            })}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

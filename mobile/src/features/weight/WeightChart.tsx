@@ -1,0 +1,82 @@
+import type { StageBand, WeightTrendPoint } from '@halflight/core/insights';
+import {
+  convertToEpochDay,
+  MS_PER_DAY,
+  type DateRange,
+  type LocalDate,
+} from '@halflight/core/time';
+import { convertFromKg } from '@halflight/core/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../design';
+import { TimeChart, type ChartPoint, type ChartSeries, type TimeDomain } from '../../design/charts';
+import { useFormatters, useLocalePreferences } from '../../runtime';
+
+export interface WeightChartProps {
+  range: DateRange;
+  days: readonly WeightTrendPoint[];
+  /** Adds these bands, and draws the trend in place of a line through the weights. */
+  stageBands?: readonly StageBand[];
+}
+
+/** The axis is in UTC, because each point is already a calendar date at its own UTC offset. */
+export function WeightChart({
+  range,
+  days,
+  stageBands,
+  summary,
+}: WeightChartProps & { summary: string }): ReactNode {
+  const { t } = useTranslation('weight');
+  const { tones } = useTheme();
+  const { weightUnit } = useLocalePreferences();
+  const { formatAmount, formatDate, formatNumber, formatWeight } = useFormatters();
+
+  function createPoint(date: LocalDate, valueKg: number): ChartPoint {
+    return {
+      time: (convertToEpochDay(date) + 0.5) * MS_PER_DAY,
+      value: convertFromKg(valueKg, weightUnit),
+    };
+  }
+
+  const points = days.map(({ date, valueKg }) => ({
+    ...createPoint(date, valueKg),
+    date,
+    valueKg,
+  }));
+  const line: ChartSeries = stageBands
+    ? {
+        variant: 'line',
+        curve: 'smooth',
+        points: days.map(({ date, trendKg }) => createPoint(date, trendKg)),
+      }
+    : { variant: 'area', points };
+
+  return (
+    <TimeChart
+      height={210}
+      domain={convertToDomain(range)}
+      timeZone="UTC"
+      tone={tones.accent}
+      series={[{ variant: 'dots', points }, line]}
+      bands={stageBands?.map((band) => ({
+        ...convertToDomain(band),
+        label: formatAmount(band.quantity),
+        isHighlighted: band === stageBands.at(-1),
+      }))}
+      formatDate={formatDate}
+      formatValue={(value) => formatNumber(value, 1)}
+      summary={summary}
+      readablePoints={points}
+      describePoint={({ date, valueKg }) =>
+        t('weightOnDate', { weight: formatWeight(valueKg), date: formatDate(date) })
+      }
+    />
+  );
+}
+
+function convertToDomain({ startDate, endDate }: DateRange): TimeDomain {
+  return {
+    startAt: convertToEpochDay(startDate) * MS_PER_DAY,
+    endAt: (convertToEpochDay(endDate) + 1) * MS_PER_DAY,
+  };
+}

@@ -1,0 +1,134 @@
+import {
+  COMMON_WORKOUT_TYPES,
+  createDeletion,
+  createUpsert,
+  LIMITS,
+  type Workout,
+} from '@halflight/core/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { listCustomWorkoutTypes } from '../../db/workoutRepository';
+import { Card, EqualColumns } from '../../design';
+import { useClock, useDatabaseQuery, useSaveRecords, useServices } from '../../runtime';
+import { resolveTag } from '../entries/resolveTag';
+import {
+  allowBlank,
+  createEntryTime,
+  EntryTimeField,
+  FormScreen,
+  FormTextField,
+  useFieldSchemas,
+} from '../forms';
+import { useWorkoutTypeLabel } from './useWorkoutTypeLabel';
+import { WorkoutTypeField } from './WorkoutTypeField';
+
+/** Edits `workout`, or adds one when it is absent. */
+export function WorkoutFormScreen({ workout }: { workout?: Workout }): ReactNode {
+  const { t } = useTranslation(['workouts', 'common']);
+  const { createId } = useServices();
+  const clock = useClock();
+  const saveRecords = useSaveRecords();
+  const getWorkoutTypeLabel = useWorkoutTypeLabel();
+  const { createTextSchema, createWholeNumberSchema, entryTimeSchema } = useFieldSchemas();
+  const customTypes = useDatabaseQuery({
+    queryKey: ['customWorkoutTypes'],
+    tableNames: ['workout'],
+    read: listCustomWorkoutTypes,
+  });
+  const knownTypes = [...COMMON_WORKOUT_TYPES, ...customTypes];
+
+  const schema = z.object({
+    type: createTextSchema(LIMITS.nameLength.max)
+      .min(1, t('typeRequired'))
+      .transform((text) => resolveTag(text, knownTypes, getWorkoutTypeLabel)),
+    minutes: createWholeNumberSchema(LIMITS.workoutMinutes),
+    sets: allowBlank(createWholeNumberSchema(LIMITS.workoutSets)),
+    time: entryTimeSchema,
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      type: workout?.type ?? '',
+      minutes: String(workout?.minutes ?? ''),
+      sets: String(workout?.sets ?? ''),
+      time: workout
+        ? { instant: workout.loggedAt, utcOffsetMinutes: workout.utcOffsetMinutes }
+        : createEntryTime(clock),
+    },
+  });
+
+  function saveWorkout({ time, ...fields }: z.output<typeof schema>): boolean {
+    const write = createUpsert('workout', {
+      ...fields,
+      id: workout?.id ?? createId(),
+      loggedAt: time.instant,
+      utcOffsetMinutes: time.utcOffsetMinutes,
+    });
+    return saveRecords([write], { message: t('saved') });
+  }
+
+  function deleteWorkout(id: string): boolean {
+    return saveRecords([createDeletion('workout', id)], {
+      message: t('deleted'),
+      isUndoable: true,
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(workout ? 'edit' : 'add')}
+      form={form}
+      submitLabel={t('save')}
+      onSubmit={saveWorkout}
+      deletion={workout && { label: t('delete'), onDelete: () => deleteWorkout(workout.id) }}
+    >
+      <Card>
+        <Controller
+          control={form.control}
+          name="type"
+          render={({ field, fieldState }) => (
+            <WorkoutTypeField
+              knownTypes={knownTypes}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Card>
+      <Card>
+        <EqualColumns>
+          <FormTextField
+            control={form.control}
+            name="minutes"
+            label={t('minutes')}
+            size="large"
+            inputMode="numeric"
+          />
+          <FormTextField
+            control={form.control}
+            name="sets"
+            label={t('sets')}
+            size="large"
+            inputMode="numeric"
+          />
+        </EqualColumns>
+        <Controller
+          control={form.control}
+          name="time"
+          render={({ field, fieldState }) => (
+            <EntryTimeField
+              label={t('common:when')}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
