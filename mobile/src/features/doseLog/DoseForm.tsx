@@ -11,6 +11,7 @@ import type { DoseFormValues, EntryValues } from './doseFormValues';
 import { EntryCard } from './EntryCard';
 import { NO_LINK } from './entryLinks';
 import { EntrySites } from './EntrySites';
+import { useClearUncertainAmounts } from './useClearUncertainAmounts';
 import { useDoseFormSchema } from './useDoseFormSchema';
 import { useDoseSubmission } from './useDoseSubmission';
 
@@ -38,6 +39,7 @@ export function DoseForm({ title, defaultValues, onDelete, children }: DoseFormP
 
   const includedEntries = entries.filter(({ isIncluded }) => isIncluded);
   const linksByLogId = useEntryLinksQuery(includedEntries, time);
+  useClearUncertainAmounts(entries, linksByLogId, setEntries);
   const isGroup = entries.length > 1;
   const isOtherTimeZone = getUtcOffsetMinutes(time.instant, timeZone) !== time.utcOffsetMinutes;
 

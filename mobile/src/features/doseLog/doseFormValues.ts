@@ -11,6 +11,8 @@ export type FormatNumber = (value: number) => string;
 export interface AmountValues {
   amount: string;
   unit: DoseUnit;
+  /** True while the amount is the plan's and the user has not changed it. */
+  isAmountPrefilled: boolean;
   equivalentMg: string;
   /** "cleared" means that a pre-filled value was removed because the amount or unit changed. */
   equivalentMgState: 'prefilled' | 'cleared' | 'entered';
@@ -46,12 +48,19 @@ export function getEntryDate({ instant, utcOffsetMinutes }: EntryTime): LocalDat
 }
 
 export function createBlankAmount(unit: DoseUnit = 'mg'): AmountValues {
-  return { amount: '', unit, equivalentMg: '', equivalentMgState: 'entered' };
+  return {
+    amount: '',
+    unit,
+    isAmountPrefilled: false,
+    equivalentMg: '',
+    equivalentMgState: 'entered',
+  };
 }
 
 /** Returns the user's own stage amount, or a blank one while two plans conflict. */
 export function createPlannedAmount(dose: ScheduledDose, formatNumber: FormatNumber): AmountValues {
-  return dose.hasConflict ? createBlankAmount(dose.unit) : formatQuantity(dose, formatNumber);
+  if (dose.hasConflict) return createBlankAmount(dose.unit);
+  return { ...formatQuantity(dose, formatNumber), isAmountPrefilled: true };
 }
 
 /** Applies `change` and clears a pre-filled `equivalentMg`, which described the previous amount. */
@@ -59,9 +68,9 @@ export function changeEntryAmount(
   entry: EntryValues,
   change: { amount: string } | { unit: DoseUnit },
 ): EntryValues {
-  const changedEntry = { ...entry, ...change };
-  const isUnchanged = changedEntry.amount === entry.amount && changedEntry.unit === entry.unit;
-  if (isUnchanged || entry.equivalentMgState !== 'prefilled') return changedEntry;
+  const changedEntry = { ...entry, ...change, isAmountPrefilled: false };
+  if (changedEntry.amount === entry.amount && changedEntry.unit === entry.unit) return entry;
+  if (entry.equivalentMgState !== 'prefilled') return changedEntry;
   return { ...changedEntry, equivalentMg: '', equivalentMgState: 'cleared' };
 }
 

@@ -49,7 +49,11 @@ export function readEntryLink(
   const editedLog = findRecord(database, 'doseLog', logId);
   const request = { compoundId, takenAt: time.instant, openedDoseId, editedLog };
   const proposal = getLinkProposal(database, request, clock);
-  if (pickedLink?.date !== getEntryDate(time)) return proposal;
+  if (pickedLink?.date !== getEntryDate(time)) {
+    // An edit of the amount, site or note is no reason to ask about a missed dose.
+    const isSameEvent = editedLog?.compoundId === compoundId && editedLog.takenAt === time.instant;
+    return isSameEvent ? { ...proposal, lateDose: null } : proposal;
+  }
   if (pickedLink.doseId === null) return pickDose(proposal, null);
 
   // A sync can remove the picked dose, or take it, while the form is open.
@@ -61,7 +65,15 @@ export function readEntryLink(
   return pickDose(proposal, dose);
 }
 
+/** Returns the dose that supplies the amount of `entry`: the linked one, or else the opened one. */
+export function findPrefillDose(
+  { openedDoseId }: LinkValues,
+  link: LinkProposal,
+): ScheduledDose | null {
+  return link.dose ?? link.candidates.find(({ id }) => id === openedDoseId) ?? null;
+}
+
 /** Replaces the proposed link with the user's choice, which leaves nothing to ask or warn about. */
-export function pickDose({ candidates }: LinkProposal, dose: ScheduledDose | null): LinkProposal {
+function pickDose({ candidates }: LinkProposal, dose: ScheduledDose | null): LinkProposal {
   return { ...NO_LINK, candidates, dose, fields: createManualLinkFields(dose) };
 }

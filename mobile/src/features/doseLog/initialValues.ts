@@ -22,7 +22,7 @@ import {
   type EntryValues,
   type FormatNumber,
 } from './doseFormValues';
-import { readEntryLink } from './entryLinks';
+import { findPrefillDose, readEntryLink } from './entryLinks';
 
 export interface LogDoseParams {
   doseIds: string[];
@@ -101,11 +101,11 @@ function prefillAmount(
   time: EntryTime,
 ): EntryValues {
   if (entry.compoundId === null) return entry;
-  const { dose, candidates } = readEntryLink(database, entry, time, clock);
-  const plannedDose = dose ?? candidates.find(({ id }) => id === entry.openedDoseId);
+  const link = readEntryLink(database, entry, time, clock);
+  const plannedDose = findPrefillDose(entry, link);
   if (plannedDose) return { ...entry, ...createPlannedAmount(plannedDose, formatNumber) };
 
-  const unit = (candidates[0] ?? findLatestDoseLog(database, entry.compoundId))?.unit;
+  const unit = (link.candidates[0] ?? findLatestDoseLog(database, entry.compoundId))?.unit;
   return { ...entry, ...createBlankAmount(unit) };
 }
 

@@ -21,7 +21,7 @@ interface DoseSubmission {
 
 /** Asks about late and early doses, saves the logs, then offers to move the later doses. */
 export function useDoseSubmission(): DoseSubmission {
-  const { t } = useTranslation('doseLog');
+  const { t } = useTranslation(['doseLog', 'common']);
   const { store, environment } = useRuntime();
   const { database } = store;
   const saveRecords = useSaveRecords();
@@ -37,6 +37,8 @@ export function useDoseSubmission(): DoseSubmission {
       answers: [
         { label: t(`question.${timing}Yes`), value: true },
         { label: t('question.no'), value: false },
+        // The last button appears over Save, so a double tap there must not be an answer.
+        { label: t('common:cancel'), value: null },
       ],
     });
   }

@@ -4,7 +4,8 @@ import { Button, Sheet, Text } from '../../design';
 interface Question {
   title: string;
   message: string;
-  answers: { label: string; value: boolean }[];
+  /** A null `value` dismisses the sheet. */
+  answers: { label: string; value: boolean | null }[];
 }
 
 interface QuestionSheetControls {
@@ -35,7 +36,7 @@ export function useQuestionSheet(): QuestionSheetControls {
           <Button
             key={label}
             label={label}
-            variant="tinted"
+            variant={value === null ? 'text' : 'tinted'}
             onPress={() => closeWithAnswer(value)}
           />
         ))}

@@ -1,6 +1,6 @@
 import type { InjectionSite } from '@halflight/core/records';
 import { useId, type ReactNode } from 'react';
-import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../design';
 import {
   BODY_DETAIL_PATHS,
@@ -15,11 +15,12 @@ import {
 
 const FADE_HEIGHT = 20;
 const CHECK_MARK_PATH = 'M-3.5,0L-1,2.6L3.5,-2.6';
+const CLOCK_HANDS_PATH = 'M0,-2.2V0L1.6,1';
 
 export interface SiteAppearance {
   caption: string;
   isRecent: boolean;
-  /** From 0, the tint, to 1, the full color. */
+  /** From 0, the tint, to 1, the accent color. */
   intensity: number;
   isSelected: boolean;
 }
@@ -75,7 +76,7 @@ function SiteShape({
   appearance: SiteAppearance;
 }): ReactNode {
   const { colors, tones } = useTheme();
-  const { color, tint } = isRecent && !isSelected ? tones.notice : tones.accent;
+  const { color, tint } = isRecent && intensity === 0 ? tones.notice : tones.accent;
   const scaleX = side === 'left' ? -1 : 1;
 
   return (
@@ -84,15 +85,15 @@ function SiteShape({
         <Path d={path} fill={tint} />
         <Path d={path} fill={color} fillOpacity={intensity} stroke={color} />
       </G>
-      {isSelected && (
-        <Path
-          d={CHECK_MARK_PATH}
-          transform={`translate(${scaleX * center.x} ${center.y})`}
-          fill="none"
-          stroke={colors.onAccent}
-          strokeWidth={1.8}
-        />
-      )}
+      <G transform={`translate(${scaleX * center.x} ${center.y})`} fill="none">
+        {isSelected && <Path d={CHECK_MARK_PATH} stroke={colors.onAccent} strokeWidth={1.8} />}
+        {isRecent && !isSelected && (
+          <G stroke={colors.notice}>
+            <Circle r={4.2} fill={colors.noticeTint} />
+            <Path d={CLOCK_HANDS_PATH} />
+          </G>
+        )}
+      </G>
     </G>
   );
 }

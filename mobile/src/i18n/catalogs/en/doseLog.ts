@@ -57,7 +57,7 @@ export const doseLog = {
     muchLower: '{{entered}} is much less than the {{planned}} in your plan.',
     differentAmount: 'The plan you entered has {{planned}} for this dose.',
     conflict:
-      'This plan was changed on two devices, so no amount is filled in. You can choose the right plan on Home.',
+      'This plan was changed on two devices, so Halflight does not use its amount. You can choose the right plan on Home.',
     missed: 'The dose of {{date}}, {{time}} has not been logged.',
     useDueTime: 'I took it at that time',
   },

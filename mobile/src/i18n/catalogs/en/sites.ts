@@ -37,7 +37,7 @@ export const sites = {
   },
   map: {
     title: 'Site map',
-    description: 'How recently and how often you used each site',
+    description: 'Where, how recently and how often',
     period: 'Period',
     allTime: 'All time',
     doseCount_one: '{{value}} dose',

@@ -1,0 +1,1 @@
+export { MissedDosesScreen as default } from '../../features/missedDoses/MissedDosesScreen';

@@ -1,0 +1,1 @@
+export { SiteMapScreen as default } from '../../features/sites/SiteMapScreen';
