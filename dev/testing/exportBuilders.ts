@@ -16,15 +16,20 @@ import {
 
 const SIGN_UP_INSTANT = Date.parse('2027-01-01T12:00Z');
 
-export function buildExportSource(diary: DiarySnapshot): ExportSource {
-  const user = {
+export const TEST_ACCOUNT_DETAILS: Omit<ExportSource, 'diary'> = {
+  user: {
     id: 'user',
     googleSub: 'subject',
     createdAt: SIGN_UP_INSTANT,
     ageConfirmed: true,
     disclaimerAcceptedAt: SIGN_UP_INSTANT,
-  };
-  return { diary, user, entitlement: FREE_ENTITLEMENT, isLockOn: false };
+  },
+  entitlement: FREE_ENTITLEMENT,
+  isLockOn: false,
+};
+
+export function buildExportSource(diary: DiarySnapshot): ExportSource {
+  return { ...TEST_ACCOUNT_DETAILS, diary };
 }
 
 /** Builds a diary for January 2027 with one record of every entity. A new entity is a compile error. */

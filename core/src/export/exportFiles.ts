@@ -5,8 +5,8 @@ import { TABLE_NAMES } from './csvColumns';
 import { formatCsv } from './formatCsv';
 import { EXPORT_FORMAT_VERSION, type TableName } from './tables';
 
-/** Compression blocks the JavaScript thread, so speed matters more than size. */
-const COMPRESSION_LEVEL = 1;
+/** A global of Hermes and Node that ECMAScript's own type declarations lack. */
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
 
 export interface ExportFile<Content extends string | Uint8Array = string | Uint8Array> {
   fileName: string;
@@ -36,13 +36,12 @@ export async function createCsvExport(
   const zip = new JSZip();
   for (const tableName of TABLE_NAMES) {
     const csv = formatCsv(tableName, tables[tableName], clock.timeZone);
-    zip.file(getCsvFileName(tableName), csv, { date: new Date(clock.now) });
+    zip.file(getCsvFileName(tableName), new TextEncoder().encode(csv), {
+      date: new Date(clock.now),
+    });
   }
-  const content = await zip.generateAsync({
-    type: 'uint8array',
-    compression: 'DEFLATE',
-    compressionOptions: { level: COMPRESSION_LEVEL },
-  });
+  // Without a JIT, even the fastest DEFLATE level takes longer than the rest of the export.
+  const content = await zip.generateAsync({ type: 'uint8array', compression: 'STORE' });
   return { fileName: `halflight-${getToday(clock)}.zip`, mimeType: 'application/zip', content };
 }
 

@@ -60,3 +60,9 @@ export function memoizeParser<Result extends object | string | null>(
 export function joinNotes(notes: readonly string[]): string {
   return notes.filter((note) => note !== '').join('\n');
 }
+
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // A trailing high surrogate is half of a character.
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}

@@ -1,5 +1,5 @@
 import { indexById, sortBy, sumBy } from '../../collections';
-import { normalizeCompoundName } from '../../compounds';
+import { createUserCompound, normalizeCompoundName } from '../../compounds';
 import {
   createUpsert,
   LIMITS,
@@ -10,7 +10,7 @@ import {
   type WeightEntry,
 } from '../../records';
 import { getToday } from '../../time';
-import { joinNotes } from '../cells/text';
+import { joinNotes, truncateText } from '../cells/text';
 import type { RowError } from '../rowErrors';
 import type { ImportedCheckIn, ImportedDose, ImportedWeight, ParsedImport } from '../types';
 import { findDuplicateLogs, findDuplicateWeights } from './duplicates';
@@ -117,14 +117,7 @@ function createCompoundResolver({ diary, createId }: PlanContext): {
     if (existingId !== undefined) return existingId;
     const id = createId();
     idsByName.set(normalizeCompoundName(name), id);
-    newCompounds.push({
-      id,
-      name,
-      externalId: null,
-      halfLifeHours: null,
-      halfLifeSource: null,
-      userDefined: true,
-    });
+    newCompounds.push(createUserCompound(id, name));
     return id;
   }
   return { newCompounds, getCompoundId };
@@ -180,7 +173,5 @@ function extendCheckIn(existing: CheckIn, imported: CheckIn): CheckIn {
 }
 
 function truncateNote(note: string): string {
-  const { max } = LIMITS.noteLength;
-  // A trailing high surrogate is half of a character.
-  return note.length <= max ? note : `${note.slice(0, max - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return truncateText(note, LIMITS.noteLength.max);
 }

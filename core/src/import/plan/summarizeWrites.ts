@@ -1,4 +1,5 @@
-import type { Entity, EntityRecord, RecordWrite } from '../../records';
+import { groupBy } from '../../collections';
+import type { Entity, EntityRecord, RecordData, RecordWrite } from '../../records';
 import {
   convertToLocalDateAtOffset,
   getEarlierDate,
@@ -6,6 +7,17 @@ import {
   type DateRange,
   type LocalDate,
 } from '../../time';
+
+const ENTRY_ENTITIES = ['doseLog', 'weightEntry', 'checkIn'] as const;
+const PREFERRED_SAMPLE_COUNT = 6;
+const MAX_SAMPLE_COUNT = 12;
+
+type EntryEntity = (typeof ENTRY_ENTITIES)[number];
+
+/** The write of a dose, a weight or a check-in. */
+export type ImportEntry = {
+  [E in EntryEntity]: { entity: E; id: string; data: RecordData<E> };
+}[EntryEntity];
 
 export function listWrittenRecords<E extends Entity>(
   writes: readonly RecordWrite[],
@@ -16,18 +28,32 @@ export function listWrittenRecords<E extends Entity>(
     .flatMap(({ id, data }) => (data === null ? [] : [{ id, ...data }]));
 }
 
-/** Returns the dates spanned by the doses, weights, check-ins and workouts among `writes`. */
+export function listEntries(writes: readonly RecordWrite[]): ImportEntry[] {
+  const entities: readonly Entity[] = ENTRY_ENTITIES;
+  return writes.filter(
+    (write): write is ImportEntry => write.data !== null && entities.includes(write.entity),
+  );
+}
+
+/** Returns the first entries of each compound and unit, of the weights and of the check-ins. */
+export function selectSampleEntries(writes: readonly RecordWrite[]): ImportEntry[] {
+  const groups = groupBy(listEntries(writes), ({ entity, data }) =>
+    entity === 'doseLog' ? `${data.compoundId} ${data.unit}` : entity,
+  );
+  const countPerGroup = Math.max(1, Math.floor(PREFERRED_SAMPLE_COUNT / groups.size));
+  return [...groups.values()]
+    .flatMap((group) => group.slice(0, countPerGroup))
+    .slice(0, MAX_SAMPLE_COUNT);
+}
+
 export function getWrittenDateRange(writes: readonly RecordWrite[]): DateRange | null {
-  const dates = writes.map(findEntryDate).filter((date) => date !== null);
+  const dates = listEntries(writes).map(getEntryDate);
   if (dates.length === 0) return null;
   return { startDate: dates.reduce(getEarlierDate), endDate: dates.reduce(getLaterDate) };
 }
 
-function findEntryDate({ data }: RecordWrite): LocalDate | null {
-  if (data === null) return null;
-  if ('takenAt' in data) return convertToLocalDateAtOffset(data.takenAt, data.utcOffsetMinutes);
-  if ('measuredAt' in data)
-    return convertToLocalDateAtOffset(data.measuredAt, data.utcOffsetMinutes);
-  if ('loggedAt' in data) return convertToLocalDateAtOffset(data.loggedAt, data.utcOffsetMinutes);
-  return 'date' in data ? data.date : null;
+function getEntryDate({ entity, data }: ImportEntry): LocalDate {
+  if (entity === 'checkIn') return data.date;
+  const instant = entity === 'doseLog' ? data.takenAt : data.measuredAt;
+  return convertToLocalDateAtOffset(instant, data.utcOffsetMinutes);
 }

@@ -1,0 +1,88 @@
+import { FREE_ENTITLEMENT } from '@halflight/core/api';
+import { ENTITIES } from '@halflight/core/records';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { countRecordsByEntity } from '../../db/exportRepository';
+import { Banner, Button, ListCard, RadioRow, SectionHeader, StackScreen } from '../../design';
+import { useDatabaseQuery, useDeviceValueQuery, useRuntime } from '../../runtime';
+import { LOCK_ON } from '../lock/lockController';
+import { CACHED_ENTITLEMENT } from '../paywall/useEntitlement';
+import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
+import { createExportFile, EXPORT_FORMATS, type ExportFormat } from './createExportFile';
+import { RecordCountsCard } from './RecordCountsCard';
+import { useBlockingTask } from './useBlockingTask';
+
+export function ExportScreen(): ReactNode {
+  const { t } = useTranslation('dataExport');
+  const { store, session, environment, services } = useRuntime();
+  const entitlement = useDeviceValueQuery(CACHED_ENTITLEMENT) ?? FREE_ENTITLEMENT;
+  const isLockOn = useDeviceValueQuery(LOCK_ON);
+  const isFirstPullPending = useIsFirstPullPending();
+  const countByEntity = useDatabaseQuery({
+    queryKey: ['recordCounts'],
+    tableNames: ENTITIES,
+    read: countRecordsByEntity,
+  });
+  const { isBusy, runTask } = useBlockingTask();
+  const [format, setFormat] = useState<ExportFormat>('json');
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function shareExport(): Promise<void> {
+    const { user } = session.state.getState();
+    // The account was deleted on another device, and this screen is closing.
+    if (!user) return;
+    const account = { user, entitlement, isLockOn };
+    const file = await createExportFile(store.database, format, account, environment.readClock());
+    await services.fileSystem.shareFile(file);
+  }
+
+  function startExport(): void {
+    setHasFailed(false);
+    runTask(shareExport).catch(() => setHasFailed(true));
+  }
+
+  return (
+    <StackScreen
+      title={t('title')}
+      footer={
+        <Button
+          label={isBusy ? t('busy') : t(`${format}.action`)}
+          icon={Share}
+          isBusy={isBusy}
+          onPress={startExport}
+        />
+      }
+    >
+      {hasFailed && (
+        <Banner tone="danger" title={t('failure.title')} message={t('failure.message')} />
+      )}
+      {isFirstPullPending && <Banner message={t('firstPullPending')} />}
+      <RecordCountsCard
+        icon={BookOpen}
+        title={t('contents.title')}
+        description={t('contents.description')}
+        countByEntity={countByEntity}
+      />
+
+      <SectionHeader title={t('format')} />
+      <View role="radiogroup" aria-label={t('format')}>
+        <ListCard>
+          {EXPORT_FORMATS.map((option) => (
+            <RadioRow
+              key={option}
+              title={t(`${option}.title`)}
+              description={t(`${option}.description`)}
+              isSelected={option === format}
+              onSelect={() => setFormat(option)}
+            />
+          ))}
+        </ListCard>
+      </View>
+      <Banner tone="accent" icon={LockOpen} message={t('privacy')} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { DoneStep } from './DoneStep';
+import { applyColumnRoles, applyMapping, type Mapping } from './importSteps';
+import { MappingStep } from './MappingStep';
+import { PickStep } from './PickStep';
+import { PreviewStep } from './PreviewStep';
+import { useImportFlow } from './useImportFlow';
+
+export function ImportScreen(): ReactNode {
+  const { step, isBusy, setStep, computeStep, pickFile, confirmImport, revertImport } =
+    useImportFlow();
+  const showMapping = (mapping: Mapping): void => setStep({ name: 'mapping', mapping });
+
+  // The header's back button, the back gesture and Android's back button all go back one step.
+  usePreventRemove(isBusy || step.name === 'mapping' || step.name === 'preview', () => {
+    if (isBusy) return;
+    const hasMappingStep =
+      step.name === 'preview' && Object.keys(step.preview.mapping.answers).length > 0;
+    if (hasMappingStep) showMapping(step.preview.mapping);
+    else setStep({ name: 'pick', failure: null });
+  });
+
+  switch (step.name) {
+    case 'pick':
+      return <PickStep failure={step.failure} isBusy={isBusy} onPickFile={pickFile} />;
+    case 'mapping':
+      return (
+        <MappingStep
+          mapping={step.mapping}
+          isBusy={isBusy}
+          onAnswersChange={(answers) => showMapping({ ...step.mapping, answers })}
+          onColumnRolesChange={(roles) =>
+            computeStep((context) => applyColumnRoles(step.mapping, roles, context))
+          }
+          onContinue={() => computeStep((context) => applyMapping(step.mapping, context))}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          preview={step.preview}
+          isBusy={isBusy}
+          onChangeMapping={() => showMapping(step.preview.mapping)}
+          onConfirm={(writes) => confirmImport(step.preview, writes)}
+          onPickFile={() => {
+            setStep({ name: 'pick', failure: null });
+            pickFile();
+          }}
+        />
+      );
+    case 'done':
+      return (
+        <DoneStep
+          fileName={step.preview.mapping.file.fileName}
+          writes={step.writes}
+          isBusy={isBusy}
+          onUndo={() => revertImport(step.preview, step.receipt)}
+        />
+      );
+  }
+}

@@ -1,0 +1,113 @@
+import { findFileRefusal } from '@halflight/core/import';
+import type { RecordWrite } from '@halflight/core/records';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  commitImport,
+  readDiaryVersion,
+  undoImport,
+  type ImportReceipt,
+} from '../../db/importRepository';
+import { useToast } from '../../design';
+import { useAttemptWrite, useRegionalSettings, useRuntime } from '../../runtime';
+import { useBlockingTask } from '../export/useBlockingTask';
+import {
+  createFirstStep,
+  createPreviewStep,
+  type ImportContext,
+  type ImportStep,
+  type Preview,
+} from './importSteps';
+
+interface ImportFlow {
+  step: ImportStep;
+  isBusy: boolean;
+  setStep: (step: ImportStep) => void;
+  /** Shows the busy state while `createStep` runs, then shows its result. */
+  computeStep: (createStep: (context: ImportContext) => ImportStep | Promise<ImportStep>) => void;
+  pickFile: () => void;
+  confirmImport: (preview: Preview, writes: RecordWrite[]) => void;
+  revertImport: (preview: Preview, receipt: ImportReceipt) => void;
+}
+
+export function useImportFlow(): ImportFlow {
+  const { t } = useTranslation('dataImport');
+  const { store, environment, services } = useRuntime();
+  const { locale } = useRegionalSettings();
+  const attemptWrite = useAttemptWrite();
+  const showToast = useToast();
+  const { isBusy, runTask } = useBlockingTask();
+  const [step, setStep] = useState<ImportStep>({ name: 'pick', failure: null });
+  const isPickerOpenRef = useRef(false);
+
+  function showReadFailure(): void {
+    setStep({ name: 'pick', failure: 'unreadable' });
+  }
+
+  const computeStep: ImportFlow['computeStep'] = (createStep) => {
+    runTask(async () => {
+      const { database } = store;
+      setStep(
+        await createStep({
+          database,
+          locale,
+          clock: environment.readClock(),
+          createId: services.createId,
+        }),
+      );
+    }).catch(showReadFailure);
+  };
+
+  async function openPickedFile(): Promise<void> {
+    const file = await services.fileSystem.pickFile();
+    if (!file) return;
+    const failure = findFileRefusal(file);
+    if (failure) return setStep({ name: 'pick', failure });
+    computeStep(async (context) =>
+      createFirstStep({ fileName: file.fileName, text: await file.readText() }, context),
+    );
+  }
+
+  function pickFile(): void {
+    // The system picker rejects a second request while it is open.
+    if (isPickerOpenRef.current) return;
+    isPickerOpenRef.current = true;
+    void openPickedFile()
+      .catch(showReadFailure)
+      .finally(() => {
+        isPickerOpenRef.current = false;
+      });
+  }
+
+  function confirmImport(preview: Preview, writes: RecordWrite[]): void {
+    computeStep((context) => {
+      // A pull can change the diary while the preview is open, and a stale plan could overwrite it.
+      if (readDiaryVersion(store.database) !== preview.diaryVersion) {
+        showToast({ message: t('preview.diaryChanged') });
+        return createPreviewStep(preview, context);
+      }
+      let nextStep = step;
+      attemptWrite(() => {
+        nextStep = {
+          name: 'done',
+          preview,
+          writes,
+          receipt: commitImport(store, writes, context.clock.now),
+        };
+        void notificationAsync(NotificationFeedbackType.Success);
+      });
+      return nextStep;
+    });
+  }
+
+  function revertImport(preview: Preview, receipt: ImportReceipt): void {
+    computeStep((context) => {
+      if (!attemptWrite(() => undoImport(store, receipt, context.clock.now))) return step;
+      showToast({ message: t('done.undone') });
+      return createPreviewStep(preview, context);
+    });
+  }
+
+  return { step, isBusy, setStep, computeStep, pickFile, confirmImport, revertImport };
+}
