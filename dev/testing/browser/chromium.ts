@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell starts no browser interface, so it is the fastest. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium(): string {
