@@ -47,7 +47,11 @@ export function PickerField({
           <Text variant="caption" color="secondary">
             {label}
           </Text>
-          <Text variant={isEmpty ? 'body' : 'bodyStrong'} color={isEmpty ? 'secondary' : 'text'}>
+          <Text
+            variant={isEmpty ? 'body' : 'bodyStrong'}
+            color={isEmpty ? 'secondary' : 'text'}
+            style={size === 'large' && styles.largeValue}
+          >
             {text}
           </Text>
         </Column>
