@@ -4,7 +4,7 @@ import { runTransaction, type Database } from '@halflight/server/db/database';
 import { records } from '@halflight/server/db/tables';
 import { grantEntitlement } from '@halflight/server/entitlement/entitlementRepository';
 import { parseChanges } from '@halflight/server/sync/changeBatch';
-import { pushChanges } from '@halflight/server/sync/pushChanges';
+import { storeChanges } from '@halflight/server/sync/storeChanges';
 import { eq } from 'drizzle-orm';
 import { createSampleDiary } from '../sampleData/sampleDiary';
 import type { TestAccount } from '../testAccounts';
@@ -31,7 +31,7 @@ export async function seedTestAccount(
     const changes = convertToWrites(createSampleDiary(clock)).map((write) =>
       buildChange(write, now),
     );
-    await pushChanges(transaction, user.id, parseChanges(changes));
+    await storeChanges(transaction, user.id, parseChanges(changes));
     if (plan === null) return;
     await grantEntitlement(transaction, user.id, {
       plan,

@@ -2,7 +2,7 @@ import type { Change } from '@halflight/core/records';
 import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { runTransaction, runWithDatabase } from '../db/database';
-import { pushChanges } from '../sync/pushChanges';
+import { storeChanges } from '../sync/storeChanges';
 
 const LOCK_WAIT_TIMEOUT_MS = 20_000;
 
@@ -14,7 +14,7 @@ export function runDuringUncommittedPush<Result>(
 ): Promise<Result> {
   return runWithDatabase(databaseUrl, (database) =>
     runTransaction(database, async (transaction) => {
-      await pushChanges(transaction, push.userId, push.changes);
+      await storeChanges(transaction, push.userId, push.changes);
       return callback();
     }),
   );

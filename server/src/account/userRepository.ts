@@ -29,15 +29,17 @@ export async function findUserId(
   return user?.id ?? null;
 }
 
+/** Locks the user's row until the transaction ends. Returns false if the user does not exist. */
+export async function lockUser(transaction: QueryExecutor, userId: string): Promise<boolean> {
+  const rows = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
+  return rows.length > 0;
+}
+
 /** Deletes the user and, by cascade, every row that references it. Keeps its session token hashes. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await runTransaction(database, async (transaction) => {
     // The lock keeps a concurrent sign-in from adding a session after the hashes are copied.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('update');
+    await lockUser(transaction, userId);
     const tokenHashes = transaction
       .select({ tokenHash: sessions.tokenHash })
       .from(sessions)

@@ -7,7 +7,6 @@ import {
   pushResponseSchema,
 } from '@halflight/core/api';
 import { requireSession } from '../auth/authentication';
-import { runTransaction } from '../db/database';
 import type { App } from '../http/app';
 import { parseChanges } from './changeBatch';
 import { parseCursor } from './cursor';
@@ -27,9 +26,7 @@ export function registerSyncRoutes(app: App): void {
     async (request) => {
       const { userId } = requireSession(request);
       const changes = parseChanges(request.body.changes);
-      await runTransaction(app.database, (transaction) =>
-        pushChanges(transaction, userId, changes),
-      );
+      await pushChanges(app.database, userId, changes);
       return {};
     },
   );

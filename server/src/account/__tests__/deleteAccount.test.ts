@@ -7,7 +7,6 @@ import {
   type TestDevice,
 } from '../../__tests__/testApi';
 import { hashToken } from '../../auth/hashToken';
-import { runTransaction } from '../../db/database';
 import { coachUsage } from '../../db/tables';
 import { grantEntitlement } from '../../entitlement/entitlementRepository';
 import { pushChanges } from '../../sync/pushChanges';
@@ -76,9 +75,7 @@ describe('DELETE /account', () => {
     const device = await createDevice();
     await deleteAccount(device);
 
-    const push = runTransaction(database, (transaction) =>
-      pushChanges(transaction, device.user.id, [buildLogChange()]),
-    );
+    const push = pushChanges(database, device.user.id, [buildLogChange()]);
 
     await expect(push).rejects.toMatchObject({ statusCode: 401, code: 'account_deleted' });
   });

@@ -60,10 +60,10 @@ describe('a dropped connection', () => {
       databaseUrl,
       { userId: device.user.id, changes: [] },
       async () => {
-        const blockedPush = device.pushChanges([buildLogChange()]);
+        const blockedDeletion = device.inject({ method: 'DELETE', url: '/account' });
         const processId = await waitForBlockedConnection(databaseUrl);
         await server.app.database.execute(sql`select pg_terminate_backend(${processId})`);
-        return blockedPush;
+        return blockedDeletion;
       },
     );
 
