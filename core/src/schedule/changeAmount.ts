@@ -1,7 +1,8 @@
 import { LIMITS, type RecordWrite, type Stage } from '../records';
 import { convertFromEpochDay, DAYS_PER_WEEK, type Clock } from '../time';
+import type { Quantity } from '../units';
 import { appendRevisions, type RevisionFields } from './appendRevisions';
-import { getPreviousCadenceDay } from './cadence';
+import { getIntervalDays, getPreviousCadenceDay } from './cadence';
 import { findNextOpenDose } from './changeBoundary';
 import {
   buildSchedules,
@@ -15,7 +16,10 @@ import { findPlannedDose, type PlannedDose } from './plannedDoses';
 import { countStageDays } from './stagePeriods';
 import type { ScheduleRecords, WriteContext } from './types';
 
-export type AmountChange = Pick<Stage, 'amount' | 'equivalentMg'> & { doseId: string };
+interface AmountChange extends Quantity {
+  doseId: string;
+  equivalentMg: number | null;
+}
 
 interface AmountChangeTarget {
   schedule: CompoundSchedule;
@@ -32,13 +36,16 @@ export function canChangeAmount(records: ScheduleRecords, doseId: string, clock:
 /** Returns the writes that change the amount from a dose to the end of its stage. No date changes. */
 export function changeAmount(
   records: ScheduleRecords,
-  { doseId, ...amounts }: AmountChange,
+  { doseId, unit, ...amounts }: AmountChange,
   context: WriteContext,
 ): RecordWrite[] {
   const target = findTarget(records, doseId, context.clock);
   if (!target) throw new Error(`The amount cannot change from doseId ${doseId}`);
 
   const { schedule, dose, nextOpenDose, shouldSplitStage } = target;
+  if (unit !== dose.revision.unit) {
+    throw new Error(`unit must be the schedule's ${dose.revision.unit}, received ${unit}`);
+  }
   const { stage, stageIndex } = dose.period;
   if (stage.amount === amounts.amount && stage.equivalentMg === amounts.equivalentMg) return [];
 
@@ -77,7 +84,8 @@ function findTarget(
 function canSplitStage(dose: PlannedDose, nextOpenDose: PlannedDose): boolean {
   const { revision, period } = dose;
   const isFull = revision.stages.length >= LIMITS.stageCount.max;
-  if (revision.isRepeating || isFull || dose.timeOfDayIndex > 0) return false;
+  const isRemainderTooShort = period.endDay - dose.day < getIntervalDays(period.stage);
+  if (revision.isRepeating || isFull || isRemainderTooShort || dose.timeOfDayIndex > 0) return false;
 
   const isAligned = countElapsedWeeks(dose) * DAYS_PER_WEEK === dose.day - period.startDay;
   const isRunning = period.stageIndex === nextOpenDose.period.stageIndex;

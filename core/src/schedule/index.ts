@@ -26,6 +26,12 @@ export {
 } from './linkProposal';
 export { findMovableDoseIds, getMoveRange, moveDose } from './moveDose';
 export {
+  listChangedCompounds,
+  previewChange,
+  previewStageOutlines,
+  type CreateWrites,
+} from './previewChange';
+export {
   canChangeStartDate,
   getFirstDueDateRange,
   type CompoundDraft,

@@ -84,7 +84,12 @@ describe('editing the list of stages', () => {
 
 describe('changeAmount', () => {
   function changeAmountFrom(diary: TestDiary, date: string, amount: number): void {
-    const change = { doseId: getDose(diary.records, date).id, amount, equivalentMg: null };
+    const change = {
+      doseId: getDose(diary.records, date).id,
+      amount,
+      unit: 'mg',
+      equivalentMg: null,
+    } as const;
     diary.applyWrites(changeAmount(diary.records, change, diary.context));
   }
 

@@ -27,6 +27,7 @@ interface Transition {
   diary: TestDiary;
   action: Action;
   wasCorrectable: boolean;
+  movableDoseId: string | undefined;
   before: ScheduledDose[];
   after: ScheduledDose[];
 }
@@ -41,9 +42,10 @@ function* iterateTransitions(scenario: Scenario): Generator<Transition> {
   for (const { delayHours, action } of scenario.steps) {
     advanceClock(diary, delayHours);
     const wasCorrectable = canChangeStartDate(diary.records, id, diary.clock);
+    const [movableDoseId] = findMovableDoseIds(diary.records, diary.clock);
     const before = listAllDoses(diary);
     applyAction(diary, action);
-    yield { diary, action, wasCorrectable, before, after: listAllDoses(diary) };
+    yield { diary, action, wasCorrectable, movableDoseId, before, after: listAllDoses(diary) };
   }
 }
 
@@ -133,10 +135,9 @@ describe('random edits, pauses, resumes and moves', { timeout: PARAMETERS.numRun
   it('keep the minimum gap, unless the user chose the date', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
       const idsBeforeMovedDoses = new Set<string | undefined>();
-      for (const { diary, action, after } of iterateTransitions(scenario)) {
+      for (const { diary, action, movableDoseId, before, after } of iterateTransitions(scenario)) {
         if (action.type === 'move') {
-          const [movedDoseId] = findMovableDoseIds(diary.records, diary.clock);
-          idsBeforeMovedDoses.add(after[after.findIndex(({ id }) => id === movedDoseId) - 1]?.id);
+          idsBeforeMovedDoses.add(before[before.findIndex(({ id }) => id === movableDoseId) - 1]?.id);
         }
         const shortGapIds = listIdsBeforeShortGaps(diary, after);
         expect(shortGapIds.filter((id) => !idsBeforeMovedDoses.has(id))).toEqual([]);

@@ -99,7 +99,12 @@ export function applyAction(diary: TestDiary, action: Action): void {
       break;
     case 'changeAmount':
       if (dose && canChangeAmount(records, dose.id, clock)) {
-        const change = { doseId: dose.id, amount: dose.amount + 1, equivalentMg: null };
+        const change = {
+          doseId: dose.id,
+          amount: dose.amount + 1,
+          unit: dose.unit,
+          equivalentMg: null,
+        };
         diary.applyWrites(changeAmount(records, change, context));
       }
       break;

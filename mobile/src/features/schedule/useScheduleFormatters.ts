@@ -10,7 +10,7 @@ type PlannedAmount = Pick<ScheduledDose, 'amount' | 'unit' | 'equivalentMg'>;
 
 export interface ScheduleFormatters {
   /** "0.5 mg", "10 units (2.5 mg)", or a placeholder while the schedule has a conflict. */
-  formatDoseAmount: (dose: ScheduledDose) => string;
+  formatDoseAmount: (dose: PlannedAmount & { hasConflict?: boolean }) => string;
   /** "0.5 mg every 7 days" */
   formatStage: (stage: Stage, unit: DoseUnit) => string;
   /** "Dec 10 – Jan 6", or "From Feb 4" without an end date. */

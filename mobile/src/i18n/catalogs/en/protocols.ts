@@ -46,7 +46,14 @@ export const protocols = {
     move: 'Move this and later doses',
     changeAmount: 'Change amount from this dose',
   },
-  pause: { action: 'Pause', done: 'Protocol paused' },
+  pause: {
+    action: 'Pause',
+    title: 'Pause this protocol?',
+    message:
+      'These doses and all later ones wait until you resume. Their reminders stop, and none counts as missed.',
+    confirm: 'Pause protocol',
+    done: 'Protocol paused',
+  },
   resume: {
     action: 'Resume',
     title: 'Resume this protocol?',
@@ -72,8 +79,10 @@ export const protocols = {
   },
   move: {
     title: 'Move dose',
-    dueOn: 'Planned for {{dateTime}}',
+    dueOn: 'Planned: {{dateTime}}',
     newDate: 'New date',
+    earlier: 'One day earlier',
+    later: 'One day later',
     hint: 'All later doses and stages move by the same number of days.',
     dateRequired: 'Choose a different date.',
     dateRange: 'Choose a date from {{startDate}} to {{endDate}}.',
@@ -87,9 +96,7 @@ export const protocols = {
     title: 'Change amount',
     current: '{{amount}} planned for {{date}}',
     newAmount: 'New amount',
-    hint: 'Applies to this dose and the rest of its stage. Earlier doses stay as they are.',
-    repeatingHint:
-      'Applies to this stage from this dose on, in later cycles too. Earlier doses stay as they are.',
+    hint: 'Applies to this stage from this dose on. Earlier doses stay as they are.',
     muchHigher: 'This is at least 5 times your planned {{amount}}. Check the number and the unit.',
     muchLower: 'This is a fifth or less of your planned {{amount}}. Check the number and the unit.',
     submit: 'Save amount',
@@ -98,16 +105,16 @@ export const protocols = {
     unavailableMessage: 'Choose your next open dose, or edit the stages of the protocol.',
   },
   openProtocol: 'Open protocol',
+  currentTitle: 'As planned now',
   previewTitle: 'After this change',
   conflict: {
     title: 'Which {{compound}} schedule is right?',
     message:
       '“{{protocol}}” was changed on more than one device. No amount is filled in until you choose.',
-    version: 'Saved {{dateTime}}',
+    version: 'Saved: {{dateTime}}',
+    nextDose: 'Next: {{amount}} · {{dateTime}}',
     removed: 'Removed from the protocol',
-    review: 'Continue',
     choiceRequired: 'Choose a schedule.',
-    confirmTitle: 'Use this schedule?',
     confirm: 'Use this schedule',
     done: 'Schedule confirmed',
     blockedTitle: 'Choose a schedule first',

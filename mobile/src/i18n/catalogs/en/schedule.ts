@@ -24,9 +24,8 @@ export const schedule = {
   amountUncertain: 'Amount to confirm',
   preview: {
     noDoses: 'No further doses.',
-    sameDay: 'The next dose is on the same day as your last logged dose.',
+    alreadyLogged: 'You already logged a dose on {{date}}. The next one is not on a later day.',
     daysSinceLast_one: 'The next dose is {{count}} day after your last logged dose ({{date}}).',
     daysSinceLast_other: 'The next dose is {{count}} days after your last logged dose ({{date}}).',
-    noLog: 'You have not logged a dose of this compound yet.',
   },
 } as const;

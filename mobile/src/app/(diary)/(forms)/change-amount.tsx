@@ -1,0 +1,1 @@
+export { ChangeAmountScreen as default } from '../../../features/protocols/ChangeAmountScreen';

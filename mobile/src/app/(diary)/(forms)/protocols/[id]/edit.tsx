@@ -1,0 +1,1 @@
+export { EditProtocolScreen as default } from '../../../../../features/protocolEditor/EditProtocolScreen';

@@ -1,0 +1,1 @@
+export { NewProtocolScreen as default } from '../../../../features/protocolEditor/NewProtocolScreen';

@@ -1,0 +1,1 @@
+export { ProtocolDetailScreen as default } from '../../../features/protocols/ProtocolDetailScreen';

@@ -1,0 +1,99 @@
+import {
+  applyWrites,
+  getFirstDueDateRange,
+  getProtocolStatus,
+  listChangedCompounds,
+  previewChange,
+  resumeProtocol,
+  saveProtocol,
+  type CompoundDraft,
+  type CreateWrites,
+  type PastDoseChoice,
+} from '@halflight/core/schedule';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Column, Sheet } from '../../design';
+import { useClock } from '../../runtime';
+import { useCompounds } from '../compounds/useCompounds';
+import { DateField } from '../forms';
+import { ChangePreview } from '../schedule/ChangePreview';
+import { PastDoseQuestion } from './PastDoseQuestion';
+import type { Review } from './useProtocolSubmission';
+
+/** Asks about past doses and shows the resulting schedule before a protocol is saved. */
+export function ReviewSheet({
+  records,
+  compounds,
+  pastDoses,
+  onAnswer,
+  draft: submittedDraft,
+}: Review): ReactNode {
+  const { t } = useTranslation('protocolEditor');
+  const { getCompound } = useCompounds();
+  const clock = useClock();
+  const hasPastDoses = pastDoses.doses.length > 0;
+  const [draft, setDraft] = useState(submittedDraft);
+  const [pastDoseChoice, setPastDoseChoice] = useState<PastDoseChoice | null>(
+    hasPastDoses ? null : 'missed',
+  );
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const isPaused = getProtocolStatus(records, draft.id) === 'paused';
+  const createPreviewWrites: CreateWrites = (current, context) => {
+    const writes = saveProtocol(current, draft, pastDoseChoice ?? 'missed', context);
+    return isPaused
+      ? [...writes, ...resumeProtocol(applyWrites(current, writes), draft.id, context)]
+      : writes;
+  };
+  const previewRecords = previewChange(records, createPreviewWrites, clock);
+
+  function replaceCompound(oldCompound: CompoundDraft, newCompound: CompoundDraft): void {
+    setDraft({
+      ...draft,
+      compounds: draft.compounds.with(draft.compounds.indexOf(oldCompound), newCompound),
+    });
+  }
+
+  function confirmReview(): void {
+    setIsSubmitted(true);
+    if (pastDoseChoice) onAnswer({ draft, pastDoseChoice });
+  }
+
+  return (
+    <Sheet
+      title={t(hasPastDoses ? 'pastDoses.title' : 'review.title')}
+      onClose={() => onAnswer(null)}
+      footer={<Button label={t('review.confirm')} onPress={confirmReview} />}
+    >
+      <PastDoseQuestion
+        pastDoses={pastDoses}
+        value={pastDoseChoice}
+        onChange={setPastDoseChoice}
+        isSubmitted={isSubmitted}
+      />
+      {isPaused && <Banner tone="neutral" message={t('review.pausedNote')} />}
+      {pastDoseChoice !== null &&
+        listChangedCompounds(records, draft, clock).map(({ id, compoundId }) => {
+          const { name } =
+            compounds.find((compound) => compound.id === compoundId) ?? getCompound(compoundId);
+          const entry = draft.compounds.find(({ protocolCompoundId }) => protocolCompoundId === id);
+          const range = entry && !isPaused ? getFirstDueDateRange(records, entry, clock) : null;
+          return (
+            <Column key={id} gap="md">
+              <ChangePreview records={previewRecords} protocolCompoundId={id} title={name} />
+              {entry && range && (
+                <DateField
+                  label={t('review.firstDate')}
+                  hint={t('review.firstDateHint')}
+                  value={entry.firstDueDate ?? range.endDate}
+                  minimumDate={range.startDate}
+                  maximumDate={range.endDate}
+                  onChange={(firstDueDate) => replaceCompound(entry, { ...entry, firstDueDate })}
+                />
+              )}
+            </Column>
+          );
+        })}
+    </Sheet>
+  );
+}

@@ -1,0 +1,145 @@
+import { isVolumeUnit, type DoseUnit } from '@halflight/core/units';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  EqualColumns,
+  FieldError,
+  IconButton,
+  Row,
+  SegmentedControl,
+  TextField,
+} from '../../design';
+import { TimeField, UnitButton } from '../forms';
+import type { StageValues } from './stageValues';
+import type { StageErrors } from './useStageParser';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const CADENCES = ['interval', 'weekdays'] as const;
+
+interface StageFieldsProps {
+  values: StageValues;
+  errors: StageErrors;
+  unit: DoseUnit;
+  canBeOngoing: boolean;
+  onChange: (changes: Partial<StageValues>) => void;
+  /** The unit is shared by all stages of a compound. */
+  onUnitChange: (unit: DoseUnit) => void;
+}
+
+export function StageFields({
+  values,
+  errors,
+  unit,
+  canBeOngoing,
+  onChange,
+  onUnitChange,
+}: StageFieldsProps): ReactNode {
+  const { t } = useTranslation(['protocolEditor', 'common', 'forms']);
+  const { timesOfDay } = values;
+  const hasSeveralTimes = timesOfDay.length > 1;
+  const isOngoing = canBeOngoing && values.durationWeeks === '';
+
+  return (
+    <>
+      <EqualColumns>
+        <TextField
+          label={t('common:amount')}
+          value={values.amount}
+          onChangeText={(amount) => onChange({ amount })}
+          error={errors.amount?.[0]}
+          inputMode="decimal"
+          accessory={<UnitButton value={unit} onChange={onUnitChange} />}
+        />
+        {!hasSeveralTimes && (
+          <TimeField
+            label={t('stage.time')}
+            value={timesOfDay[0] ?? null}
+            onChange={(time) => onChange({ timesOfDay: [time] })}
+          />
+        )}
+      </EqualColumns>
+      {isVolumeUnit(unit) && (
+        <TextField
+          label={t('forms:equivalentMg.label')}
+          hint={t('forms:equivalentMg.hint')}
+          suffix={t('common:units.mg')}
+          value={values.equivalentMg}
+          onChangeText={(equivalentMg) => onChange({ equivalentMg })}
+          error={errors.equivalentMg?.[0]}
+          inputMode="decimal"
+        />
+      )}
+      {hasSeveralTimes && (
+        <Column gap="sm">
+          {timesOfDay.map((time, index) => (
+            <Row key={index} gap="xs">
+              <Column fill>
+                <TimeField
+                  label={t('stage.numberedTime', { number: index + 1 })}
+                  value={time}
+                  onChange={(newTime) => onChange({ timesOfDay: timesOfDay.with(index, newTime) })}
+                />
+              </Column>
+              <IconButton
+                icon={X}
+                variant="plain"
+                label={t('stage.removeTime', { number: index + 1 })}
+                onPress={() => onChange({ timesOfDay: timesOfDay.toSpliced(index, 1) })}
+              />
+            </Row>
+          ))}
+          <FieldError message={errors.timesOfDay?.[0]} />
+        </Column>
+      )}
+      <SegmentedControl
+        label={t('stage.cadence')}
+        options={CADENCES.map((value) => ({ value, label: t(`stage.${value}`) }))}
+        value={values.cadence}
+        onChange={(cadence) => onChange({ cadence })}
+      />
+      {values.cadence === 'weekdays' && (
+        <WeekdayPicker
+          value={values.weekdays}
+          error={errors.weekdays?.[0]}
+          onChange={(weekdays) => onChange({ weekdays })}
+        />
+      )}
+      <EqualColumns>
+        {values.cadence === 'interval' && (
+          <TextField
+            label={t('stage.every')}
+            accessibilityLabel={t('stage.everyLabel')}
+            suffix={t('stage.daysSuffix', { count: Number(values.intervalDays) })}
+            value={values.intervalDays}
+            onChangeText={(intervalDays) => onChange({ intervalDays })}
+            error={errors.intervalDays?.[0]}
+            inputMode="numeric"
+          />
+        )}
+        <TextField
+          label={t('stage.duration')}
+          accessibilityLabel={t('stage.durationLabel')}
+          placeholder={isOngoing ? t('stage.ongoing') : undefined}
+          suffix={t('stage.weeksSuffix', { count: Number(values.durationWeeks) })}
+          value={values.durationWeeks}
+          onChangeText={(durationWeeks) => onChange({ durationWeeks })}
+          error={errors.durationWeeks?.[0]}
+          inputMode="numeric"
+        />
+      </EqualColumns>
+      {values.restWeeks !== null && (
+        <TextField
+          label={t('stage.rest')}
+          accessibilityLabel={t('stage.restLabel')}
+          suffix={t('stage.weeksSuffix', { count: Number(values.restWeeks) })}
+          value={values.restWeeks}
+          onChangeText={(restWeeks) => onChange({ restWeeks })}
+          error={errors.restWeeks?.[0]}
+          inputMode="numeric"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  canChangeAmount,
+  changeAmount,
+  getAmountWarning,
+  previewChange,
+  type CreateWrites,
+  type ScheduledDose,
+  type ScheduleRecords,
+} from '@halflight/core/schedule';
+import { isVolumeUnit } from '@halflight/core/units';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Banner, Card } from '../../design';
+import { useClock, useFormatters } from '../../runtime';
+import { useCompounds } from '../compounds/useCompounds';
+import { EquivalentMgField, FormScreen, FormTextField, useFieldSchemas } from '../forms';
+import { ChangePreview } from '../schedule/ChangePreview';
+import { CompoundHeader } from '../schedule/CompoundHeader';
+import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { UnavailableChangeScreen } from './UnavailableChangeScreen';
+import { useRouteDose } from './useRouteDose';
+
+export function ChangeAmountScreen(): ReactNode {
+  const { records, dose } = useRouteDose();
+  const clock = useClock();
+  if (!dose) return <NotFoundScreen />;
+  if (!canChangeAmount(records, dose.id, clock)) {
+    return <UnavailableChangeScreen change="changeAmount" protocolId={dose.protocolId} />;
+  }
+  return <ChangeAmountForm records={records} dose={dose} />;
+}
+
+interface ChangeAmountFormProps {
+  records: ScheduleRecords;
+  dose: ScheduledDose;
+}
+
+function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
+  const { t } = useTranslation('protocols');
+  const { formatAmount, formatDate, formatUnit } = useFormatters();
+  const { getCompound } = useCompounds();
+  const { amountSchema, optionalAmountSchema } = useFieldSchemas();
+  const clock = useClock();
+  const saveChange = useSaveScheduleChange();
+
+  const schema = z.object({ amount: amountSchema, equivalentMg: optionalAmountSchema });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amount: '', equivalentMg: '' },
+  });
+  const amounts = schema.safeParse(useWatch({ control: form.control })).data;
+  const warning = amounts && getAmountWarning({ amount: amounts.amount, unit: dose.unit }, dose);
+
+  function createChange(values: z.output<typeof schema>): CreateWrites {
+    return (latest, context) =>
+      changeAmount(latest, { ...values, doseId: dose.id, unit: dose.unit }, context);
+  }
+
+  return (
+    <FormScreen
+      title={t('changeAmount.title')}
+      form={form}
+      submitLabel={t('changeAmount.submit')}
+      onSubmit={(values) => saveChange(createChange(values), { message: t('changeAmount.done') })}
+    >
+      <Card>
+        <CompoundHeader
+          compound={getCompound(dose.compoundId)}
+          description={t('changeAmount.current', {
+            amount: formatAmount(dose),
+            date: formatDate(dose.date, 'weekdayMonthDay'),
+          })}
+        />
+        <FormTextField
+          control={form.control}
+          name="amount"
+          label={t('changeAmount.newAmount')}
+          hint={t('changeAmount.hint')}
+          suffix={formatUnit(dose.unit)}
+          size="large"
+          inputMode="decimal"
+        />
+        {isVolumeUnit(dose.unit) && (
+          <EquivalentMgField control={form.control} name="equivalentMg" />
+        )}
+        {warning && (
+          <Banner message={t(`changeAmount.${warning}`, { amount: formatAmount(dose) })} />
+        )}
+      </Card>
+      <Card>
+        <ChangePreview
+          title={t(amounts ? 'previewTitle' : 'currentTitle')}
+          records={amounts ? previewChange(records, createChange(amounts), clock) : records}
+          protocolCompoundId={dose.protocolCompoundId}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  deleteProtocol,
+  endProtocol,
+  listScheduleConflicts,
+  type ProtocolSummary,
+  type ScheduleRecords,
+} from '@halflight/core/schedule';
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { listRecords } from '../../db/recordRepository';
+import { Button, Row, useConfirmation } from '../../design';
+import { useRuntime } from '../../runtime';
+import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
+import { StatusChangeSheet } from './StatusChangeSheet';
+
+interface ProtocolActionsProps {
+  records: ScheduleRecords;
+  summary: ProtocolSummary;
+  onDeleted: () => void;
+}
+
+export function ProtocolActions({ records, summary, onDeleted }: ProtocolActionsProps): ReactNode {
+  const { t } = useTranslation(['protocols', 'common']);
+  const { store } = useRuntime();
+  const requestConfirmation = useConfirmation();
+  const saveChange = useSaveScheduleChange();
+  const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | null>(null);
+  const { protocol, status } = summary;
+
+  function confirmAction(action: 'end' | 'delete'): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`${action}.title`),
+      message: t(`${action}.message`),
+      confirmLabel: t(`${action}.confirm`),
+      isDestructive: true,
+    });
+  }
+
+  function requestResume(): void {
+    const hasConflict = listScheduleConflicts(records).some(
+      ({ protocolCompound }) => protocolCompound.protocolId === protocol.id,
+    );
+    if (!hasConflict) return setOpenSheet('resume');
+    void requestConfirmation({
+      title: t('conflict.blockedTitle'),
+      message: t('conflict.blockedMessage'),
+      confirmLabel: t('common:ok'),
+      cancelLabel: null,
+    });
+  }
+
+  async function requestEnd(): Promise<void> {
+    if (!(await confirmAction('end'))) return;
+    saveChange((latest, context) => endProtocol(latest, protocol.id, context), {
+      message: t('end.done'),
+    });
+  }
+
+  async function requestDeletion(): Promise<void> {
+    if (!(await confirmAction('delete'))) return;
+    const doseSkip = listRecords(store.database, 'doseSkip');
+    const isDeleted = saveChange((latest) => deleteProtocol({ ...latest, doseSkip }, protocol.id), {
+      message: t('delete.done'),
+    });
+    if (isDeleted) onDeleted();
+  }
+
+  // Sync can change the status while a sheet is open, which closes that sheet.
+  const availableSheet = { active: 'pause', paused: 'resume', ended: null }[status];
+
+  return (
+    <Row wrap gap="sm">
+      {status === 'active' && (
+        <View style={styles.action}>
+          <Button
+            variant="tinted"
+            icon={Pause}
+            label={t('pause.action')}
+            onPress={() => setOpenSheet('pause')}
+          />
+        </View>
+      )}
+      {status === 'paused' && (
+        <View style={styles.action}>
+          <Button icon={Play} label={t('resume.action')} onPress={requestResume} />
+        </View>
+      )}
+      {status !== 'ended' && (
+        <View style={styles.action}>
+          <Button
+            variant="neutral"
+            icon={Flag}
+            label={t('end.action')}
+            onPress={() => void requestEnd()}
+          />
+        </View>
+      )}
+      <View style={styles.action}>
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label={t('common:delete')}
+          onPress={() => void requestDeletion()}
+        />
+      </View>
+      {openSheet !== null && openSheet === availableSheet && (
+        <StatusChangeSheet
+          action={openSheet}
+          records={records}
+          summary={summary}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
