@@ -1,7 +1,11 @@
 import { expect, test } from '../testing/browser/fixtures';
 import { buildTitrationFixture } from '../testing/planFixtures';
 
-test('a dose of a new protocol survives a reload with the server stopped', async ({ app, page, server }) => {
+test('a dose of a new protocol survives a reload with the server stopped', async ({
+  app,
+  page,
+  server,
+}) => {
   await app.launch();
   await app.signIn();
   await app.pressButton('Create protocol');
@@ -27,7 +31,9 @@ test('a dose of a new protocol survives a reload with the server stopped', async
   await secondCard.getByRole('checkbox', { name: 'Monday' }).click();
   await app.pressButton('Save protocol');
   await expect(page.getByRole('group', { name: /^Stage 3, 1\smg.*From Mar 18/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Clinic blend 2\smg, Monday, January 25/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Clinic blend 2\smg, Monday, January 25/ }),
+  ).toBeVisible();
 
   await app.pressButton('Back');
   await app.pressButton(/^Log dose/);

@@ -1,6 +1,10 @@
 import { test } from '../testing/browser/fixtures';
 import { buildDiary, buildPlan } from '../testing/diaryBuilders';
-import { buildConflictFixture, buildPlanFixture, buildTitrationFixture } from '../testing/planFixtures';
+import {
+  buildConflictFixture,
+  buildPlanFixture,
+  buildTitrationFixture,
+} from '../testing/planFixtures';
 import { buildStage } from '../testing/recordBuilders';
 
 test('new protocol', async ({ app, page, captureScreen }) => {
@@ -95,13 +99,32 @@ test('cycle, complete plan and conflict', async ({ app, page, captureScreen }) =
     compoundId: 'ipamorelin',
     unit: 'units',
     isRepeating: true,
-    stages: [buildStage({ amount: 10, equivalentMg: 0.2, weekdays: [1, 3, 5], timesOfDay: ['08:00', '20:00'], durationWeeks: 2, restWeeks: 1 })],
+    stages: [
+      buildStage({
+        amount: 10,
+        equivalentMg: 0.2,
+        weekdays: [1, 3, 5],
+        timesOfDay: ['08:00', '20:00'],
+        durationWeeks: 2,
+        restWeeks: 1,
+      }),
+    ],
   });
   const second = buildPlan({ compoundId: 'tesamorelin', startDate: '2027-01-21' });
-  const protocolCompound = cycle.records.protocol.map(({ id }) => ({ ...second.protocolCompound[0], protocolId: id }));
-  const complete = buildPlanFixture({ name: 'Short course', compoundId: 'cyanocobalamin', stages: [buildStage({ durationWeeks: 1 })] });
+  const protocolCompound = cycle.records.protocol.map(({ id }) => ({
+    ...second.protocolCompound[0],
+    protocolId: id,
+  }));
+  const complete = buildPlanFixture({
+    name: 'Short course',
+    compoundId: 'cyanocobalamin',
+    stages: [buildStage({ durationWeeks: 1 })],
+  });
   const conflict = buildConflictFixture();
-  const records = buildDiary(cycle.records, complete.records, conflict.records, { protocolCompound, scheduleRevision: second.scheduleRevision });
+  const records = buildDiary(cycle.records, complete.records, conflict.records, {
+    protocolCompound,
+    scheduleRevision: second.scheduleRevision,
+  });
 
   await app.open({ records });
   await captureScreen('protocol-cards');

@@ -10,7 +10,10 @@ export interface PlanFixture {
   getDoseId: (date: string) => string;
 }
 
-function createFixture(plan: ReturnType<typeof buildPlan>, ...parts: Parameters<typeof buildDiary>): PlanFixture {
+function createFixture(
+  plan: ReturnType<typeof buildPlan>,
+  ...parts: Parameters<typeof buildDiary>
+): PlanFixture {
   return {
     records: buildDiary(plan, ...parts),
     detailPath: `/protocols/${plan.protocol[0].id}`,
@@ -32,7 +35,9 @@ export function buildTitrationFixture(): PlanFixture {
       buildStage({ amount: 1 }),
     ],
   });
-  return createFixture(plan, { doseLog: [buildDoseLog({ takenAt: Date.parse('2027-01-18T08:00Z') })] });
+  return createFixture(plan, {
+    doseLog: [buildDoseLog({ takenAt: Date.parse('2027-01-18T08:00Z') })],
+  });
 }
 
 /** One device lowered 1 mg to 0.5 mg, and another changed the time to 20:00. */

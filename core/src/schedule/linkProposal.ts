@@ -1,3 +1,4 @@
+import { sortBy } from '../collections';
 import { LIMITS, type DoseLog } from '../records';
 import {
   convertFromEpochDay,
@@ -9,7 +10,7 @@ import {
   type Instant,
 } from '../time';
 import { buildSchedules, getSlot } from './compoundSchedule';
-import { generateScheduledDoses, selectCompoundRecords } from './generateScheduledDoses';
+import { generateScheduledDose, generateScheduledDoses, selectCompoundRecords } from './generateScheduledDoses';
 import { findNearestDose, isWithinLinkWindow, LINK_WINDOW_DAYS } from './nearestDose';
 import { findLastPlannedDose, findNextPlannedDose, type PlannedDose } from './plannedDoses';
 import { parseScheduledDoseId } from './scheduledDoseId';
@@ -55,13 +56,8 @@ export function proposeLink(
   request: LinkRequest,
   clock: Clock,
 ): LinkProposal {
-  const { compoundId, takenAt, openedDoseId, editedLog } = request;
-  const otherLogs = records.doseLog.filter(({ id }) => id !== editedLog?.id);
-  const doses = generateScheduledDoses(
-    selectCompoundRecords({ ...records, doseLog: otherLogs }, compoundId),
-    getLinkRange(records, request, clock.timeZone),
-    clock,
-  );
+  const { takenAt, openedDoseId, editedLog } = request;
+  const doses = listDosesWithoutEditedLog(records, request, clock);
   const openedDose = doses.find(({ id }) => id === openedDoseId);
   const storedDose = doses.find(({ id }) => id === editedLog?.scheduledDoseId);
   const previousDose = doses.findLast(({ dueAt }) => dueAt <= takenAt);
@@ -78,15 +74,17 @@ export function proposeLink(
     ),
   };
 
-  if (editedLog && isStoredLinkKept(editedLog, request)) {
-    const { isExtra, isLinkManual } = editedLog;
-    const dose = storedDose && !storedDose.log ? storedDose : null;
-    const fields = { ...createLinkFields(dose), isExtra, isLinkManual };
-    if (dose || isExtra) return { ...unlinked, dose, fields };
-  }
-
   const isOpenedDoseNear = openedDose && isWithinLinkWindow(openedDose, takenAt);
   const dose = isOpenedDoseNear ? openedDose : findNearestDose(doses, takenAt);
+
+  if (editedLog && isStoredLinkKept(editedLog, request)) {
+    const { scheduledDoseId, protocolCompoundId, stageId, isExtra, isLinkManual } = editedLog;
+    const fields = { scheduledDoseId, protocolCompoundId, stageId, isExtra, isLinkManual };
+    if (storedDose && !storedDose.log) return { ...unlinked, dose: storedDose, fields };
+    // A named dose can be absent because its protocol has not synced yet.
+    if (isExtra || (scheduledDoseId && !storedDose && !dose)) return { ...unlinked, fields };
+  }
+
   if (dose?.log) {
     return { ...unlinked, alreadyTakenDose: dose, fields: { ...unlinked.fields, isExtra: true } };
   }
@@ -148,6 +146,26 @@ export function getLinkRange(
     startDate: convertFromEpochDay(Math.min(...days)),
     endDate: convertFromEpochDay(Math.max(...days)),
   };
+}
+
+function listDosesWithoutEditedLog(
+  records: ScheduleRecords,
+  request: LinkRequest,
+  clock: Clock,
+): ScheduledDose[] {
+  const { compoundId, editedLog } = request;
+  const compoundRecords = selectCompoundRecords(records, compoundId);
+  const doseLog = compoundRecords.doseLog.filter(({ id }) => id !== editedLog?.id);
+  const range = getLinkRange(records, request, clock.timeZone);
+  const doses = generateScheduledDoses({ ...compoundRecords, doseLog }, range, clock);
+  const storedDoseId = editedLog?.scheduledDoseId;
+  if (!storedDoseId || doses.some(({ id }) => id === storedDoseId)) return doses;
+
+  // A dose of a paused or ended protocol exists only through its log, and stays a candidate for it.
+  const inactiveDose = generateScheduledDose(compoundRecords, storedDoseId, clock);
+  if (!inactiveDose) return doses;
+  const freedDose: ScheduledDose = { ...inactiveDose, status: 'upcoming', log: null };
+  return sortBy([...doses, freedDose], ({ dueAt }) => dueAt);
 }
 
 /** An automatic link is kept while the time is unchanged; a manual one, while the day is. */

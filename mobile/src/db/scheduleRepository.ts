@@ -32,7 +32,7 @@ import {
 import { and, between, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
 import { doseLogs, doseSkips } from './entityTables';
-import { listRecords } from './recordRepository';
+import { listRecords, matchIds } from './recordRepository';
 
 /** The tables that the functions of this module read. */
 export const SCHEDULE_TABLE_NAMES = [
@@ -60,16 +60,19 @@ export function readPlanRecords(database: Database): PlanRecords {
   };
 }
 
-/** Returns every plan record, and the logs and skips that can affect a dose in `range`. */
+/**
+ * Returns every plan record, every log in `range`, and the other logs and skips that can affect a
+ * dose in it. With `partialPlan`, only the logs of that plan's compounds are read.
+ */
 export function readScheduleRecords(
   database: Database,
   range: DateRange,
-  plan: PlanRecords = readPlanRecords(database),
+  partialPlan?: PlanRecords,
 ): ScheduleRecords {
-  return {
-    ...plan,
-    ...readLogsAndSkips(database, listDoseIdRanges(plan, range), [matchLogTimes(range)]),
-  };
+  const plan = partialPlan ?? readPlanRecords(database);
+  const compoundIds = partialPlan?.protocolCompound.map(({ compoundId }) => compoundId);
+  const timeCondition = and(compoundIds && matchIds(doseLogs.compoundId, compoundIds), matchLogTimes(range));
+  return { ...plan, ...readLogsAndSkips(database, listDoseIdRanges(plan, range), [timeCondition]) };
 }
 
 /**

@@ -127,6 +127,23 @@ describe('a log 36 hours after a weekly dose', () => {
 });
 
 describe('linking an edited log', () => {
+  it('keeps a dose that exists only through the log', () => {
+    const diary = createDailyDiary().setTime('01-05 07:00').logDose().endProtocol();
+    const editedLog = getFirst(diary.records.doseLog);
+
+    const { dose } = diary.proposeLink({ editedLog, takenAt: parseInstant('01-05 06:50') });
+
+    expect(dose?.id).toBe(editedLog.scheduledDoseId);
+  });
+
+  it('keeps the link to a protocol that has not synced', () => {
+    const { records } = createWeeklyDiary().setTime('01-04 08:00').logDose();
+    const diary = new TestDiary({ ...records, protocol: [] }).setTime('01-04 08:00');
+    const editedLog = getFirst(records.doseLog);
+
+    expect(diary.proposeLink({ editedLog }).fields.scheduledDoseId).toBe(editedLog.scheduledDoseId);
+  });
+
   it('links again when the time changes', () => {
     const diary = createWeeklyDiary().setTime('01-11 08:00').logDose();
     const editedLog = getFirst(diary.records.doseLog);

@@ -137,7 +137,9 @@ describe('random edits, pauses, resumes and moves', { timeout: PARAMETERS.numRun
       const idsBeforeMovedDoses = new Set<string | undefined>();
       for (const { diary, action, movableDoseId, before, after } of iterateTransitions(scenario)) {
         if (action.type === 'move') {
-          idsBeforeMovedDoses.add(before[before.findIndex(({ id }) => id === movableDoseId) - 1]?.id);
+          idsBeforeMovedDoses.add(
+            before[before.findIndex(({ id }) => id === movableDoseId) - 1]?.id,
+          );
         }
         const shortGapIds = listIdsBeforeShortGaps(diary, after);
         expect(shortGapIds.filter((id) => !idsBeforeMovedDoses.has(id))).toEqual([]);

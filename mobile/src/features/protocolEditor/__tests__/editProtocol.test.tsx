@@ -1,5 +1,10 @@
 import { createUpsert } from '@halflight/core/records';
-import { buildConflictFixture, buildPlanFixture, buildTitrationFixture, type PlanFixture } from '@halflight/dev/testing/planFixtures';
+import {
+  buildConflictFixture,
+  buildPlanFixture,
+  buildTitrationFixture,
+  type PlanFixture,
+} from '@halflight/dev/testing/planFixtures';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { renderApp, type RenderedApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton, runAction } from '@halflight/dev/testing/screenActions';

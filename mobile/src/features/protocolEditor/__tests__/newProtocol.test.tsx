@@ -28,7 +28,13 @@ describe('a new protocol', () => {
     await pressButton('Save protocol');
 
     const dateTiles = screen.getAllByRole('img', { name: /^(Jan|Feb) \d+$/ });
-    expect(dateTiles.map((tile) => tile.props['aria-label'])).toEqual(['Jan 21', 'Jan 28', 'Feb 4', 'Feb 11', 'Feb 18']);
+    expect(dateTiles.map((tile) => tile.props['aria-label'])).toEqual([
+      'Jan 21',
+      'Jan 28',
+      'Feb 4',
+      'Feb 11',
+      'Feb 18',
+    ]);
     expect(screen.getAllByRole('button', { name: /^0.5\smg, Thursday.*8:00\sAM/ })).toHaveLength(5);
   });
 
@@ -93,7 +99,9 @@ describe('a new protocol', () => {
     await pressControl('checkbox', 'Thursday');
     await pressControl('checkbox', 'Monday');
 
-    expect(await saveAndGetRevision(app)).toMatchObject({ stages: [{ weekdays: [1, 4], intervalDays: null }] });
+    expect(await saveAndGetRevision(app)).toMatchObject({
+      stages: [{ weekdays: [1, 4], intervalDays: null }],
+    });
   });
 
   it('saves a free name only once its half-life has a source', async () => {
@@ -111,7 +119,9 @@ describe('a new protocol', () => {
     await enterText('Half-life source', 'Leaflet');
     await pressButton('Save protocol');
 
-    expect(listRecords('compound')).toMatchObject([{ name: 'Clinic blend', halfLifeHours: 36, halfLifeSource: 'Leaflet' }]);
+    expect(listRecords('compound')).toMatchObject([
+      { name: 'Clinic blend', halfLifeHours: 36, halfLifeSource: 'Leaflet' },
+    ]);
   });
 
   it('asks about the doses before today and logs them as planned', async () => {
@@ -143,7 +153,9 @@ describe('optional schedule fields', () => {
     expect(screen.queryByRole('button', { name: 'Add a time of day' })).toBeNull();
     await pressButton('Close');
 
-    expect(await saveAndGetRevision(app)).toMatchObject({ stages: [{ timesOfDay: ['08:00', '12:00', '16:00', '20:00'] }] });
+    expect(await saveAndGetRevision(app)).toMatchObject({
+      stages: [{ timesOfDay: ['08:00', '12:00', '16:00', '20:00'] }],
+    });
   });
 
   it('save a repeating cycle with rest weeks', async () => {
@@ -154,7 +166,10 @@ describe('optional schedule fields', () => {
     await enterText('Rest in weeks', '1');
     await pressControl('switch', 'Repeat as a cycle');
 
-    expect(await saveAndGetRevision(app)).toMatchObject({ isRepeating: true, stages: [{ restWeeks: 1 }] });
+    expect(await saveAndGetRevision(app)).toMatchObject({
+      isRepeating: true,
+      stages: [{ restWeeks: 1 }],
+    });
   });
 
   it('save the mg equivalent of an amount in units', async () => {
@@ -164,6 +179,9 @@ describe('optional schedule fields', () => {
     await pressControl('radio', 'units');
     await enterText('The same amount in mg', '2.5');
 
-    expect(await saveAndGetRevision(app)).toMatchObject({ unit: 'units', stages: [{ equivalentMg: 2.5 }] });
+    expect(await saveAndGetRevision(app)).toMatchObject({
+      unit: 'units',
+      stages: [{ equivalentMg: 2.5 }],
+    });
   });
 });

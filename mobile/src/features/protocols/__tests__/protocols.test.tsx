@@ -1,34 +1,51 @@
-import { buildConflictFixture, buildPlanFixture, buildTitrationFixture, type PlanFixture } from '@halflight/dev/testing/planFixtures';
+import {
+  buildConflictFixture,
+  buildPlanFixture,
+  buildTitrationFixture,
+  type PlanFixture,
+} from '@halflight/dev/testing/planFixtures';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { renderApp, type RenderedApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton, pressControl } from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
 const titration = buildTitrationFixture();
-const cycle = buildPlanFixture({ isRepeating: true, stages: [buildStage({ durationWeeks: 2, restWeeks: 2 })] });
+const cycle = buildPlanFixture({
+  isRepeating: true,
+  stages: [buildStage({ durationWeeks: 2, restWeeks: 2 })],
+});
 
 function openDetail({ records, detailPath }: PlanFixture = titration): Promise<RenderedApp> {
   return renderApp({ url: detailPath, records });
 }
 
 function listDoseDates(): string[] {
-  return screen.queryAllByRole('img', { name: /^\w{3} \d+/ }).map((tile) => tile.props['aria-label']);
+  return screen
+    .queryAllByRole('img', { name: /^\w{3} \d+/ })
+    .map((tile) => tile.props['aria-label']);
 }
 
 describe('a protocol card on Home', () => {
   it.each([
     { fixture: titration, expected: 'Stage 2 of 3 · week 3 of 4' },
     { fixture: cycle, expected: 'Cycle 1 · rest week 1 of 2' },
-    { fixture: buildPlanFixture({ stages: [buildStage({ durationWeeks: 1 })] }), expected: 'Plan complete' },
+    {
+      fixture: buildPlanFixture({ stages: [buildStage({ durationWeeks: 1 })] }),
+      expected: 'Plan complete',
+    },
   ])('reads "$expected"', async ({ fixture, expected }) => {
     await renderApp({ records: fixture.records });
 
-    expect(screen.getByRole('button', { name: new RegExp(`^Weekly plan, ${expected}`) })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: new RegExp(`^Weekly plan, ${expected}`) }),
+    ).toBeOnTheScreen();
   });
 
   it('shows the amount of a conflicted schedule only after the user chooses', async () => {
     await renderApp({ records: buildConflictFixture().records });
-    expect(screen.getByRole('button', { name: /^Weekly plan.*Amount to confirm/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Weekly plan.*Amount to confirm/ }),
+    ).toBeOnTheScreen();
 
     await pressControl('radio', /^Next: 0.5\smg/);
     await pressButton('Use this schedule');
@@ -41,7 +58,9 @@ describe('Protocol Detail', () => {
   it('shows the finished, running and future stages', async () => {
     await openDetail();
 
-    expect(screen.getByLabelText(/^Stage 1, finished, 0.25\smg every 7 days, Dec 7.*Jan 3/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Stage 1, finished, 0.25\smg every 7 days, Dec 7.*Jan 3/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Stage 2, 0.5\smg every 7 days, Week 3 of 4/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Stage 3, 1\smg every 7 days, From Feb 1/)).toBeOnTheScreen();
   });
@@ -99,7 +118,12 @@ describe('Protocol Detail', () => {
     expect(listRecords('doseLog')).toHaveLength(1);
   });
 
-  it.each(['/protocols/deleted', '/protocols/deleted/edit', '/move-dose?doseId=deleted', '/change-amount'])('shows the not-found screen for %s', async (url) => {
+  it.each([
+    '/protocols/deleted',
+    '/protocols/deleted/edit',
+    '/move-dose?doseId=deleted',
+    '/change-amount',
+  ])('shows the not-found screen for %s', async (url) => {
     await renderApp({ url });
 
     expect(screen.getByRole('heading', { name: 'Not found' })).toBeOnTheScreen();
@@ -134,7 +158,10 @@ describe('changing the amount from a dose', () => {
 
 describe('moving a dose', () => {
   function openMoveScreen(date: string): Promise<RenderedApp> {
-    return renderApp({ url: `/move-dose?doseId=${titration.getDoseId(date)}`, records: titration.records });
+    return renderApp({
+      url: `/move-dose?doseId=${titration.getDoseId(date)}`,
+      records: titration.records,
+    });
   }
 
   it('shifts all later doses', async () => {
