@@ -10,7 +10,11 @@ import {
   type Instant,
 } from '../time';
 import { buildSchedules, getSlot } from './compoundSchedule';
-import { generateScheduledDose, generateScheduledDoses, selectCompoundRecords } from './generateScheduledDoses';
+import {
+  generateScheduledDose,
+  generateScheduledDoses,
+  selectCompoundRecords,
+} from './generateScheduledDoses';
 import { findNearestDose, isWithinLinkWindow, LINK_WINDOW_DAYS } from './nearestDose';
 import { findLastPlannedDose, findNextPlannedDose, type PlannedDose } from './plannedDoses';
 import { parseScheduledDoseId } from './scheduledDoseId';

@@ -71,7 +71,10 @@ export function readScheduleRecords(
 ): ScheduleRecords {
   const plan = partialPlan ?? readPlanRecords(database);
   const compoundIds = partialPlan?.protocolCompound.map(({ compoundId }) => compoundId);
-  const timeCondition = and(compoundIds && matchIds(doseLogs.compoundId, compoundIds), matchLogTimes(range));
+  const timeCondition = and(
+    compoundIds && matchIds(doseLogs.compoundId, compoundIds),
+    matchLogTimes(range),
+  );
   return { ...plan, ...readLogsAndSkips(database, listDoseIdRanges(plan, range), [timeCondition]) };
 }
 
