@@ -1,5 +1,6 @@
 export {
   buildLevelEstimates,
+  getLevelWindow,
   getLookbackStart,
   getProjectionRange,
   hasLoggedLevel,

@@ -91,7 +91,7 @@ export function hasLoggedLevel({ loggedTimes, pastPoints }: LevelEstimate): bool
   return loggedTimes.length > 0 || pastPoints.some(({ value }) => value >= MIN_DISPLAYED_ESTIMATE);
 }
 
-function getLevelWindow(clock: Clock): LevelWindow {
+export function getLevelWindow(clock: Clock): LevelWindow {
   const { startDate: today, endDate } = getProjectionRange(clock);
   const startDate = addDays(today, -PAST_DAYS);
   return {

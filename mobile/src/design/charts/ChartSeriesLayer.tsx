@@ -4,7 +4,7 @@ import { useTheme } from '../themeContext';
 import type { ChartCurve, ChartGeometry, ChartPoint } from './chartGeometry';
 
 const DOT_RADIUS = 2.5;
-const STROKES = {
+export const STROKES = {
   line: { strokeWidth: 2.25 },
   area: { strokeWidth: 2.25 },
   dashed: { strokeWidth: 1.75, strokeDasharray: [3, 4.5] },

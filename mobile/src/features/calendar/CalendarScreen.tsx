@@ -1,5 +1,67 @@
-import type { ReactNode } from 'react';
+import { localDateSchema } from '@halflight/core/records';
+import { isDateInRange, type LocalDate } from '@halflight/core/time';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Entrance, SegmentedControl, TabScreen } from '../../design';
+import { useRegionalSettings, useToday } from '../../runtime';
+import { useScheduleQuery } from '../schedule/scheduleQueries';
+import { CalendarCard } from './CalendarCard';
+import { readCalendarDays } from './calendarDays';
+import { addPeriods, CALENDAR_VIEWS, getViewRange, type CalendarView } from './calendarPeriods';
+import { ComingUpSection, RestOfWeekSection, SelectedDaySection } from './EntrySections';
+
+/** Date arithmetic assumes four-digit years, and no record precedes the Unix epoch. */
+const SUPPORTED_RANGE = { startDate: '1970-01-01', endDate: '2199-12-31' };
+const dateParamSchema = localDateSchema.refine((date) => isDateInRange(date, SUPPORTED_RANGE));
 
 export function CalendarScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('calendar');
+  const { firstWeekday } = useRegionalSettings();
+  const today = useToday();
+  const [view, setView] = useState<CalendarView>('month');
+  const selectedDate = dateParamSchema.safeParse(useLocalSearchParams().date).data ?? today;
+  const range = getViewRange(view, selectedDate, firstWeekday);
+  const days = useScheduleQuery(['calendarDays', range], (database, clock) =>
+    readCalendarDays(database, range, clock),
+  );
+
+  function selectDate(date: LocalDate): void {
+    // Without the parameter, the selection follows today across midnight.
+    router.setParams({ date: date === today ? undefined : date });
+  }
+
+  function changePeriod(periodCount: number): void {
+    const date = addPeriods(view, selectedDate, periodCount);
+    selectDate(isDateInRange(today, getViewRange(view, date, firstWeekday)) ? today : date);
+  }
+
+  return (
+    <TabScreen
+      title={t('title')}
+      headerAction={
+        <SegmentedControl
+          label={t('view')}
+          background="page"
+          options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`${value}.name`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      <Entrance>
+        <CalendarCard
+          view={view}
+          range={range}
+          days={days}
+          selectedDate={selectedDate}
+          onSelectDate={selectDate}
+          onChangePeriod={changePeriod}
+        />
+      </Entrance>
+      <SelectedDaySection days={days} selectedDate={selectedDate} />
+      {view === 'week' && <RestOfWeekSection days={days} selectedDate={selectedDate} />}
+      {view === 'month' && selectedDate === today && <ComingUpSection />}
+    </TabScreen>
+  );
 }

@@ -1,1 +1,47 @@
-export const calendar = {} as const;
+export const calendar = {
+  title: 'Calendar',
+  view: 'Calendar view',
+  week: { name: 'Week', previous: 'Previous week', next: 'Next week' },
+  month: { name: 'Month', previous: 'Previous month', next: 'Next month' },
+  goToToday: 'Go to today',
+  status: {
+    taken: 'Taken',
+    missed: 'Missed',
+    upcoming: 'Upcoming',
+    skipped: 'Skipped',
+  },
+  statusCount: {
+    taken_one: '{{count}} dose taken',
+    taken_other: '{{count}} doses taken',
+    missed_one: '{{count}} dose missed',
+    missed_other: '{{count}} doses missed',
+    upcoming_one: '{{count}} dose upcoming',
+    upcoming_other: '{{count}} doses upcoming',
+    skipped_one: '{{count}} dose skipped',
+    skipped_other: '{{count}} doses skipped',
+  },
+  day: {
+    empty: 'No doses on this day',
+    add: 'Add',
+    addLabel: 'Log a dose on {{date}}',
+  },
+  comingUp: 'Coming up',
+  restOfWeek: 'Also this week',
+  entry: {
+    title: '{{compound}} {{amount}}',
+    unscheduled: 'Not scheduled',
+    countsFor: 'Counts for {{date}}',
+    log: 'Log',
+    logLabel: 'Log {{dose}}',
+  },
+  actions: {
+    log: 'Log dose',
+    move: 'Move this and later doses',
+    changeAmount: 'Change amount from this dose',
+    skip: 'Skip dose',
+    skipped: 'Dose skipped',
+    unskip: 'Undo skip',
+    unskipped: 'Dose no longer skipped',
+    openProtocol: 'Open protocol',
+  },
+} as const;

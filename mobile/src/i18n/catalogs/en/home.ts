@@ -1,1 +1,41 @@
-export const home = {} as const;
+export const home = {
+  header: {
+    history: 'History',
+    reminders: 'Reminders',
+    settings: 'Settings',
+  },
+  empty: {
+    title: 'No protocols yet',
+    message: 'Enter the plan you follow. Halflight builds your calendar and reminders from it.',
+    createProtocol: 'Create protocol',
+    importTitle: 'Bring your history',
+    importDescription: 'From another app or a spreadsheet',
+  },
+  dose: {
+    dueToday: 'Due today, {{time}}',
+    dueSince: 'Due since {{time}}',
+    dueSinceYesterday: 'Due since yesterday, {{time}}',
+    next: 'Next dose',
+    lastTaken: 'Last taken {{date}}',
+    lastTakenToday: 'Last taken today, {{time}}',
+    lastTakenYesterday: 'Last taken yesterday, {{time}}',
+    neverTaken: 'No dose logged yet',
+    log: 'Log dose',
+    logTogether_one: 'Log {{count}} dose',
+    logTogether_other: 'Log {{count}} doses',
+    skip: 'Skip',
+    move: 'Move',
+    moreActions: 'More actions for {{dose}}',
+  },
+  noSchedule: {
+    title: 'No doses scheduled',
+    message: 'Your protocols are paused, ended or complete.',
+  },
+  missed: {
+    review: 'Review missed doses',
+    summary_one: '{{count}} dose in the last {{duration}}',
+    summary_other: '{{count}} doses in the last {{duration}}',
+  },
+  logUnscheduled: 'Log an unscheduled dose',
+  level: '{{compound}} level',
+} as const;

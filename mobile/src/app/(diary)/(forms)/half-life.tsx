@@ -1,0 +1,1 @@
+export { HalfLifeScreen as default } from '../../../features/levels/HalfLifeScreen';

@@ -1,0 +1,1 @@
+export { LevelMethodScreen as default } from '../../features/levels/LevelMethodScreen';

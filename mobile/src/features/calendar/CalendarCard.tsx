@@ -1,0 +1,87 @@
+import type { DateRange, LocalDate } from '@halflight/core/time';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Divider, IconButton, Row, spacing, Text } from '../../design';
+import { useFormatters, useToday } from '../../runtime';
+import { DOSE_STATUSES, type CalendarDay } from './calendarDays';
+import { CalendarGrid } from './CalendarGrid';
+import type { CalendarView } from './calendarPeriods';
+import { StatusMarkers } from './StatusMarkers';
+import { SwipeArea } from './SwipeArea';
+
+interface CalendarCardProps {
+  view: CalendarView;
+  range: DateRange;
+  days: readonly CalendarDay[];
+  selectedDate: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+  onChangePeriod: (periodCount: number) => void;
+}
+
+export function CalendarCard({
+  view,
+  range,
+  days,
+  selectedDate,
+  onSelectDate,
+  onChangePeriod,
+}: CalendarCardProps): ReactNode {
+  const { t } = useTranslation(['calendar', 'common']);
+  const { formatDate, formatDateRange } = useFormatters();
+  const today = useToday();
+
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <Column fill>
+          <Text role="heading" aria-live="polite" variant="cardTitle">
+            {view === 'week' ? formatDateRange(range) : formatDate(range.startDate, 'monthYear')}
+          </Text>
+        </Column>
+        {selectedDate !== today && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('common:today')}
+            accessibilityLabel={t('goToToday')}
+            onPress={() => onSelectDate(today)}
+          />
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          label={t(`${view}.previous`)}
+          onPress={() => onChangePeriod(-1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          label={t(`${view}.next`)}
+          onPress={() => onChangePeriod(1)}
+        />
+      </Row>
+      <SwipeArea onSwipe={onChangePeriod}>
+        <CalendarGrid days={days} selectedDate={selectedDate} onSelectDate={onSelectDate} />
+      </SwipeArea>
+      <Divider />
+      <Row aria-hidden wrap gap="sm" justify="space-between">
+        {DOSE_STATUSES.map((status) => (
+          <Row key={status} style={styles.legendEntry}>
+            <StatusMarkers statuses={[status]} />
+            <Text variant="caption" color="secondary">
+              {t(`status.${status}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  legendEntry: { gap: 6 },
+});

@@ -1,0 +1,124 @@
+import type { DoseLog } from '@halflight/core/records';
+import type { ScheduledDose } from '@halflight/core/schedule';
+import {
+  convertToLocalDateTimeAtOffset,
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  type LocalDate,
+  type LocalDateTime,
+} from '@halflight/core/time';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, Column, ListRow, Row } from '../../design';
+import { useFormatters, useRecordQuery, useToday } from '../../runtime';
+import { CompoundTile } from '../compounds/CompoundTile';
+import { DoseActionSheet } from '../doseActions/DoseActionSheet';
+import { openLogForm } from '../doseActions/doseNavigation';
+import { useDoseTitle } from '../doseActions/useDoseTitle';
+import { joinLabels } from '../schedule/useScheduleFormatters';
+import { useSiteLabel } from '../sites/useSiteLabel';
+import type { CalendarEntry } from './calendarDays';
+
+interface RowProps {
+  /** The date in the heading of the list, which its rows do not repeat. */
+  listDate?: LocalDate;
+}
+
+export function EntryRow({ entry, listDate }: RowProps & { entry: CalendarEntry }): ReactNode {
+  return entry.log === null ? (
+    <UnloggedDoseRow dose={entry.dose} listDate={listDate} />
+  ) : (
+    <LoggedDoseRow log={entry.log} dose={entry.dose} listDate={listDate} />
+  );
+}
+
+function LoggedDoseRow({
+  log,
+  dose,
+  listDate,
+}: RowProps & { log: DoseLog; dose: ScheduledDose | null }): ReactNode {
+  const { t } = useTranslation('calendar');
+  const { formatDate } = useFormatters();
+  const getSiteLabel = useSiteLabel();
+  const getDoseTitle = useDoseTitle();
+  const dateTime = convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes);
+  const description = joinLabels([
+    useTimeLabel(dateTime, listDate),
+    getSiteLabel(log),
+    dose === null && t('entry.unscheduled'),
+    dose !== null &&
+      dose.date !== getDatePart(dateTime) &&
+      t('entry.countsFor', { date: formatDate(dose.date) }),
+  ]);
+
+  return (
+    <ListRow
+      leading={<CompoundTile compoundId={log.compoundId} />}
+      title={getDoseTitle(log)}
+      description={description}
+      trailing={<Badge label={t('status.taken')} tone="success" icon={Check} />}
+      accessibilityLabel={[getDoseTitle(log), description, t('status.taken')].join(', ')}
+      onPress={() => router.push(`/dose-logs/${log.id}`)}
+    />
+  );
+}
+
+function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose }): ReactNode {
+  const { t } = useTranslation('calendar');
+  const { formatRelativeDay } = useFormatters();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const getDoseTitle = useDoseTitle();
+  const protocol = useRecordQuery('protocol', dose.protocolId);
+  const today = useToday();
+
+  const title = getDoseTitle(dose);
+  const timeLabel = useTimeLabel(joinDateTime(dose.date, dose.time), listDate);
+  const description = joinLabels([timeLabel, protocol && protocol.name]);
+  const statusLabel = t(`status.${dose.status}`);
+  const badgeLabel = dose.status === 'upcoming' ? formatRelativeDay(dose.date) : statusLabel;
+  const isDue = dose.status === 'upcoming' && dose.date <= today;
+
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <ListRow
+          leading={<CompoundTile compoundId={dose.compoundId} />}
+          title={title}
+          description={description}
+          trailing={
+            !isDue && (
+              <Badge label={badgeLabel} tone={dose.status === 'missed' ? 'danger' : 'neutral'} />
+            )
+          }
+          accessibilityLabel={[title, description, statusLabel].join(', ')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </Column>
+      {isDue && (
+        <Button
+          size="small"
+          label={t('entry.log')}
+          accessibilityLabel={t('entry.logLabel', { dose: title })}
+          onPress={() => openLogForm([dose], listDate)}
+        />
+      )}
+      {isMenuOpen && (
+        <DoseActionSheet
+          dose={dose}
+          logDate={listDate}
+          hasProtocolLink
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+function useTimeLabel(dateTime: LocalDateTime, listDate: LocalDate | undefined): string {
+  const { formatDay, formatTime } = useFormatters();
+  const date = getDatePart(dateTime);
+  return joinLabels([date !== listDate && formatDay(date), formatTime(getTimePart(dateTime))]);
+}

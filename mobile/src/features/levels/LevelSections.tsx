@@ -1,0 +1,111 @@
+import { findBundledCompound } from '@halflight/core/compounds';
+import type { Compound } from '@halflight/core/records';
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Sigma from 'lucide-react-native/icons/sigma';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readCompoundLevels } from '../../db/levelRepository';
+import { Banner, Button, ListCard, ListRow, StatusCard } from '../../design';
+import { useFormatters } from '../../runtime';
+import { formatHalfLife } from '../compounds/formatHalfLife';
+import { useCompounds } from '../compounds/useCompounds';
+import { openCompoundLogForm } from '../doseActions/doseNavigation';
+import { useScheduleQuery } from '../schedule/scheduleQueries';
+import { joinLabels } from '../schedule/useScheduleFormatters';
+import { LevelChartCard } from './LevelChartCard';
+
+/** One chart per unit, or the reason why there is none. */
+export function LevelCharts({ compound }: { compound: Compound }): ReactNode {
+  const { t } = useTranslation('levels');
+  const { formatList, formatUnit } = useFormatters();
+  const tone = useCompounds().getCompoundColor(compound.id);
+  const { estimates, hasConflict } = useScheduleQuery(
+    ['compoundLevels', compound],
+    (database, clock) => readCompoundLevels(database, compound, clock),
+  );
+  const hasSeveralUnits = estimates.length > 1;
+
+  if (compound.halfLifeHours === null) {
+    return (
+      <StatusCard
+        icon={BookOpen}
+        title={t('noHalfLife.title')}
+        message={t('noHalfLife.message', { compound: compound.name })}
+        action={{ label: t('noHalfLife.action'), onPress: () => openHalfLifeForm(compound) }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {hasConflict && <Banner message={t('conflict')} />}
+      {hasSeveralUnits && (
+        <Banner
+          tone="accent"
+          message={t('separateUnits', {
+            units: formatList(estimates.map(({ unit }) => formatUnit(unit))),
+          })}
+        />
+      )}
+      {estimates.map((estimate) => (
+        <LevelChartCard
+          key={`${compound.id}:${estimate.unit}`}
+          title={joinLabels([
+            compound.name,
+            hasSeveralUnits && t('dosesInUnit', { unit: formatUnit(estimate.unit) }),
+          ])}
+          estimate={estimate}
+          tone={tone}
+        />
+      ))}
+      {estimates.length === 0 && (
+        <StatusCard
+          icon={Activity}
+          title={t('noDoses.title')}
+          message={t('noDoses.message', { compound: compound.name })}
+          secondaryAction={{ label: t('logDose'), onPress: () => openCompoundLogForm(compound.id) }}
+        />
+      )}
+    </>
+  );
+}
+
+export function LevelSourcesCard({ compound }: { compound: Compound }): ReactNode {
+  const { t } = useTranslation(['levels', 'common']);
+  const formatters = useFormatters();
+  const { halfLifeHours, halfLifeSource: source } = compound;
+  const isBundledSource = source === findBundledCompound(compound.id)?.halfLifeSource;
+
+  return (
+    <ListCard>
+      {halfLifeHours !== null && source !== null && (
+        <ListRow
+          icon={BookOpen}
+          title={t('halfLife.value', { duration: formatHalfLife(halfLifeHours, formatters) })}
+          description={isBundledSource ? source : t('halfLife.userSource', { source })}
+          trailing={
+            <Button
+              variant="text"
+              size="small"
+              label={t('common:edit')}
+              accessibilityLabel={t('halfLife.edit')}
+              onPress={() => openHalfLifeForm(compound)}
+            />
+          }
+        />
+      )}
+      <ListRow
+        icon={Sigma}
+        title={t('method.title')}
+        description={t('method.description')}
+        onPress={() => router.push('/level-method')}
+      />
+    </ListCard>
+  );
+}
+
+function openHalfLifeForm({ id: compoundId }: Compound): void {
+  router.push({ pathname: '/half-life', params: { compoundId } });
+}
