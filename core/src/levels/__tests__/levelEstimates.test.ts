@@ -1,5 +1,6 @@
 import { buildDiary, buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
-import { buildDoseLog, buildStage } from '@halflight/dev/testing/recordBuilders';
+import { addConflict, buildLogs } from '@halflight/dev/testing/doseScenarios';
+import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import type { DoseLog } from '../../records';
 import { generateScheduledDoses } from '../../schedule';
@@ -10,7 +11,7 @@ function parseInstant(dateTime: string): number {
 }
 
 function buildLog(dateTime: string, overrides: Partial<DoseLog> = {}): DiaryRecords {
-  return { doseLog: [buildDoseLog({ takenAt: parseInstant(dateTime), amount: 1, ...overrides })] };
+  return buildLogs([dateTime], { amount: 1, ...overrides });
 }
 
 function buildEstimates(now: string, ...parts: DiaryRecords[]): LevelEstimate[] {
@@ -118,11 +119,7 @@ describe('projection', () => {
   });
 
   it('is empty while the schedule has a conflict', () => {
-    const competingRevision = { ...plan.scheduleRevision[0], id: 'competing-revision' };
-
-    const [estimate] = buildEstimates(FIRST_MONDAY, plan, buildLog(FIRST_MONDAY), {
-      scheduleRevision: [competingRevision],
-    });
+    const [estimate] = buildEstimates(FIRST_MONDAY, addConflict(plan), buildLog(FIRST_MONDAY));
 
     expect(estimate?.projectedPoints).toEqual([]);
   });
