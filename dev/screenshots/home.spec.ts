@@ -34,13 +34,20 @@ test('Home with many compounds', async ({ app, captureScreen }) => {
 
 test('Home with a paused protocol', async ({ app, captureScreen }) => {
   const plan = buildThursdayPlan({ startDate: '2027-01-14' });
-  const pause = buildProtocolStatusChange({ protocolId: plan.protocol[0].id, effectiveAt: '2027-01-16T12:00' });
-  await app.open({ records: buildDiary(plan, buildLogs(['2027-01-14T10:00']), { protocolStatusChange: [pause] }) });
+  const pause = buildProtocolStatusChange({
+    protocolId: plan.protocol[0].id,
+    effectiveAt: '2027-01-16T12:00',
+  });
+  await app.open({
+    records: buildDiary(plan, buildLogs(['2027-01-14T10:00']), { protocolStatusChange: [pause] }),
+  });
   await captureScreen('home-paused');
 });
 
 test('Home and Levels with a schedule conflict', async ({ app, captureScreen }) => {
-  await app.open({ records: buildDiary(addConflict(buildThursdayPlan()), buildLogs(['2027-01-14T10:00'])) });
+  await app.open({
+    records: buildDiary(addConflict(buildThursdayPlan()), buildLogs(['2027-01-14T10:00'])),
+  });
   await captureScreen('home-conflict');
 
   await app.navigateTo('/levels');

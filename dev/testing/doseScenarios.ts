@@ -4,14 +4,21 @@ import { buildPlan, type DiaryRecords } from './diaryBuilders';
 import { buildDoseLog, buildStage, createTestId } from './recordBuilders';
 
 /** One log at each of `dateTimes`, which are in UTC. */
-export function buildLogs(dateTimes: readonly LocalDateTime[], overrides: Partial<DoseLog> = {}): DiaryRecords {
+export function buildLogs(
+  dateTimes: readonly LocalDateTime[],
+  overrides: Partial<DoseLog> = {},
+): DiaryRecords {
   return {
-    doseLog: dateTimes.map((dateTime) => buildDoseLog({ takenAt: Date.parse(`${dateTime}Z`), ...overrides })),
+    doseLog: dateTimes.map((dateTime) =>
+      buildDoseLog({ takenAt: Date.parse(`${dateTime}Z`), ...overrides }),
+    ),
   };
 }
 
 /** Semaglutide 0.125 mg on Thursdays at 10:00, so that a dose is due 19 minutes after TEST_CLOCK. */
-export function buildThursdayPlan(overrides: Parameters<typeof buildPlan>[0] = {}): ReturnType<typeof buildPlan> {
+export function buildThursdayPlan(
+  overrides: Parameters<typeof buildPlan>[0] = {},
+): ReturnType<typeof buildPlan> {
   return buildPlan({
     startDate: '2027-01-21',
     stages: [buildStage({ amount: 0.125, timesOfDay: ['10:00'] })],
@@ -23,5 +30,8 @@ export function buildThursdayPlan(overrides: Parameters<typeof buildPlan>[0] = {
 export function addConflict(plan: ReturnType<typeof buildPlan>): DiaryRecords {
   const [revision] = plan.scheduleRevision;
   const stages = revision.stages.map((stage) => ({ ...stage, amount: 2 * stage.amount }));
-  return { ...plan, scheduleRevision: [revision, { ...revision, id: createTestId('revision'), stages }] };
+  return {
+    ...plan,
+    scheduleRevision: [revision, { ...revision, id: createTestId('revision'), stages }],
+  };
 }

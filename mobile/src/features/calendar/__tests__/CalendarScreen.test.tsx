@@ -2,7 +2,12 @@ import { MS_PER_MINUTE } from '@halflight/core/time';
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
 import { renderApp } from '@halflight/dev/testing/renderApp';
-import { advanceTime, pressButton, pressControl, runAction } from '@halflight/dev/testing/screenActions';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  runAction,
+} from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
 const url = '/calendar';
@@ -23,7 +28,9 @@ describe('Calendar', () => {
 
     await renderApp({ url, records: buildDiary(plan, logs) });
 
-    expect(screen.getByRole('button', { name: 'Semaglutide 0.375 mg, 9:00 AM · Left abdomen, Taken' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Semaglutide 0.375 mg, 9:00 AM · Left abdomen, Taken' }),
+    ).toBeOnTheScreen();
   });
 
   it('opens an unscheduled log', async () => {
@@ -45,7 +52,11 @@ describe('Calendar', () => {
   });
 
   it('logs a missed dose at its due time', async () => {
-    const { listRecords } = await renderApp({ url: `${url}?date=2027-01-21`, records: plan, now: '2027-01-24T12:00' });
+    const { listRecords } = await renderApp({
+      url: `${url}?date=2027-01-21`,
+      records: plan,
+      now: '2027-01-24T12:00',
+    });
 
     await pressButton(DOSE_ROW);
     await pressButton('Log dose');
@@ -97,7 +108,9 @@ describe('Calendar', () => {
 
     await pressButton('Next month');
 
-    expect(screen.getByRole('button', { name: 'Thursday, February 4, 1 dose upcoming' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Thursday, February 4, 1 dose upcoming' }),
+    ).toBeOnTheScreen();
   });
 
   it('returns to today', async () => {
@@ -105,7 +118,9 @@ describe('Calendar', () => {
 
     await pressButton('Go to today');
 
-    expect(screen.getByRole('button', { name: /^Today, Thursday, January 21/, selected: true })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Today, Thursday, January 21/, selected: true }),
+    ).toBeOnTheScreen();
   });
 
   it("starts the week on the locale's first weekday", async () => {

@@ -11,7 +11,9 @@ const plan = buildPlan();
 /** Maps each date that has an entry to its statuses. */
 function getStatusesByDate(...parts: DiaryRecords[]): Record<string, string[]> {
   const days = buildCalendarDays(buildDiary(...parts), RANGE, TEST_CLOCK);
-  return Object.fromEntries(days.filter(({ entries }) => entries.length > 0).map(({ date, statuses }) => [date, statuses]));
+  return Object.fromEntries(
+    days.filter(({ entries }) => entries.length > 0).map(({ date, statuses }) => [date, statuses]),
+  );
 }
 
 function buildLinkedLogs(dateTimes: string[], doseDate: string): DiaryRecords {
@@ -20,11 +22,16 @@ function buildLinkedLogs(dateTimes: string[], doseDate: string): DiaryRecords {
 
 describe('buildCalendarDays', () => {
   it('shows a taken dose once', () => {
-    expect(getStatusesByDate(plan, buildLogs(['2027-01-11T08:05']))).toEqual({ '2027-01-11': ['taken'] });
+    expect(getStatusesByDate(plan, buildLogs(['2027-01-11T08:05']))).toEqual({
+      '2027-01-11': ['taken'],
+    });
   });
 
   it('shows an unscheduled log as taken', () => {
-    expect(getStatusesByDate(plan, buildLogs(['2027-01-14T08:00']))).toEqual({ '2027-01-11': ['missed'], '2027-01-14': ['taken'] });
+    expect(getStatusesByDate(plan, buildLogs(['2027-01-14T08:00']))).toEqual({
+      '2027-01-11': ['missed'],
+      '2027-01-14': ['taken'],
+    });
   });
 
   it('shows both logs when two devices logged one dose', () => {
@@ -46,9 +53,14 @@ describe('buildCalendarDays', () => {
   });
 
   it('adds no marker for a log that is linked by time to a dose before the range', () => {
-    const sundayPlan = buildPlan({ startDate: '2027-01-10', stages: [buildStage({ timesOfDay: ['23:00'] })] });
+    const sundayPlan = buildPlan({
+      startDate: '2027-01-10',
+      stages: [buildStage({ timesOfDay: ['23:00'] })],
+    });
 
-    expect(getStatusesByDate(sundayPlan, buildLogs(['2027-01-11T00:20']))['2027-01-11']).toEqual([]);
+    expect(getStatusesByDate(sundayPlan, buildLogs(['2027-01-11T00:20']))['2027-01-11']).toEqual(
+      [],
+    );
   });
 
   it('dates a log at its own UTC offset', () => {

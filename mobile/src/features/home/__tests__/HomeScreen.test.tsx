@@ -26,7 +26,7 @@ describe('Home', () => {
       },
     });
 
-    expect(screen.getByRole('heading', { name:  'Getting your diary' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
     expect(screen.queryByText('No protocols yet')).toBeNull();
   });
 
@@ -55,7 +55,9 @@ describe('Home', () => {
   });
 
   it('opens one form for compounds that are due together', async () => {
-    await renderApp({ records: buildDiary(plan, buildThursdayPlan({ compoundId: 'cagrilintide' })) });
+    await renderApp({
+      records: buildDiary(plan, buildThursdayPlan({ compoundId: 'cagrilintide' })),
+    });
 
     await pressButton('Log 2 doses');
 
@@ -113,7 +115,9 @@ describe('Home', () => {
   it('states no amount while the schedule has a conflict', async () => {
     await renderApp({ records: addConflict(plan) });
 
-    expect(screen.getByRole('heading', { name: 'Semaglutide · Amount to confirm' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Semaglutide · Amount to confirm' }),
+    ).toBeOnTheScreen();
   });
 
   it('still offers Log dose when every protocol is paused', async () => {

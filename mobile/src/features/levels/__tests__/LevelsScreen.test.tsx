@@ -2,7 +2,12 @@ import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { addConflict, buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
 import { buildCompound } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
-import { enterText, pressButton, pressControl, runAction } from '@halflight/dev/testing/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  runAction,
+} from '@halflight/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const url = '/levels';
@@ -45,7 +50,9 @@ describe('Levels', () => {
 
     await adjustChart('decrement');
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^0.55\smg · Yesterday, 12:00/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: /^0.55\smg · Yesterday, 12:00/,
+    });
   });
 
   it('says that a future value includes scheduled doses', async () => {
@@ -53,7 +60,9 @@ describe('Levels', () => {
 
     await adjustChart('increment');
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^0.57\smg · Tomorrow.*\sWith scheduled doses$/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: /^0.57\smg · Tomorrow.*\sWith scheduled doses$/,
+    });
   });
 
   it('explains why a conflicting schedule is not projected', async () => {
@@ -110,8 +119,15 @@ describe('Half-life', () => {
   });
 
   it('resets an override to the bundled value', async () => {
-    const override = buildCompound({ id: 'semaglutide', halfLifeHours: 84, halfLifeSource: 'Leaflet' });
-    const { listRecords } = await renderApp({ url, records: { ...semaglutideLog, compound: [override] } });
+    const override = buildCompound({
+      id: 'semaglutide',
+      halfLifeHours: 84,
+      halfLifeSource: 'Leaflet',
+    });
+    const { listRecords } = await renderApp({
+      url,
+      records: { ...semaglutideLog, compound: [override] },
+    });
 
     await pressButton('Edit half-life');
     await pressButton('Use the built-in value');
