@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { buildCrowdedDiary } from '../screenshots/dailyUseDiaries';
 import { expect, test } from '../testing/browser/fixtures';
+import { buildCrowdedDiary } from '../testing/crowdedDiary';
 import { buildLogs } from '../testing/doseScenarios';
 
 /** Presses the center of `target` and moves the pointer without releasing it. */

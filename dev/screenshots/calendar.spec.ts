@@ -1,7 +1,7 @@
 import { createSampleDiary } from '../sampleData/sampleDiary';
 import { test } from '../testing/browser/fixtures';
+import { buildCrowdedDiary } from '../testing/crowdedDiary';
 import { TEST_CLOCK } from '../testing/testClock';
-import { buildCrowdedDiary } from './dailyUseDiaries';
 
 test('Calendar', async ({ app, page, captureScreen }) => {
   await app.open({ records: createSampleDiary(TEST_CLOCK), path: '/calendar' });

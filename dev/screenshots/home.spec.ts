@@ -1,10 +1,10 @@
 import { createSampleDiary } from '../sampleData/sampleDiary';
 import { test } from '../testing/browser/fixtures';
+import { buildCrowdedDiary } from '../testing/crowdedDiary';
 import { buildDiary } from '../testing/diaryBuilders';
 import { addConflict, buildLogs, buildThursdayPlan } from '../testing/doseScenarios';
 import { buildProtocolStatusChange } from '../testing/recordBuilders';
 import { TEST_CLOCK } from '../testing/testClock';
-import { buildCrowdedDiary } from './dailyUseDiaries';
 
 test('empty Home, Calendar and Levels', async ({ app, captureScreen }) => {
   await app.open();

@@ -1,7 +1,7 @@
 import { createSampleDiary } from '../sampleData/sampleDiary';
 import { test } from '../testing/browser/fixtures';
+import { buildCrowdedDiary, LONG_NAME_COMPOUND } from '../testing/crowdedDiary';
 import { TEST_CLOCK } from '../testing/testClock';
-import { buildCrowdedDiary, LONG_NAME_COMPOUND } from './dailyUseDiaries';
 
 test('Levels', async ({ app, page, captureScreen }) => {
   await app.open({ records: createSampleDiary(TEST_CLOCK), path: '/levels' });
@@ -17,7 +17,7 @@ test('Levels', async ({ app, page, captureScreen }) => {
   await captureScreen('levels-method');
 });
 
-test('Levels with many compounds', async ({ app, captureScreen }) => {
+test('Levels with many compounds', async ({ app, page, captureScreen }) => {
   await app.open({ records: buildCrowdedDiary() });
   const compoundIdsByState = {
     daily: 'liraglutide',
@@ -30,6 +30,10 @@ test('Levels with many compounds', async ({ app, captureScreen }) => {
     await app.navigateTo(`/levels?compoundId=${compoundId}`);
     await captureScreen(`levels-${state}`);
   }
+
+  await app.navigateTo('/levels?compoundId=liraglutide');
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await captureScreen('levels-week');
 });
 
 test('half-life', async ({ app, captureScreen }) => {

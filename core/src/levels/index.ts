@@ -1,11 +1,15 @@
 export {
   buildLevelEstimates,
-  getLevelWindow,
-  getLookbackStart,
-  getProjectionRange,
   hasLoggedLevel,
   MIN_DISPLAYED_ESTIMATE,
   type LevelEstimate,
 } from './levelEstimates';
 export { buildLevelSeries, estimateLevel, type LevelPoint } from './levelSeries';
+export {
+  getLevelWindow,
+  getLookbackStart,
+  isShortHalfLife,
+  type LevelSpan,
+  type LevelWindow,
+} from './levelWindow';
 export { groupDosesByUnit, type LevelLog } from './unitGroups';

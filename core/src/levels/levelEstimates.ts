@@ -1,34 +1,13 @@
 import { sortBy } from '../collections';
 import type { ScheduledDose } from '../schedule';
-import {
-  addDays,
-  convertToInstant,
-  getToday,
-  joinDateTime,
-  MS_PER_HOUR,
-  type Clock,
-  type DateRange,
-  type Instant,
-} from '../time';
+import type { Instant } from '../time';
 import { convertAmount, getEffectiveQuantity, type DoseUnit } from '../units';
 import { buildLevelSeries, estimateLevel, type LevelPoint } from './levelSeries';
+import type { LevelWindow } from './levelWindow';
 import { convertToLevelDoses, groupDosesByUnit, type LevelLog, type UnitGroup } from './unitGroups';
 
-const PAST_DAYS = 30;
-const FUTURE_DAYS = 14;
 /** The smallest estimate that is displayed as a number. */
 export const MIN_DISPLAYED_ESTIMATE = 0.001;
-
-/** About one point of screen width on a phone. */
-const SAMPLE_STEP_MS = 3 * MS_PER_HOUR;
-/** After this many half-lives, the remainder of an amount is below its floating-point precision. */
-const LOOKBACK_HALF_LIFE_COUNT = 53;
-
-export interface LevelWindow {
-  startAt: Instant;
-  now: Instant;
-  endAt: Instant;
-}
 
 /** The estimated amount on board of one compound in one unit. */
 export interface LevelEstimate {
@@ -49,31 +28,18 @@ export interface LevelEstimate {
 interface LevelInput {
   halfLifeHours: number;
   logs: readonly LevelLog[];
-  /** The compound's doses in `getProjectionRange`, of any status. */
+  /** The compound's doses of any status, at least from now until the end of the window. */
   scheduledDoses: readonly ScheduledDose[];
-}
-
-export function getProjectionRange(clock: Clock): DateRange {
-  const today = getToday(clock);
-  return { startDate: today, endDate: addDays(today, FUTURE_DAYS) };
-}
-
-/** Logs before the returned instant cannot affect a displayed value, so they need not be read. */
-export function getLookbackStart(halfLifeHours: number, clock: Clock): Instant {
-  return getLevelWindow(clock).startAt - LOOKBACK_HALF_LIFE_COUNT * halfLifeHours * MS_PER_HOUR;
 }
 
 /** Returns one estimate per unit that has a dose or a displayable amount inside the window. */
 export function buildLevelEstimates(
   { halfLifeHours, logs, scheduledDoses }: LevelInput,
-  clock: Clock,
+  window: LevelWindow,
 ): LevelEstimate[] {
-  const window = getLevelWindow(clock);
   const projectedLogs = scheduledDoses
-    .filter(
-      ({ status, hasConflict, dueAt }) =>
-        status === 'upcoming' && !hasConflict && dueAt > clock.now,
-    )
+    .filter(({ status, hasConflict }) => status === 'upcoming' && !hasConflict)
+    .filter(({ dueAt }) => dueAt > window.now && dueAt <= window.endAt)
     .map(({ dueAt, amount, unit, equivalentMg }) => ({
       takenAt: dueAt,
       amount,
@@ -89,16 +55,6 @@ export function buildLevelEstimates(
 /** Returns false for an estimate that consists of its projection only. */
 export function hasLoggedLevel({ loggedTimes, pastPoints }: LevelEstimate): boolean {
   return loggedTimes.length > 0 || pastPoints.some(({ value }) => value >= MIN_DISPLAYED_ESTIMATE);
-}
-
-export function getLevelWindow(clock: Clock): LevelWindow {
-  const { startDate: today, endDate } = getProjectionRange(clock);
-  const startDate = addDays(today, -PAST_DAYS);
-  return {
-    startAt: convertToInstant(joinDateTime(startDate, '00:00'), clock.timeZone),
-    now: clock.now,
-    endAt: convertToInstant(joinDateTime(endDate, '23:59'), clock.timeZone),
-  };
 }
 
 /** Returns the groups of `logs`, then an empty group for each unit that is only scheduled. */
@@ -119,9 +75,9 @@ function buildEstimate(
   halfLifeHours: number,
   window: LevelWindow,
 ): LevelEstimate {
-  const { startAt, now, endAt } = window;
-  const past = { startAt, endAt: now, stepMs: SAMPLE_STEP_MS };
-  const future = { startAt: now, endAt, stepMs: SAMPLE_STEP_MS };
+  const { startAt, now, endAt, stepMs } = window;
+  const past = { startAt, endAt: now, stepMs };
+  const future = { startAt: now, endAt, stepMs };
   const projectedDoses = convertToLevelDoses(projectedLogs, unit);
   const allDoses = sortBy([...doses, ...projectedDoses], ({ time }) => time);
 

@@ -3,13 +3,14 @@ import {
   buildLevelEstimates,
   getLevelWindow,
   getLookbackStart,
-  getProjectionRange,
   type LevelEstimate,
   type LevelLog,
+  type LevelSpan,
+  type LevelWindow,
 } from '@halflight/core/levels';
 import type { Compound } from '@halflight/core/records';
 import type { ScheduledDose } from '@halflight/core/schedule';
-import type { Clock, Instant } from '@halflight/core/time';
+import { getToday, type Clock, type Instant } from '@halflight/core/time';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Database } from './database';
 import { doseLogs } from './entityTables';
@@ -23,24 +24,32 @@ export interface CompoundLevels {
   hasConflict: boolean;
 }
 
-/** Pass `scheduledDoses` to share one schedule read among several compounds. */
 export function readCompoundLevels(
   database: Database,
-  { id: compoundId, halfLifeHours }: Compound,
+  compound: Compound,
+  span: LevelSpan,
   clock: Clock,
-  scheduledDoses: readonly ScheduledDose[] = listScheduledDoses(
-    database,
-    getProjectionRange(clock),
-    clock,
-  ),
 ): CompoundLevels {
-  if (halfLifeHours === null) return { estimates: [], hasConflict: false };
-  const compoundDoses = scheduledDoses.filter((dose) => dose.compoundId === compoundId);
-  const logs = listLevelLogs(database, compoundId, getLookbackStart(halfLifeHours, clock));
+  const window = getLevelWindow(span, clock);
+  const range = { startDate: getToday(clock), endDate: window.endDate };
+  const doses = listScheduledDoses(database, range, clock);
   return {
-    estimates: buildLevelEstimates({ halfLifeHours, logs, scheduledDoses: compoundDoses }, clock),
-    hasConflict: compoundDoses.some((dose) => dose.hasConflict),
+    estimates: readLevelEstimates(database, compound, doses, window),
+    hasConflict: doses.some((dose) => dose.compoundId === compound.id && dose.hasConflict),
   };
+}
+
+/** `doses` may include other compounds, so that one schedule read can serve several calls. */
+export function readLevelEstimates(
+  database: Database,
+  { id, halfLifeHours }: Compound,
+  doses: readonly ScheduledDose[],
+  window: LevelWindow,
+): LevelEstimate[] {
+  if (halfLifeHours === null) return [];
+  const scheduledDoses = doses.filter(({ compoundId }) => compoundId === id);
+  const logs = listLevelLogs(database, id, getLookbackStart(halfLifeHours, window));
+  return buildLevelEstimates({ halfLifeHours, logs, scheduledDoses }, window);
 }
 
 /** Compounds with a log inside the chart's window come first, and those without a half-life last. */
@@ -49,7 +58,7 @@ export function listCompoundsByRelevance(
   compounds: readonly Compound[],
   clock: Clock,
 ): Compound[] {
-  const { startAt } = getLevelWindow(clock);
+  const { startAt } = getLevelWindow('full', clock);
   const rows = database
     .selectDistinct({ compoundId: doseLogs.compoundId })
     .from(doseLogs)

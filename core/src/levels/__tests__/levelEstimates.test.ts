@@ -4,7 +4,8 @@ import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import type { DoseLog } from '../../records';
 import { generateScheduledDoses } from '../../schedule';
-import { buildLevelEstimates, getProjectionRange, type LevelEstimate } from '../levelEstimates';
+import { buildLevelEstimates, type LevelEstimate } from '../levelEstimates';
+import { getLevelWindow } from '../levelWindow';
 
 function parseInstant(dateTime: string): number {
   return Date.parse(`${dateTime}Z`);
@@ -17,8 +18,9 @@ function buildLog(dateTime: string, overrides: Partial<DoseLog> = {}): DiaryReco
 function buildEstimates(now: string, ...parts: DiaryRecords[]): LevelEstimate[] {
   const clock = { now: parseInstant(now), timeZone: 'UTC' };
   const diary = buildDiary(...parts);
-  const scheduledDoses = generateScheduledDoses(diary, getProjectionRange(clock), clock);
-  return buildLevelEstimates({ halfLifeHours: 168, logs: diary.doseLog, scheduledDoses }, clock);
+  const window = getLevelWindow('full', clock);
+  const scheduledDoses = generateScheduledDoses(diary, { ...window, endDate: '2027-03-01' }, clock);
+  return buildLevelEstimates({ halfLifeHours: 168, logs: diary.doseLog, scheduledDoses }, window);
 }
 
 function listCurrentAmounts(now: string, ...parts: DiaryRecords[]): string[] {

@@ -38,9 +38,9 @@ export function estimateLabelWidth(text: string): number {
 /** Centers a label on `x`, or aligns it with the edge of the chart that it would otherwise cross. */
 export function getCenteredLabelStyle(x: number, chartWidth: number): TextStyle {
   const width = CENTERED_LABEL_WIDTH;
-  const minEdgeDistance = width / 4;
-  if (x < minEdgeDistance) return { left: x, width, textAlign: 'left' };
-  if (x > chartWidth - minEdgeDistance) return { left: x - width, width, textAlign: 'right' };
+  const minEdgeDistance = width / 3;
+  if (x < minEdgeDistance) return { left: 0, width, textAlign: 'left' };
+  if (x > chartWidth - minEdgeDistance) return { right: 0, width, textAlign: 'right' };
   return { left: x - width / 2, width, textAlign: 'center' };
 }
 

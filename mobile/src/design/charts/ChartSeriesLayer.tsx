@@ -4,6 +4,7 @@ import { useTheme } from '../themeContext';
 import type { ChartCurve, ChartGeometry, ChartPoint } from './chartGeometry';
 
 const DOT_RADIUS = 2.5;
+const THIN_STROKE = { strokeWidth: 1.1 };
 export const STROKES = {
   line: { strokeWidth: 2.25 },
   area: { strokeWidth: 2.25 },
@@ -17,6 +18,7 @@ export interface ChartSeries {
   /** In time order. */
   points: readonly ChartPoint[];
   curve?: ChartCurve;
+  isThin?: boolean;
 }
 
 interface LayerProps {
@@ -25,7 +27,7 @@ interface LayerProps {
 }
 
 export function ChartSeriesLayer({
-  series: { variant, points, curve },
+  series: { variant, points, curve, isThin },
   geometry,
   color,
 }: LayerProps & { series: ChartSeries }): ReactNode {
@@ -53,6 +55,7 @@ export function ChartSeriesLayer({
         strokeLinecap="round"
         strokeLinejoin="round"
         {...STROKES[variant]}
+        {...(isThin && THIN_STROKE)}
       />
     </>
   );

@@ -75,7 +75,7 @@ export function TimeChart<Point extends ChartPoint>({
   const plot = {
     left: spacing.xs,
     top: VERTICAL_MARGIN,
-    right: width - axisWidth - spacing.xs,
+    right: width - axisWidth - spacing.sm,
     bottom: height - VERTICAL_MARGIN,
   };
   const geometry = createChartGeometry({ plot, domain, points, isZeroBased });

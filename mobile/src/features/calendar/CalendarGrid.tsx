@@ -7,7 +7,7 @@ import type { CalendarDay } from './calendarDays';
 import { StatusMarkers } from './StatusMarkers';
 import { DAY_MAX_FONT_SCALE, useDayLabels } from './useDayLabels';
 
-const DAY_SIZE = 36;
+const DAY_SIZE = 33;
 /** Rounded down, so that rounding never wraps the seventh column. */
 const COLUMN_WIDTH = '14.28%';
 
@@ -92,7 +92,7 @@ function DayCell({ day, isSelected, onSelectDate }: DayCellProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { marginHorizontal: -spacing.sm },
-  cell: { width: COLUMN_WIDTH, alignItems: 'center', gap: 2, paddingBottom: spacing.xs },
+  cell: { width: COLUMN_WIDTH, alignItems: 'center', gap: 1, paddingBottom: spacing.sm },
   day: {
     width: DAY_SIZE,
     height: DAY_SIZE,

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Entrance, SegmentedControl, TabScreen } from '../../design';
 import { useRegionalSettings, useToday } from '../../runtime';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
+import { FirstPullCard } from '../sync/FirstPullCard';
+import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { CalendarCard } from './CalendarCard';
 import { readCalendarDays } from './calendarDays';
 import { addPeriods, CALENDAR_VIEWS, getViewRange, type CalendarView } from './calendarPeriods';
@@ -19,6 +21,7 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation('calendar');
   const { firstWeekday } = useRegionalSettings();
   const today = useToday();
+  const isFirstPullPending = useIsFirstPullPending();
   const [view, setView] = useState<CalendarView>('month');
   const selectedDate = dateParamSchema.safeParse(useLocalSearchParams().date).data ?? today;
   const range = getViewRange(view, selectedDate, firstWeekday);
@@ -34,6 +37,15 @@ export function CalendarScreen(): ReactNode {
   function changePeriod(periodCount: number): void {
     const date = addPeriods(view, selectedDate, periodCount);
     selectDate(isDateInRange(today, getViewRange(view, date, firstWeekday)) ? today : date);
+  }
+
+  // Until its log arrives, a taken dose would appear as missed.
+  if (isFirstPullPending) {
+    return (
+      <TabScreen title={t('title')}>
+        <FirstPullCard />
+      </TabScreen>
+    );
   }
 
   return (

@@ -10,9 +10,10 @@ import {
 } from '@halflight/core/time';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Column, ListRow, Row } from '../../design';
+import { Badge, Button, Column, ListRow, Row, useTheme } from '../../design';
 import { useFormatters, useRecordQuery, useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
@@ -45,14 +46,15 @@ function LoggedDoseRow({
   const getSiteLabel = useSiteLabel();
   const getDoseTitle = useDoseTitle();
   const dateTime = convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes);
-  const description = joinLabels([
-    useTimeLabel(dateTime, listDate),
-    getSiteLabel(log),
+  const description = [
+    useDescription(dateTime, getSiteLabel(log), listDate),
     dose === null && t('entry.unscheduled'),
-    dose !== null &&
+    dose &&
       dose.date !== getDatePart(dateTime) &&
       t('entry.countsFor', { date: formatDate(dose.date) }),
-  ]);
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <ListRow
@@ -68,6 +70,7 @@ function LoggedDoseRow({
 
 function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose }): ReactNode {
   const { t } = useTranslation('calendar');
+  const { colors } = useTheme();
   const { formatRelativeDay } = useFormatters();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const getDoseTitle = useDoseTitle();
@@ -75,8 +78,11 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   const today = useToday();
 
   const title = getDoseTitle(dose);
-  const timeLabel = useTimeLabel(joinDateTime(dose.date, dose.time), listDate);
-  const description = joinLabels([timeLabel, protocol && protocol.name]);
+  const description = useDescription(
+    joinDateTime(dose.date, dose.time),
+    protocol?.name ?? null,
+    listDate,
+  );
   const statusLabel = t(`status.${dose.status}`);
   const badgeLabel = dose.status === 'upcoming' ? formatRelativeDay(dose.date) : statusLabel;
   const isDue = dose.status === 'upcoming' && dose.date <= today;
@@ -89,7 +95,9 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
           title={title}
           description={description}
           trailing={
-            !isDue && (
+            isDue ? (
+              <Ellipsis size={20} color={colors.secondary} />
+            ) : (
               <Badge label={badgeLabel} tone={dose.status === 'missed' ? 'danger' : 'neutral'} />
             )
           }
@@ -117,8 +125,14 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   );
 }
 
-function useTimeLabel(dateTime: LocalDateTime, listDate: LocalDate | undefined): string {
+/** Returns the time and `detail`, or the day and the time when the list's heading has another date. */
+function useDescription(
+  dateTime: LocalDateTime,
+  detail: string | null,
+  listDate: LocalDate | undefined,
+): string {
   const { formatDay, formatTime } = useFormatters();
   const date = getDatePart(dateTime);
-  return joinLabels([date !== listDate && formatDay(date), formatTime(getTimePart(dateTime))]);
+  const time = formatTime(getTimePart(dateTime));
+  return joinLabels(date === listDate ? [time, detail] : [formatDay(date), time]);
 }

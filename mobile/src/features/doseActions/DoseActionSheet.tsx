@@ -13,7 +13,6 @@ import { ActionSheet } from '../../design';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { useCurrentScheduleRecordsQuery } from '../schedule/scheduleQueries';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { openLogForm, openMoveForm } from './doseNavigation';
 import { useDoseSkipping } from './useDoseSkipping';
 
@@ -38,6 +37,7 @@ export function DoseActionSheet({
   const { skipDose, unskipDose } = useDoseSkipping();
   const records = useCurrentScheduleRecordsQuery();
   const clock = useClock();
+  const dueTime = formatDayAndTime(joinDateTime(dose.date, dose.time));
 
   const actions = [
     dose.date <= getToday(clock) && {
@@ -67,10 +67,7 @@ export function DoseActionSheet({
 
   return (
     <ActionSheet
-      title={joinLabels([
-        getCompound(dose.compoundId).name,
-        formatDayAndTime(joinDateTime(dose.date, dose.time)),
-      ])}
+      title={[getCompound(dose.compoundId).name, dueTime].join('\n')}
       actions={actions.filter((action) => action !== false)}
       onClose={onClose}
     />

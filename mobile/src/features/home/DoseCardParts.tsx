@@ -38,10 +38,15 @@ export function DueBadge({ dose }: { dose: ScheduledDose }): ReactNode {
   return <Badge icon={ClockIcon} tone="notice" label={label} />;
 }
 
-export function LastTakenCaption({ compoundId }: { compoundId: string }): ReactNode {
+interface LastTakenCaptionProps {
+  compoundId: string;
+  hasSite?: boolean;
+}
+
+export function LastTakenCaption(props: LastTakenCaptionProps): ReactNode {
   return (
     <Text variant="caption" color="secondary">
-      {useLastTakenLabel(compoundId)}
+      {useLastTakenLabel(props)}
     </Text>
   );
 }
@@ -65,7 +70,7 @@ export function DoseMenuButton({ dose }: { dose: ScheduledDose }): ReactNode {
   );
 }
 
-function useLastTakenLabel(compoundId: string): string {
+function useLastTakenLabel({ compoundId, hasSite = false }: LastTakenCaptionProps): string {
   const { t } = useTranslation('home');
   const { formatDate, formatTime } = useFormatters();
   const getSiteLabel = useSiteLabel();
@@ -86,6 +91,6 @@ function useLastTakenLabel(compoundId: string): string {
   };
   return joinLabels([
     labelsByDate[date] ?? t('dose.lastTaken', { date: formatDate(date) }),
-    log.site !== 'other' && getSiteLabel(log),
+    hasSite && log.site !== 'other' && getSiteLabel(log),
   ]);
 }

@@ -34,7 +34,7 @@ export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
           <Text role="heading" variant="heading" style={styles.title}>
             {getDoseTitle(dose)}
           </Text>
-          <LastTakenCaption compoundId={dose.compoundId} />
+          <LastTakenCaption compoundId={dose.compoundId} hasSite />
         </Column>
         {!hasLargeText && <CompoundTile compoundId={dose.compoundId} size="large" />}
       </Row>

@@ -1,5 +1,10 @@
 import { groupBy } from '@halflight/core/collections';
-import { getProjectionRange, hasLoggedLevel, type LevelEstimate } from '@halflight/core/levels';
+import {
+  getLevelWindow,
+  hasLoggedLevel,
+  isShortHalfLife,
+  type LevelEstimate,
+} from '@halflight/core/levels';
 import type { Compound } from '@halflight/core/records';
 import {
   buildDoseAgenda,
@@ -8,7 +13,7 @@ import {
 } from '@halflight/core/schedule';
 import { addDays, getToday, getWeekRange, type Clock } from '@halflight/core/time';
 import type { Database } from '../../db/database';
-import { listCompoundsByRelevance, readCompoundLevels } from '../../db/levelRepository';
+import { listCompoundsByRelevance, readLevelEstimates } from '../../db/levelRepository';
 import { readCurrentScheduleRecords } from '../../db/scheduleRepository';
 import { buildCalendarDays, type CalendarDay } from '../calendar/calendarDays';
 
@@ -44,10 +49,19 @@ export function readHomeData(
   clock: Clock,
 ): HomeData {
   const today = getToday(clock);
-  const range = { ...getProjectionRange(clock), startDate: addDays(today, -RECENT_DAY_COUNT) };
+  const range = {
+    startDate: addDays(today, -RECENT_DAY_COUNT),
+    endDate: getLevelWindow('full', clock).endDate,
+  };
   const records = readCurrentScheduleRecords(database, clock, range.startDate);
   const doses = generateScheduledDoses(records, range, clock);
   const { dueDoses, missedDoses, nextDoses } = buildDoseAgenda(records, clock);
+
+  function readLevelSummary(compound: Compound): LevelSummary {
+    const span = isShortHalfLife(compound.halfLifeHours) ? 'week' : 'full';
+    const estimates = readLevelEstimates(database, compound, doses, getLevelWindow(span, clock));
+    return { compound, estimates: estimates.filter(hasLoggedLevel) };
+  }
 
   return {
     hasProtocols: records.protocol.length > 0,
@@ -57,12 +71,7 @@ export function readHomeData(
     recentMissedCount: doses.filter(({ status }) => status === 'missed').length,
     levelSummaries: listCompoundsByRelevance(database, usedCompounds, clock)
       .slice(0, MAX_LEVEL_COMPOUND_COUNT)
-      .map((compound) => ({
-        compound,
-        estimates: readCompoundLevels(database, compound, clock, doses).estimates.filter(
-          hasLoggedLevel,
-        ),
-      }))
+      .map(readLevelSummary)
       .filter(({ estimates }) => estimates.length > 0),
   };
 }

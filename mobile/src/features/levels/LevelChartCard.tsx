@@ -1,5 +1,5 @@
 import type { LevelEstimate, LevelPoint } from '@halflight/core/levels';
-import { convertToLocalDate, convertToLocalDateTime } from '@halflight/core/time';
+import { convertToLocalDateTime } from '@halflight/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -47,10 +47,7 @@ export function LevelChartCard({ title, estimate, tone }: LevelChartCardProps): 
 
   const summary = t('chartSummary', {
     compound: title,
-    dates: formatDateRange({
-      startDate: convertToLocalDate(window.startAt, timeZone),
-      endDate: convertToLocalDate(window.endAt, timeZone),
-    }),
+    dates: formatDateRange(window),
     current: formatLevel(currentPoint.value),
     peak: formatLevel(Math.max(...pastPoints.map(({ value }) => value))),
   });

@@ -44,6 +44,9 @@ export function LevelMethodScreen(): ReactNode {
         </Text>
         <Text>{t('method.model')}</Text>
         <View style={styles.formula}>
+          <Text variant="caption" color="secondary" align="center">
+            {t('method.formulaTitle')}
+          </Text>
           <Text variant="label" align="center">
             {t('method.formula')}
           </Text>

@@ -1,13 +1,14 @@
 import { findBundledCompound } from '@halflight/core/compounds';
+import { isShortHalfLife, type LevelSpan } from '@halflight/core/levels';
 import type { Compound } from '@halflight/core/records';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Sigma from 'lucide-react-native/icons/sigma';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCompoundLevels } from '../../db/levelRepository';
-import { Banner, Button, ListCard, ListRow, StatusCard } from '../../design';
+import { Banner, Button, ListCard, ListRow, SegmentedControl, StatusCard } from '../../design';
 import { useFormatters } from '../../runtime';
 import { formatHalfLife } from '../compounds/formatHalfLife';
 import { useCompounds } from '../compounds/useCompounds';
@@ -16,14 +17,17 @@ import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 import { LevelChartCard } from './LevelChartCard';
 
+const SPANS: readonly LevelSpan[] = ['full', 'week'];
+
 /** One chart per unit, or the reason why there is none. */
 export function LevelCharts({ compound }: { compound: Compound }): ReactNode {
   const { t } = useTranslation('levels');
   const { formatList, formatUnit } = useFormatters();
   const tone = useCompounds().getCompoundColor(compound.id);
+  const [span, setSpan] = useState<LevelSpan>('full');
   const { estimates, hasConflict } = useScheduleQuery(
-    ['compoundLevels', compound],
-    (database, clock) => readCompoundLevels(database, compound, clock),
+    ['compoundLevels', compound, span],
+    (database, clock) => readCompoundLevels(database, compound, span, clock),
   );
   const hasSeveralUnits = estimates.length > 1;
 
@@ -40,6 +44,15 @@ export function LevelCharts({ compound }: { compound: Compound }): ReactNode {
 
   return (
     <>
+      {isShortHalfLife(compound.halfLifeHours) && (
+        <SegmentedControl
+          label={t('span.label')}
+          background="page"
+          options={SPANS.map((value) => ({ value, label: t(`span.${value}`) }))}
+          value={span}
+          onChange={setSpan}
+        />
+      )}
       {hasConflict && <Banner message={t('conflict')} />}
       {hasSeveralUnits && (
         <Banner
@@ -51,7 +64,7 @@ export function LevelCharts({ compound }: { compound: Compound }): ReactNode {
       )}
       {estimates.map((estimate) => (
         <LevelChartCard
-          key={`${compound.id}:${estimate.unit}`}
+          key={estimate.unit}
           title={joinLabels([
             compound.name,
             hasSeveralUnits && t('dosesInUnit', { unit: formatUnit(estimate.unit) }),

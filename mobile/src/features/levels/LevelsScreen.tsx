@@ -61,7 +61,7 @@ function LevelsContent(): ReactNode {
           ))}
         </ChipScroller>
       )}
-      <LevelCharts compound={compound} />
+      <LevelCharts key={compound.id} compound={compound} />
       <LevelSourcesCard compound={compound} />
     </>
   );

@@ -5,10 +5,18 @@ export type LevelLine = 'logged' | 'decay' | 'projected';
 
 export const LINE_VARIANTS = { logged: 'area', decay: 'muted', projected: 'dashed' } as const;
 
+/** With more doses than this, full-width strokes would merge into a block. */
+const MAX_SPARSE_DOSE_COUNT = 20;
+
 export function listChartSeries(
-  { pastPoints, decayPoints, projectedPoints }: LevelEstimate,
+  { pastPoints, decayPoints, projectedPoints, loggedTimes, scheduledTimes }: LevelEstimate,
   lines: readonly LevelLine[],
 ): ChartSeries[] {
   const pointsByLine = { logged: pastPoints, decay: decayPoints, projected: projectedPoints };
-  return lines.map((line) => ({ variant: LINE_VARIANTS[line], points: pointsByLine[line] }));
+  const isThin = loggedTimes.length + scheduledTimes.length > MAX_SPARSE_DOSE_COUNT;
+  return lines.map((line) => ({
+    variant: LINE_VARIANTS[line],
+    points: pointsByLine[line],
+    isThin,
+  }));
 }

@@ -4,7 +4,8 @@ import { addConflict, buildLogs, buildThursdayPlan } from '@halflight/dev/testin
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { advanceTime, pressButton, runAction } from '@halflight/dev/testing/screenActions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
 
 const DAY_BEFORE = '2027-01-20T09:00';
@@ -143,6 +144,15 @@ describe('Home', () => {
     await pressButton('Monday, January 18');
 
     expect(screen.getByRole('heading', { name: 'Mon, Jan 18' })).toBeOnTheScreen();
+  });
+
+  it('syncs on pull-to-refresh', async () => {
+    const { services } = await renderApp({ records: plan });
+    const pullCount = services.httpTransport.listRequests('GET /sync/pull').length;
+
+    await runAction(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    expect(services.httpTransport.listRequests('GET /sync/pull')).toHaveLength(pullCount + 1);
   });
 
   it('refreshes at midnight', async () => {

@@ -80,6 +80,17 @@ describe('Levels', () => {
     expect(screen.getByText(/in units and mg, which cannot be converted/)).toBeOnTheScreen();
   });
 
+  it('narrows the chart of a short half-life to 7 days', async () => {
+    await renderApp({
+      url,
+      records: buildLogs(['2027-01-20T09:00'], { compoundId: 'liraglutide' }),
+    });
+
+    await pressControl('radio', '7 days');
+
+    expect(screen.getByRole('adjustable', { name: /Jan 17 – Jan 23/ })).toBeOnTheScreen();
+  });
+
   it('switches between compounds', async () => {
     await renderApp({ url, records: buildDiary(semaglutideLog, logWithoutHalfLife) });
 

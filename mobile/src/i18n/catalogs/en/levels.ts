@@ -4,6 +4,7 @@ export const levels = {
   currentAmount: 'Estimated amount on board, now',
   estimatedAmount: '{{value}} {{unit}}',
   dosesInUnit: 'Doses in {{unit}}',
+  span: { label: 'Chart period', full: '45 days', week: '7 days' },
   legend: {
     logged: 'Logged doses',
     decay: 'With no more doses',
@@ -50,7 +51,8 @@ export const levels = {
     modelTitle: 'The model',
     model:
       'Each dose you log counts in full from the time you took it, then halves with every half-life. The estimate adds up what is left of all of them.',
-    formula: 'What is left of a dose = amount × 0.5 ^ (time since the dose ÷ half-life)',
+    formulaTitle: 'What is left of one dose',
+    formula: 'amount × 0.5 ^ (time passed ÷ half-life)',
     linesTitle: 'The lines',
     lines: {
       logged: 'Up to now, from every dose you logged, including those before the chart begins.',
@@ -62,7 +64,7 @@ export const levels = {
       absorption: {
         title: 'It ignores absorption',
         message:
-          'An injection takes hours or days to be absorbed, so the estimate peaks earlier and higher than your body does.',
+          'An injection takes time to be absorbed, so the estimate peaks earlier and higher than your body does.',
       },
       variation: {
         title: 'Half-lives are averages',

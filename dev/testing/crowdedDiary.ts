@@ -1,7 +1,7 @@
-import { addDays, listDates } from '@halflight/core/time';
-import { buildDiary, buildPlan, type DiaryRecords } from '../testing/diaryBuilders';
-import { buildLogs } from '../testing/doseScenarios';
-import { buildCompound, buildStage } from '../testing/recordBuilders';
+import { listDates } from '@halflight/core/time';
+import { buildDiary, buildPlan, type DiaryRecords } from './diaryBuilders';
+import { buildLogs } from './doseScenarios';
+import { buildCompound, buildStage } from './recordBuilders';
 
 const START_DATE = '2026-12-14';
 
@@ -45,7 +45,7 @@ export function buildCrowdedDiary(): DiaryRecords {
       siteZone: 'upper',
     }),
     buildPlan({ name: 'Vitamin B12', compoundId: 'cyanocobalamin', unit: 'mL' }),
-    buildLogs([`${addDays(START_DATE, -200)}T08:00`]),
+    buildLogs(['2026-05-28T08:00']),
     buildLogs(['2027-01-18T13:00'], { compoundId: 'bpc-157', amount: 250, unit: 'mcg' }),
   );
 }
