@@ -1,7 +1,7 @@
 import { sortBy } from '../collections';
 import type { CheckIn, WeightEntry, Workout } from '../records';
 import type { ScheduleRecords } from '../schedule';
-import type { Clock, DateRange } from '../time';
+import { getToday, type Clock, type DateRange } from '../time';
 import { calculateAdherence, type Adherence } from './adherence';
 import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
 import { groupByDaysSinceDose, type DaysSinceDoseGroup } from './daysSinceDose';
@@ -64,7 +64,7 @@ export function calculateInsights(
     weightEntries,
     weightTrend: calculateWeightTrend(weightEntries),
     checkIns: calculateCheckInFigures(checkIns),
-    stages: listStageBands(history, range).map((band) => ({
+    stages: listStageBands(history, range, getToday(clock)).map((band) => ({
       ...band,
       weight: calculateWeightFigures(lookups.listWeights(band)),
       workouts: calculateWorkoutFigures(lookups.listWorkouts(band), band),

@@ -1,4 +1,4 @@
-import { convertFromEpochDay, convertToEpochDay, type DateRange } from '../time';
+import { convertFromEpochDay, convertToEpochDay, type DateRange, type LocalDate } from '../time';
 import { convertAmount, type Quantity } from '../units';
 import { MAX_DOSE_DELAY_DAYS, type DoseHistory } from './doseHistory';
 import { listDoseSpans, type DoseSpan } from './doseSpans';
@@ -12,10 +12,16 @@ export interface StageBand extends DateRange {
 }
 
 /** Returns the bands that overlap `range`, clipped to it, in order and without overlaps. */
-export function listStageBands(history: DoseHistory, range: DateRange): StageBand[] {
+export function listStageBands(
+  history: DoseHistory,
+  range: DateRange,
+  today: LocalDate,
+): StageBand[] {
   const rangeStartDay = convertToEpochDay(range.startDate);
   const rangeLastDay = convertToEpochDay(range.endDate);
-  return mergeSpans(listDoseSpans(history))
+  const spans = mergeSpans(listDoseSpans(history));
+  return spans
+    .map((span) => (span === spans.at(-1) ? extendThroughToday(span, today) : span))
     .filter(({ startDay, endDay }) => startDay <= rangeLastDay && endDay > rangeStartDay)
     .map(({ quantity, dose, startDay, endDay }) => ({
       quantity,
@@ -40,6 +46,13 @@ function mergeSpans(spans: readonly DoseSpan[]): DoseSpan[] {
     }
   }
   return mergedSpans;
+}
+
+/** The latest band includes today while the next dose, due today or yesterday, can be on time. */
+function extendThroughToday(span: DoseSpan, today: LocalDate): DoseSpan {
+  const currentDay = convertToEpochDay(today);
+  const isNextDoseDue = span.endDay === currentDay || span.endDay === currentDay - 1;
+  return isNextDoseDue ? { ...span, endDay: Math.min(currentDay + 1, span.gapStartDay) } : span;
 }
 
 function hasGapBetween(previous: DoseSpan, next: DoseSpan): boolean {

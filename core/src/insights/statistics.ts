@@ -23,15 +23,28 @@ export function calculateAverage(values: readonly (number | null)[]): Average | 
   return { value: sumBy(numbers, (value) => value) / numbers.length, entryCount: numbers.length };
 }
 
-/** `points` must not be empty. The slope is 0 when every x is the same. */
-export function fitLine(points: readonly Point[]): Line {
-  const meanX = sumBy(points, ({ x }) => x) / points.length;
-  const meanY = sumBy(points, ({ y }) => y) / points.length;
+/**
+ * Weighted least squares. Ignores points whose weight is not positive.
+ * The slope is 0 when every x is the same.
+ */
+export function fitLine(
+  points: readonly Point[],
+  getWeight: (x: number) => number = () => 1,
+): Line {
+  const mean = { x: 0, y: 0 };
+  let weightSum = 0;
   let covariance = 0;
   let variance = 0;
+  // West's incremental algorithm needs one pass and has no cancellation error for large x.
   for (const { x, y } of points) {
-    covariance += (x - meanX) * (y - meanY);
-    variance += (x - meanX) * (x - meanX);
+    const weight = getWeight(x);
+    if (weight <= 0) continue;
+    const deltaX = x - mean.x;
+    weightSum += weight;
+    mean.x += (weight / weightSum) * deltaX;
+    mean.y += (weight / weightSum) * (y - mean.y);
+    covariance += weight * deltaX * (y - mean.y);
+    variance += weight * deltaX * (x - mean.x);
   }
-  return { mean: { x: meanX, y: meanY }, slope: variance === 0 ? 0 : covariance / variance };
+  return { mean, slope: variance === 0 ? 0 : covariance / variance };
 }

@@ -7,7 +7,8 @@ import { fitLine, type Point } from './statistics';
 export const MIN_RATE_WEIGHT_COUNT = 3;
 export const MIN_RATE_DAY_COUNT = DAYS_PER_WEEK;
 
-const TREND_RADIUS_DAYS = 14;
+/** The influence of a day on the trend falls linearly to 0 at this distance. */
+const TREND_RADIUS_DAYS = 21;
 
 export interface WeightFigures {
   entryCount: number;
@@ -48,10 +49,11 @@ export function calculateWeightTrend(entries: readonly WeightEntry[]): WeightTre
   const dailyWeights = listDailyWeights(entries);
   return dailyWeights.map(({ date, x, y }, index) => {
     // Days are distinct, so every neighbor is within TREND_RADIUS_DAYS indexes too.
-    const neighbors = dailyWeights
-      .slice(Math.max(0, index - TREND_RADIUS_DAYS), index + TREND_RADIUS_DAYS + 1)
-      .filter((neighbor) => Math.abs(neighbor.x - x) <= TREND_RADIUS_DAYS);
-    const { mean, slope } = fitLine(neighbors);
+    const neighbors = dailyWeights.slice(
+      Math.max(0, index - TREND_RADIUS_DAYS),
+      index + TREND_RADIUS_DAYS,
+    );
+    const { mean, slope } = fitLine(neighbors, (day) => TREND_RADIUS_DAYS - Math.abs(day - x));
     return { date, valueKg: y, trendKg: mean.y + slope * (x - mean.x) };
   });
 }

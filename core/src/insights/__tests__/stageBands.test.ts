@@ -4,8 +4,11 @@ import {
   buildScheduleRevision,
   buildStage,
 } from '@halflight/dev/testing/recordBuilders';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ProtocolStatus, ProtocolStatusChange } from '../../records';
+import { listDates } from '../../time';
+import { getDoseLogDate } from '../recordDates';
 import { buildLogs, calculateForRange, getMorningInstant } from './fixtures';
 
 const stage = buildStage({ amount: 0.5 });
@@ -161,6 +164,37 @@ describe('stage band gaps', () => {
       'stage 1, 0.5 mg, 01-04 to 01-10',
       'stage 1, 0.5 mg, 02-01 to 02-07',
     ]);
+  });
+
+  it('includes today while the dose due today is not logged yet', () => {
+    expect(describeBands([plan, { doseLog: buildLogs(['01-04']) }], '01-04', '01-11')).toEqual([
+      'stage 1, 0.5 mg, 01-04 to 01-11',
+    ]);
+  });
+
+  it('never overlaps bands, and puts the day of every log in one', () => {
+    const dates = listDates({ startDate: '2027-01-01', endDate: '2027-03-31' });
+    const monthDayArbitrary = fc.constantFrom(...dates.map((date) => date.slice(5)));
+    const logsArbitrary = fc.array(fc.tuple(monthDayArbitrary, fc.constantFrom(0.25, 0.5)), {
+      maxLength: 30,
+    });
+
+    fc.assert(
+      fc.property(logsArbitrary, monthDayArbitrary, (logs, pauseDay) => {
+        const doseLog = logs.flatMap(([monthDay, amount]) => buildLogs([monthDay], { amount }));
+        const protocolStatusChange = [buildStatusChange('paused', pauseDay)];
+        const { stages } = calculateForRange(
+          [plan, { doseLog, protocolStatusChange }],
+          '01-01',
+          '03-31',
+        );
+        const bandDates = stages.flatMap(listDates);
+
+        expect(new Set(bandDates).size).toBe(bandDates.length);
+        expect(bandDates).toEqual(expect.arrayContaining(doseLog.map(getDoseLogDate)));
+      }),
+      { seed: 1 },
+    );
   });
 
   it('clips a band to the range', () => {

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 import { Row } from '../components/Layout';
 import { Text } from '../components/Text';
+import { spacing } from '../tokens';
 
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_WIDTH = 28;
 const MUTED_ALPHA_HEX = '59';
 /** Keeps a bar of 0 visible. */
 const MIN_BAR_HEIGHT = 3;
-/** react-native-gifted-charts leaves this much space above a bar of `maxValue`. */
-const TOP_INSET = 10;
 
 interface Bar {
   value: number;
@@ -45,6 +44,7 @@ export function BarChart({
   const [width, setWidth] = useState(0);
   const columnWidth = width / bars.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
+  const barGap = columnWidth - barWidth;
 
   return (
     <View
@@ -54,7 +54,7 @@ export function BarChart({
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {valueLabels && <BarLabels labels={valueLabels} color="text" />}
-      <View style={[styles.plot, { height: height + TOP_INSET + 1 }]}>
+      <View style={[styles.plot, { height, paddingLeft: barGap / 2 }]}>
         {width > 0 && (
           <GiftedBarChart
             data={bars.map(({ value, isMuted }) => ({
@@ -67,8 +67,9 @@ export function BarChart({
             minHeight={MIN_BAR_HEIGHT}
             barWidth={barWidth}
             barBorderRadius={Math.min(barWidth / 3, 8)}
-            spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            spacing={barGap}
+            // The library applies initialSpacing twice, so the parent's padding replaces it.
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
@@ -111,6 +112,6 @@ export function BarLabels({ labels, color }: BarLabelsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { overflow: 'hidden', marginTop: 4 - TOP_INSET, marginBottom: 4, pointerEvents: 'none' },
+  plot: { overflow: 'hidden', marginVertical: spacing.xs, pointerEvents: 'none' },
   label: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { listCheckIns } from '../../db/checkInRepository';
 import { ListRow, StatusCard } from '../../design';
 import { useDatabaseQuery, useFormatters } from '../../runtime';
 import { EntryListScreen } from '../entries/EntryListScreen';
+import { joinLabels } from '../schedule/useScheduleFormatters';
 import { MOOD_ICONS } from './moodIcons';
 import { RATING_SCALES } from './useCheckInForm';
 import { useSideEffectLabel } from './useSideEffectLabel';
@@ -44,7 +45,7 @@ function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
     return rating === null ? [] : t('ratingSummary', { scale: t(`${scale}.label`), rating });
   });
   const lines = [
-    ratings.join(' · '),
+    joinLabels(ratings),
     checkIn.sideEffects.map(getSideEffectLabel).join(', '),
     checkIn.note,
   ];

@@ -1,17 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createThemedStyles,
-  Divider,
-  IconButton,
-  radii,
-  spacing,
-  StackScreen,
-  type Action,
-} from '../../design';
+import { IconButton, spacing, StackScreen, type Action } from '../../design';
+import { CardSegment } from '../history/CardSegment';
 
 interface EntryListScreenProps<Entry> {
   title: string;
@@ -32,11 +25,9 @@ export function EntryListScreen<Entry extends { id: string }>({
   header,
   addAction,
 }: EntryListScreenProps<Entry>): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (entries.length === 0) return <StackScreen title={title}>{emptyState}</StackScreen>;
 
-  const lastIndex = entries.length - 1;
   return (
     <StackScreen
       title={title}
@@ -52,34 +43,16 @@ export function EntryListScreen<Entry extends { id: string }>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === lastIndex && styles.lastRow,
-            ]}
-          >
-            {index > 0 && <Divider />}
+          <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
             {renderRow(item, index)}
-          </View>
+          </CardSegment>
         )}
       />
     </StackScreen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   header: { paddingBottom: spacing.md },
-  row: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
-  firstRow: {
-    paddingTop: spacing.xs,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    paddingBottom: spacing.xs,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+});

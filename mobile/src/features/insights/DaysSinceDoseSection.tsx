@@ -21,6 +21,8 @@ import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { DaysSinceDoseChart } from './DaysSinceDoseChart';
 
 const METRICS = ['sideEffects', 'appetite'] as const;
+/** Prevents a rare side effect from being magnified to the full height of the chart. */
+const MIN_SHARE_SCALE = 0.5;
 
 interface DaysSinceDoseSectionProps {
   groups: readonly DaysSinceDoseGroup[];
@@ -84,6 +86,7 @@ function SideEffectChart({ groups, sideEffects }: DaysSinceDoseSectionProps): Re
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
   // The selected side effect can be absent from a newly chosen period.
   const sideEffect = sideEffects.find((tag) => tag === selectedTag) ?? null;
+  const shares = groups.map((group) => calculateSideEffectShare(group, sideEffect));
 
   return (
     <>
@@ -106,8 +109,8 @@ function SideEffectChart({ groups, sideEffects }: DaysSinceDoseSectionProps): Re
             ? t('daysSinceDose.sideEffectsCaption')
             : t('daysSinceDose.sideEffectCaption', { sideEffect: getSideEffectLabel(sideEffect) })
         }
-        averages={groups.map((group) => calculateSideEffectShare(group, sideEffect))}
-        maxValue={1}
+        averages={shares}
+        maxValue={Math.max(MIN_SHARE_SCALE, ...shares.map((share) => share?.value ?? 0))}
         formatValue={(ratio) => formatPercent(roundRatio(ratio))}
       />
     </>

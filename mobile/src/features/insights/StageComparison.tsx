@@ -39,5 +39,5 @@ function StageRow({ stage }: { stage: StageSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   amount: { flex: 3 },
-  rate: { flex: 5, fontVariant: ['tabular-nums'] },
+  rate: { flex: 5 },
 });

@@ -2,6 +2,7 @@ import type { SubjectOption } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
 import { Chip, ChipScroller } from '../../design';
 import { useCompounds } from '../compounds/useCompounds';
+import { joinLabels } from '../schedule/useScheduleFormatters';
 
 interface SubjectChipsProps {
   subjects: readonly SubjectOption[];
@@ -19,7 +20,7 @@ export function SubjectChips({ subjects, selectedId, onSelect }: SubjectChipsPro
     const isAmbiguous = subjects.some(
       (other) => other.compoundId === compoundId && other.id !== id,
     );
-    return isAmbiguous ? [name, protocolName].join(' · ') : name;
+    return joinLabels([name, isAmbiguous && protocolName]);
   }
 
   return (

@@ -49,7 +49,7 @@ function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
             isMissing={!weightKg}
             caption={
               weightChangeKg === null
-                ? undefined
+                ? t('weightCount', { count: weightKg?.entryCount ?? 0 })
                 : t('weeks.weightChange', { change: formatWeightChange(weightChangeKg) })
             }
           />

@@ -30,10 +30,11 @@ export function useStageText({ stageIndex, weight, workouts }: StageSummary): St
 
   function describeWorkoutFigure(
     { perWeek, entryCount }: WorkoutTotal,
+    emptyText: string,
     formatValue: (perWeek: number) => string,
   ): FigureText {
     const caption = t('workoutCount', { count: entryCount });
-    if (entryCount === 0) return { value: t('noEntries'), isMissing: true };
+    if (entryCount === 0) return { value: emptyText, isMissing: true };
     if (perWeek === null) return { value: t('stages.tooShort'), isMissing: true, caption };
     return { value: t('stages.perWeek', { value: formatValue(perWeek) }), caption };
   }
@@ -47,9 +48,9 @@ export function useStageText({ stageIndex, weight, workouts }: StageSummary): St
     weightRate: describeWeightFigure(weight.rateKgPerWeek, (rate) =>
       t('stages.perWeek', { value: formatWeightChange(rate, 2) }),
     ),
-    minutes: describeWorkoutFigure(workouts.minutes, (minutes) =>
+    minutes: describeWorkoutFigure(workouts.minutes, t('noWorkouts'), (minutes) =>
       t('workouts:duration', { minutes: formatNumber(minutes, 0) }),
     ),
-    sets: describeWorkoutFigure(workouts.sets, (sets) => formatNumber(sets, 1)),
+    sets: describeWorkoutFigure(workouts.sets, t('stages.noSets'), (sets) => formatNumber(sets, 1)),
   };
 }

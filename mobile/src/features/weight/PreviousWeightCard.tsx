@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findPreviousWeightEntry } from '../../db/weightEntryRepository';
 import { Badge, ListCard, ListRow } from '../../design';
-import { useDatabaseQuery, useFormatters } from '../../runtime';
+import { useDatabaseQuery } from '../../runtime';
+import { useWeightChangeLabel } from './useWeightChangeLabel';
 import { useWeightEntryLabel } from './useWeightEntryLabel';
 
 interface PreviousWeightCardProps {
@@ -21,7 +22,7 @@ export function PreviousWeightCard({
   enteredKg,
 }: PreviousWeightCardProps): ReactNode {
   const { t } = useTranslation('weight');
-  const { formatWeightChange } = useFormatters();
+  const getChangeLabel = useWeightChangeLabel();
   const getEntryLabel = useWeightEntryLabel();
   const previousEntry = useDatabaseQuery({
     queryKey: ['previousWeightEntry', measuredAt, entryId],
@@ -38,7 +39,7 @@ export function PreviousWeightCard({
         description={getEntryLabel(previousEntry)}
         trailing={
           enteredKg !== null && (
-            <Badge tone="accent" label={formatWeightChange(enteredKg - previousEntry.valueKg)} />
+            <Badge tone="accent" label={getChangeLabel(previousEntry.valueKg, enteredKg)} />
           )
         }
       />

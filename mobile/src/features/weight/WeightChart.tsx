@@ -77,6 +77,6 @@ export function WeightChart({
 function convertToDomain({ startDate, endDate }: DateRange): TimeDomain {
   return {
     startAt: convertToEpochDay(startDate) * MS_PER_DAY,
-    endAt: (convertToEpochDay(endDate) + 1) * MS_PER_DAY,
+    endAt: (convertToEpochDay(endDate) + 1) * MS_PER_DAY - 1,
   };
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Column, Figure, Row, Text } from '../../design';
 import { useFormatters, useLocalePreferences } from '../../runtime';
+import { useWeightChangeLabel } from './useWeightChangeLabel';
 import { useWeightEntryLabel } from './useWeightEntryLabel';
 import { WeightChart, type WeightChartProps } from './WeightChart';
 
@@ -25,7 +26,8 @@ export function WeightChartCard({
 }: WeightChartCardProps): ReactNode {
   const { t } = useTranslation('weight');
   const { weightUnit } = useLocalePreferences();
-  const { formatDate, formatNumber, formatUnit, formatWeightChange } = useFormatters();
+  const { formatDate, formatNumber, formatUnit } = useFormatters();
+  const getChangeLabel = useWeightChangeLabel();
   const getEntryLabel = useWeightEntryLabel();
   const [first] = entries;
   const last = entries.at(-1);
@@ -45,7 +47,7 @@ export function WeightChartCard({
     );
   }
 
-  const change = formatWeightChange(last.valueKg - first.valueKg);
+  const change = getChangeLabel(first.valueKg, last.valueKg);
   return (
     <Card>
       <Column>

@@ -8,6 +8,7 @@ import { listWeightEntries } from '../../db/weightEntryRepository';
 import { ListRow, StatusCard } from '../../design';
 import { useDatabaseQuery, useFormatters } from '../../runtime';
 import { EntryListScreen } from '../entries/EntryListScreen';
+import { useWeightChangeLabel } from './useWeightChangeLabel';
 import { WeightOverview } from './WeightOverview';
 
 export function WeightListScreen(): ReactNode {
@@ -45,12 +46,13 @@ interface WeightRowProps {
 
 function WeightRow({ entry, previousEntry }: WeightRowProps): ReactNode {
   const { id, valueKg, measuredAt, utcOffsetMinutes } = entry;
-  const { formatDayAndTime, formatWeight, formatWeightChange } = useFormatters();
+  const { formatDayAndTime, formatWeight } = useFormatters();
+  const getChangeLabel = useWeightChangeLabel();
   return (
     <ListRow
       title={formatWeight(valueKg)}
       description={formatDayAndTime(convertToLocalDateTimeAtOffset(measuredAt, utcOffsetMinutes))}
-      value={previousEntry && formatWeightChange(valueKg - previousEntry.valueKg)}
+      value={previousEntry && getChangeLabel(previousEntry.valueKg, valueKg)}
       onPress={() => router.push(`/weights/${id}`)}
     />
   );

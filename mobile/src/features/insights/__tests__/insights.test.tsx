@@ -109,7 +109,7 @@ describe('Insights', () => {
 
     await pressControl('radio', 'Tirzepatide');
 
-    expect(screen.getByText('No stage')).toBeOnTheScreen();
+    expect(screen.getByText('Unscheduled doses')).toBeOnTheScreen();
     expect(screen.queryByText('Stage 2')).toBeNull();
   });
 

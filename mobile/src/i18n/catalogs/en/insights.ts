@@ -3,6 +3,7 @@ export const insights = {
   askCoach: 'Ask Coach',
   progress: '{{done}} of {{total}}',
   noEntries: 'No entries',
+  noWorkouts: 'No workouts',
   disclaimer:
     'These figures describe your diary. They do not show what caused a change, and are not medical advice.',
   weightCount_one: '{{count}} weight',
@@ -22,7 +23,8 @@ export const insights = {
   stages: {
     title: 'By stage',
     numbered: 'Stage {{number}}',
-    unscheduled: 'No stage',
+    unscheduled: 'Unscheduled doses',
+    noSets: 'No sets',
     perWeek: '{{value}} / week',
     weightChange: 'Weight change',
     weightRate: 'Rate',
