@@ -1,7 +1,11 @@
+import { createJsonExport } from '@halflight/core/export';
+import { createDeletion } from '@halflight/core/records';
 import { test } from '../testing/browser/fixtures';
 import { freezeAnimationFrames } from '../testing/browser/freezeAnimationFrames';
 import { pickFile } from '../testing/browser/pickFile';
 import { buildPlan } from '../testing/diaryBuilders';
+import { buildCompleteDiary, buildExportSource } from '../testing/exportBuilders';
+import { TEST_CLOCK } from '../testing/testClock';
 
 const AMBIGUOUS_TABLE = `Date;Dose;Weight;Done;Water
 02/03/2026;1,250;203.4;x;2 L
@@ -61,7 +65,7 @@ test('import', async ({ app, page, captureScreen }) => {
 });
 
 test('import questions and notices', async ({ app, page, captureScreen }) => {
-  await app.open({ records: buildPlan({ name: 'Current plan' }), path: '/import' });
+  await app.open({ path: '/import' });
   await pickFile(page, 'log.csv', AMBIGUOUS_TABLE);
   await page.getByRole('radio', { name: 'Mar 2, 2026' }).click();
   await page.getByRole('radio', { name: 'lb' }).click();
@@ -76,11 +80,19 @@ test('import questions and notices', async ({ app, page, captureScreen }) => {
 
   await app.pressButton('Back');
   await pickFile(page, 'My injections and weights, autumn 2026 (final copy).csv', FAULTY_TABLE);
-  await page.getByText('Could not be read').waitFor();
+  await page.getByText('entries cannot be imported').waitFor();
   await captureScreen('import-row-errors');
+});
 
-  await app.pressButton('Back');
-  await pickFile(page, 'halflight-format-1.json');
+test('import of a backup into a filled diary', async ({ app, server, page, captureScreen }) => {
+  const diary = buildCompleteDiary();
+  const { sessionToken } = await server.signIn('empty');
+  const deletions = diary.weightEntry.map(({ id }) => createDeletion('weightEntry', id));
+  await server.pushWrites(sessionToken, deletions);
+  await app.open({ records: { ...buildPlan(), checkIn: diary.checkIn }, path: '/import' });
+
+  const { fileName, content } = createJsonExport(buildExportSource(diary), TEST_CLOCK);
+  await pickFile(page, fileName, content);
   await page.getByText('Subscription and consent').waitFor();
   await captureScreen('import-backup');
 });

@@ -94,18 +94,18 @@ export function undoImport(store: LocalStore, receipt: ImportReceipt, now: Insta
       currentByKey.get(getRecordKey(write)) === receipt.importedAtByKey.get(getRecordKey(write)),
   );
   const writes = excludeUsedCompounds(database, uneditedWrites);
-  // editedAt 0 yields the lowest version above the import's, which an unsynced edit still beats.
-  writeRecords(
-    store,
-    writes.map((write) => ({ ...write, editedAt: 0 })),
-    now,
-  );
 
   const undoneVersions = { ...readDeviceValue(database, UNDONE_VERSIONS) };
-  for (const [key, updatedAt] of getUpdatedAtByKey(database, writes)) {
+  const timedWrites = writes.map((write) => {
+    const key = getRecordKey(write);
+    // The lowest version above the import's, so that an edit that has not synced yet still wins.
+    const updatedAt = (currentByKey.get(key) ?? 0) + 1;
     undoneVersions[key] = { updatedAt, editedAt: receipt.previousEditedAtByKey.get(key) ?? null };
-  }
+    return { ...write, editedAt: updatedAt };
+  });
+  // If the second commit fails, the first describes versions that do not exist and has no effect.
   writeDeviceValue(store, UNDONE_VERSIONS, undoneVersions);
+  writeRecords(store, timedWrites, now);
 }
 
 /** Drops the deletion of each compound that a remaining record refers to. */

@@ -68,6 +68,13 @@ describe('an edited export', () => {
     ]);
   });
 
+  it.each(['scheduleRevisions', 'protocolStatusChanges'])(
+    'is refused when one of its %s is invalid',
+    (tableName) => {
+      expect(parseWithTables({ [tableName]: [{ id: 'damaged' }] }).refusal).toBe('invalidJson');
+    },
+  );
+
   it('is refused when a table is not an array', () => {
     expect(parseWithTables({ doseLogs: {} }).refusal).toBe('invalidJson');
   });

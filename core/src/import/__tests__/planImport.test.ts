@@ -15,7 +15,11 @@ import {
 import { describe, expect, it } from 'vitest';
 import { listOverlappingCompoundIds } from '../plan/overlap';
 import { planImport } from '../plan/planImport';
-import { getWrittenDateRange, listWrittenRecords } from '../plan/summarizeWrites';
+import {
+  getWrittenDateRange,
+  listWrittenRecords,
+  selectSampleEntries,
+} from '../plan/summarizeWrites';
 import type { ImportPlan } from '../plan/types';
 import { parseLines } from './helpers';
 
@@ -182,6 +186,15 @@ describe('getWrittenDateRange', () => {
     ]);
 
     expect(getWrittenDateRange(writes)).toEqual({ startDate: '2027-01-02', endDate: '2027-01-09' });
+  });
+});
+
+describe('selectSampleEntries', () => {
+  it('includes a unit that only the last row uses', () => {
+    const rows = Array.from({ length: 9 }, (_, index) => `2027-01-0${index + 1},,BPC-157 250 mcg`);
+    const { writes } = planLines([DOSE_HEADER, ...rows, '2027-01-10,,BPC-157 250 mg']);
+
+    expect(selectSampleEntries(writes).at(-1)?.data).toMatchObject({ unit: 'mg' });
   });
 });
 

@@ -93,6 +93,18 @@ describe('column roles', () => {
     expect(result.doses).toMatchObject([{ amount: 2.5 }]);
   });
 
+  it.each(['Dose', 'Prik'])('finds the compound by its values under the header %s', (header) => {
+    const result = parseLines([`Date,Mounjaro (mg),${header}`, '2026-03-16,1.9,Mounjaro 2.5 mg']);
+
+    expect(formatDoses(result)).toEqual(['2026-03-16T12:00 tirzepatide 2.5 mg']);
+  });
+
+  it('reads sites under "Injection" as sites, not as compounds', () => {
+    const result = parseLines(['Date,Injection,Ozempic (mg)', '2026-03-16,Left thigh,0.5']);
+
+    expect(result.doses).toMatchObject([{ compoundId: 'semaglutide', site: 'thighL' }]);
+  });
+
   it('prefers the amount column to a vial size in the name', () => {
     const result = parseLines(['Date,Peptide,Dose', '2026-03-16,Tirzepatide 30mg,2.5 mg']);
 

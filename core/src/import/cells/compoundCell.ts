@@ -1,5 +1,5 @@
-import { findCompoundByName, mergeCompounds } from '../../compounds';
-import { nameSchema, type Compound } from '../../records';
+import { COMPOUND_CATALOG, normalizeCompoundName, type CatalogEntry } from '../../compounds';
+import { nameSchema } from '../../records';
 import { findDoseUnit } from '../vocabulary/units';
 
 export interface CompoundCell {
@@ -11,7 +11,12 @@ export interface CompoundCell {
   amountText: string;
 }
 
-const BUNDLED_COMPOUNDS = [...mergeCompounds([]).values()];
+/** An index, because a column can hold thousands of distinct texts. */
+const catalogEntriesByName = new Map(
+  COMPOUND_CATALOG.flatMap((entry) =>
+    [entry.name, ...entry.aliases].map((name) => [normalizeCompoundName(name), entry] as const),
+  ),
+);
 
 /** A number that starts a word, and the word after it. */
 const NUMBER_AND_WORD_PATTERN = /(?:^|[ (])([.,]?\d[\d.,]* ?([a-zà-ÿμ.]+))\)?/gi;
@@ -60,9 +65,9 @@ export function parseCompoundName(text: string): CompoundCell | null {
 }
 
 /** Also matches "Ozempic (semaglutide)" and translated names such as "Semaglutida". */
-export function findCatalogCompound(name: string): Compound | null {
+export function findCatalogCompound(name: string): CatalogEntry | null {
   if (name === '') return null;
-  const compound = findCompoundByName(BUNDLED_COMPOUNDS, name.replace(/tida?$/i, 'tide'));
+  const compound = catalogEntriesByName.get(normalizeCompoundName(name).replace(/tida?$/, 'tide'));
   if (compound) return compound;
 
   const [, outerName = '', innerName = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];

@@ -57,6 +57,11 @@ export function memoizeParser<Result extends object | string | null>(
   };
 }
 
+/** Splits a cell that the doses of one day share. */
+export function splitByDose(text: string): string[] {
+  return text.split(/[\n|]/);
+}
+
 export function joinNotes(notes: readonly string[]): string {
   return notes.filter((note) => note !== '').join('\n');
 }

@@ -29,6 +29,9 @@ const IS_RESTORED_BY_SETTING: Record<SettingKey, boolean> = {
   coachNotesOn: false,
 };
 
+/** Omitting one of these records would restore an outdated amount, or resume an ended protocol. */
+const SCHEDULE_HISTORY_ENTITIES: readonly Entity[] = ['scheduleRevision', 'protocolStatusChange'];
+
 const envelopeSchema = z.looseObject({
   application: z.literal('Halflight'),
   formatVersion: z.int().positive(),
@@ -59,13 +62,14 @@ export function readBackup(json: unknown): { backup: Change[]; rowErrors: RowErr
       const fields = isJsonObject(row) ? row : {};
       if (!isRestored(entity, fields)) return;
       const change = parseChange(entity, fields);
-      if (change) backup.push(change);
-      else
-        rowErrors.push({
-          line: index + 1,
-          code: 'invalidRecord',
-          value: TABLE_NAME_BY_ENTITY[entity],
-        });
+      if (change) {
+        backup.push(change);
+      } else if (SCHEDULE_HISTORY_ENTITIES.includes(entity)) {
+        throw new RefusalError('invalidJson');
+      } else {
+        const value = TABLE_NAME_BY_ENTITY[entity];
+        rowErrors.push({ line: index + 1, code: 'invalidRecord', value });
+      }
     });
   }
   return { backup, rowErrors };

@@ -4,7 +4,7 @@ import { parseCompoundCell, parseCompoundName, type CompoundCell } from '../cell
 import { parseDateCell, type DateCell } from '../cells/dateCell';
 import { parseQuantityCell, parseWeightCell, type QuantityCell } from '../cells/quantityCell';
 import { parseSiteCell, type SiteCell } from '../cells/siteCell';
-import { isBlank, memoizeParser } from '../cells/text';
+import { isBlank, memoizeParser, splitByDose } from '../cells/text';
 import { parseTimeCell, type TimeCell } from '../cells/timeCell';
 import { findFlag, findTakenStatus } from '../vocabulary/flags';
 import type { ColumnRole } from '../vocabulary/headers';
@@ -18,7 +18,6 @@ export interface CellReader {
   listColumns: (role: ColumnRole) => readonly Column[];
   /** Joins the cells of `role` that are not blank. The result is not trimmed. */
   readText: (cells: readonly string[], role: ColumnRole, separator?: string) => string;
-  /** Splits a cell that the doses of one day share. */
   splitByDose: (text: string) => string[];
   parseDate: CellParser<DateCell>;
   parseTime: CellParser<TimeCell>;
@@ -44,7 +43,7 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
           .join(separator) ?? ''
       );
     },
-    splitByDose: (text) => (isOwnExport ? [text] : text.split(/[\n|]/)),
+    splitByDose: (text) => (isOwnExport ? [text] : splitByDose(text)),
     parseDate: createCellParser(parseDateCell),
     parseTime: createCellParser(parseTimeCell),
     parseCompound: createCellParser(isOwnExport ? parseCompoundName : parseCompoundCell),

@@ -1,15 +1,12 @@
-import { ratingSchema } from '../../records';
 import { parseCompoundCell } from '../cells/compoundCell';
-import { parseDateCell } from '../cells/dateCell';
 import { parseHeaderCell, type HeaderCell } from '../cells/headerCell';
-import { parseQuantityCell } from '../cells/quantityCell';
 import { isBlank } from '../cells/text';
 import type { ImportAnswers, ImportQuestion } from '../questions';
 import type { ImportColumn } from '../types';
-import { findTakenStatus } from '../vocabulary/flags';
 import type { ColumnRole } from '../vocabulary/headers';
-import { findDoseUnit, findWeightUnit } from '../vocabulary/units';
+import { findDoseUnit } from '../vocabulary/units';
 import type { Table } from './readTable';
+import { assignCompoundColumn, refineRoleByTable, refineRoleByValues } from './refineRoles';
 
 export type Column = ImportColumn & HeaderCell;
 
@@ -57,9 +54,9 @@ export function listColumns(table: Table, { columnRoles }: ImportAnswers): Colum
       },
     ];
   });
-  return columns.map((column) => ({
+  return assignCompoundColumn(columns).map((column, _, allColumns) => ({
     ...column,
-    role: columnRoles?.[column.index] ?? refineRoleByTable(column, columns),
+    role: columnRoles?.[column.index] ?? refineRoleByTable(column, allColumns),
   }));
 }
 
@@ -95,54 +92,4 @@ function listExamplesByColumn({ rows }: Table): string[][] {
     });
   }
   return exampleSets.map((examples) => [...examples]);
-}
-
-/** Resolves headers that have several meanings, such as "Day", "Shot" and "Units". */
-function refineRoleByValues(role: ColumnRole, examples: readonly string[]): ColumnRole {
-  switch (role) {
-    case 'compound':
-      if (examples.every(findTakenStatus)) return 'taken';
-      return examples.every(isBareNumber) ? 'ignored' : role;
-    case 'doseUnit':
-      if (examples.every(findWeightUnit)) return 'weightUnit';
-      return examples.every(parseQuantityCell) ? 'amount' : role;
-    case 'mood':
-    case 'energy':
-    case 'appetite':
-      // One value outside 1 to 5 implies another scale, on which a 4 has another meaning.
-      return examples.every((text) => ratingSchema.safeParse(Number(text)).success)
-        ? role
-        : 'ignored';
-    default:
-      return role;
-  }
-}
-
-function refineRoleByTable(column: Column, columns: readonly Column[]): ColumnRole {
-  const otherColumns = columns.filter((other) => other !== column);
-  switch (column.role) {
-    case 'date':
-      return !hasDates(column) && otherColumns.some(isDateColumn) ? 'ignored' : 'date';
-    case 'time':
-      return hasDates(column) && !otherColumns.some(isDateColumn) ? 'date' : 'time';
-    case 'compoundAmount':
-      // Beside a dose column, a column named after a compound holds its estimated level.
-      return otherColumns.some(({ role }) => role === 'compound' || role === 'amount')
-        ? 'ignored'
-        : 'compoundAmount';
-    default:
-      return column.role;
-  }
-}
-
-function isDateColumn(column: Column): boolean {
-  return column.role === 'date' && hasDates(column);
-}
-
-function hasDates({ examples }: Column): boolean {
-  return examples.some((example) => parseDateCell(example) !== null);
-}
-
-function isBareNumber(text: string): boolean {
-  return parseQuantityCell(text)?.unitText === '';
 }

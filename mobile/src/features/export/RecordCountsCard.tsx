@@ -65,7 +65,7 @@ export function RecordCountsCard({
 function CountTile({ entity, count }: { entity: CountedEntity; count: number }): ReactNode {
   const { t } = useTranslation('dataExport');
   const styles = useStyles();
-  const name = t(`counts.${entity}`);
+  const name = t(`counts.${entity}`, { count });
   const value = useFormatters().formatCount(count);
   return (
     <Column

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { DoneStep } from './DoneStep';
@@ -7,13 +8,18 @@ import { PickStep } from './PickStep';
 import { PreviewStep } from './PreviewStep';
 import { useImportFlow } from './useImportFlow';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export function ImportScreen(): ReactNode {
+  const navigation = useNavigation();
   const { step, isBusy, setStep, computeStep, pickFile, confirmImport, revertImport } =
     useImportFlow();
   const showMapping = (mapping: Mapping): void => setStep({ name: 'mapping', mapping });
 
   // The header's back button, the back gesture and Android's back button all go back one step.
-  usePreventRemove(isBusy || step.name === 'mapping' || step.name === 'preview', () => {
+  const isInProgress = isBusy || step.name === 'mapping' || step.name === 'preview';
+  usePreventRemove(isInProgress, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
     if (isBusy) return;
     const hasMappingStep =
       step.name === 'preview' && Object.keys(step.preview.mapping.answers).length > 0;

@@ -9,10 +9,11 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readPlanRecords, SCHEDULE_TABLE_NAMES } from '../../db/scheduleRepository';
+import { readPlanRecords } from '../../db/scheduleRepository';
 import { Banner } from '../../design';
-import { useClock, useDatabaseQuery, useFormatters } from '../../runtime';
+import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
+import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 
 interface PreviewNoticesProps {
@@ -27,11 +28,7 @@ export function PreviewNotices({ plan, writes }: PreviewNoticesProps): ReactNode
   const { compoundsById, getCompound } = useCompounds();
   const clock = useClock();
   const isFirstPullPending = useIsFirstPullPending();
-  const planRecords = useDatabaseQuery({
-    queryKey: ['importPlanRecords'],
-    tableNames: SCHEDULE_TABLE_NAMES,
-    read: readPlanRecords,
-  });
+  const planRecords = useScheduleQuery(['planRecords'], readPlanRecords);
 
   const { defaultTimeCount, truncatedNoteCount } = plan;
   const overlappingNames = listOverlappingCompoundIds(writes, planRecords, clock).map(

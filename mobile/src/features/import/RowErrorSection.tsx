@@ -15,7 +15,7 @@ interface RowErrorSectionProps {
 
 export function RowErrorSection({ rowErrors, format }: RowErrorSectionProps): ReactNode {
   const { t } = useTranslation('dataImport');
-  const { formatNumber, formatWeight } = useFormatters();
+  const { formatCount, formatNumber, formatWeight } = useFormatters();
   if (rowErrors.length === 0) return null;
 
   const limits = {
@@ -34,7 +34,12 @@ export function RowErrorSection({ rowErrors, format }: RowErrorSectionProps): Re
   );
   return (
     <>
-      <SectionHeader title={t('rowErrors.title')} />
+      <SectionHeader
+        title={t('rowErrors.title', {
+          count: rowErrors.length,
+          value: formatCount(rowErrors.length),
+        })}
+      />
       <ListCard>
         <PagedRows items={rowErrors} renderRow={renderRow} />
       </ListCard>

@@ -20,6 +20,8 @@ import {
   type Preview,
 } from './importSteps';
 
+const UNREADABLE_STEP: ImportStep = { name: 'pick', failure: 'unreadable' };
+
 interface ImportFlow {
   step: ImportStep;
   isBusy: boolean;
@@ -41,10 +43,6 @@ export function useImportFlow(): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ name: 'pick', failure: null });
   const isPickerOpenRef = useRef(false);
 
-  function showReadFailure(): void {
-    setStep({ name: 'pick', failure: 'unreadable' });
-  }
-
   const computeStep: ImportFlow['computeStep'] = (createStep) => {
     runTask(async () => {
       const { database } = store;
@@ -56,7 +54,10 @@ export function useImportFlow(): ImportFlow {
           createId: services.createId,
         }),
       );
-    }).catch(showReadFailure);
+    }).catch((error: unknown) => {
+      console.error('Import step failed', error);
+      setStep(UNREADABLE_STEP);
+    });
   };
 
   async function openPickedFile(): Promise<void> {
@@ -64,8 +65,11 @@ export function useImportFlow(): ImportFlow {
     if (!file) return;
     const failure = findFileRefusal(file);
     if (failure) return setStep({ name: 'pick', failure });
-    computeStep(async (context) =>
-      createFirstStep({ fileName: file.fileName, text: await file.readText() }, context),
+    computeStep((context) =>
+      file.readText().then(
+        (text) => createFirstStep({ fileName: file.fileName, text }, context),
+        () => UNREADABLE_STEP,
+      ),
     );
   }
 
@@ -74,7 +78,7 @@ export function useImportFlow(): ImportFlow {
     if (isPickerOpenRef.current) return;
     isPickerOpenRef.current = true;
     void openPickedFile()
-      .catch(showReadFailure)
+      .catch(() => setStep(UNREADABLE_STEP))
       .finally(() => {
         isPickerOpenRef.current = false;
       });

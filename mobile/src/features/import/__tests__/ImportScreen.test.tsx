@@ -1,5 +1,5 @@
 import { createJsonExport } from '@halflight/core/export';
-import { createUpsert } from '@halflight/core/records';
+import { createDeletion, createUpsert } from '@halflight/core/records';
 import { buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
 import { buildCompleteDiary, buildExportSource } from '@halflight/dev/testing/exportBuilders';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
@@ -16,7 +16,8 @@ import { writeRecords } from '../../../db/writeRecords';
 
 const ONE_DOSE = 'Date,Shot\n2027-01-04 08:00,Ozempic 0.5 mg';
 const AMBIGUOUS_WEIGHT = 'Date,Weight\n02/03/2026,200';
-const BACKUP = createJsonExport(buildExportSource(buildCompleteDiary()), TEST_CLOCK).content;
+const BACKUP_DIARY = buildCompleteDiary();
+const BACKUP = createJsonExport(buildExportSource(BACKUP_DIARY), TEST_CLOCK).content;
 const CONFIRM_LABEL = 'Add to my diary';
 
 async function pickText(text: string, records: DiaryRecords = {}): Promise<RenderedApp> {
@@ -92,7 +93,7 @@ describe('the preview', () => {
       'Date,Shot,Pain\n2027-01-04,Ozempic 0.25 mg,1\n2027-01-11,Ozempic 0.5 mg,0\n2027-01-18,Ozempic,2',
     );
 
-    expect(screen.getByLabelText('Doses: 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 Doses')).toBeOnTheScreen();
     for (const text of [
       'Jan 4, 2027 – Jan 11, 2027',
       /Semaglutide.*0\.25 mg/,
@@ -125,6 +126,26 @@ describe('the preview', () => {
     await pressButton(CONFIRM_LABEL);
 
     expect(screen.getByText('Nothing new to add')).toBeOnTheScreen();
+    expect(listRecords('doseLog')).toHaveLength(1);
+  });
+
+  it('restores a record that was deleted after the backup on request', async () => {
+    const { services, listRecords } = await renderApp({
+      url: '/import',
+      records: BACKUP_DIARY,
+      prepare: ({ store }) =>
+        writeRecords(
+          store,
+          BACKUP_DIARY.doseLog.map(({ id }) => createDeletion('doseLog', id)),
+          TEST_CLOCK.now,
+        ),
+    });
+    services.fileSystem.setPickedFile({ fileName: 'backup.json', text: BACKUP });
+    await pressButton('Choose a file');
+
+    await pressControl('switch', 'Restore 1 deleted record');
+    await pressButton(CONFIRM_LABEL);
+
     expect(listRecords('doseLog')).toHaveLength(1);
   });
 

@@ -4,7 +4,7 @@ export const dataImport = {
   chooseAnotherFile: 'Choose another file',
   pick: {
     title: 'Bring your history',
-    message: 'Add past doses, weights and check-ins. You see a preview before anything is saved.',
+    message: 'Add past doses, weights and check-ins. Nothing is saved until you confirm.',
     sourcesTitle: 'What you can import',
     shotsy: { title: 'Shotsy', description: 'Its CSV or JSON export' },
     spreadsheet: { title: 'Any spreadsheet', description: 'Saved as CSV, with a date on each row' },
@@ -91,7 +91,7 @@ export const dataImport = {
       repeatedRole: 'Only one column can be “{{role}}”. Which is it?',
       description: 'Tap a column below to change what it means.',
     },
-    example: 'One of them reads “{{example}}”.',
+    example: 'One value in your file is “{{example}}”.',
     dateOrder: {
       title: 'Which date is {{example}}?',
       dayFirst: 'Day, month, year',
@@ -104,14 +104,14 @@ export const dataImport = {
       thousands: 'The mark separates thousands',
     },
     compound: {
-      title: 'Which compound are the unnamed doses?',
+      title: 'Which compound is meant where the file names none?',
       label: 'Compound',
     },
     doseUnit: {
-      title: 'Which unit are the {{compound}} amounts in?',
-      unnamedTitle: 'Which unit are the unnamed doses in?',
+      title: 'Which unit is used for {{compound}}?',
+      unnamedTitle: 'Which unit is used for doses without a compound name?',
     },
-    weightUnit: { title: 'Which unit are the weights in?' },
+    weightUnit: { title: 'Which unit is used for weight?' },
     blankStatus: {
       title_one: '{{value}} dose is not marked as taken. Did you take it?',
       title_other: '{{value}} doses are not marked as taken. Did you take them?',
@@ -152,8 +152,8 @@ export const dataImport = {
       'Your diary has not finished downloading to this phone, so some duplicates may be missed.',
     defaultTime_one: '{{value}} entry has no time and will be saved at {{time}}.',
     defaultTime_other: '{{value}} entries have no time and will be saved at {{time}}.',
-    newCompounds_one: '{{names}} will be added as your own compound.',
-    newCompounds_other: '{{names}} will be added as your own compounds.',
+    newCompounds_one: 'This becomes your own compound: {{names}}.',
+    newCompounds_other: 'These become your own compounds: {{names}}.',
     truncatedNotes_one: '{{value}} note will be shortened to {{length}} characters.',
     truncatedNotes_other: '{{value}} notes will be shortened to {{length}} characters.',
     overlapTitle: 'Two protocols for the same compound',
@@ -177,7 +177,7 @@ export const dataImport = {
     description: 'What you deleted stays deleted unless you turn this on.',
   },
   notImported: {
-    title: 'Not imported',
+    title: 'Left out',
     columns_one: '{{value}} column',
     columns_other: '{{value}} columns',
     untaken_one: '{{value}} dose that was not taken',
@@ -193,7 +193,8 @@ export const dataImport = {
     consentDescription: 'A file never turns on Pro, the Coach or usage counts',
   },
   rowErrors: {
-    title: 'Could not be read',
+    title_one: '{{value}} entry cannot be imported',
+    title_other: '{{value}} entries cannot be imported',
     line: 'Line {{line}}',
     entry: 'Entry {{line}}',
     unclosedQuote:
@@ -202,7 +203,7 @@ export const dataImport = {
       'Another table runs from here through line {{value}}. Import it as a file of its own.',
     extraCells: 'It has more cells than the header. Look for a stray comma.',
     missingDate: 'The date is missing.',
-    invalidDate: '“{{value}}” is not a date with a day, month and year.',
+    invalidDate: '“{{value}}” is not a valid, complete date.',
     futureDate: 'Its date and time are in the future.',
     invalidTime: '“{{value}}” is not a time of day.',
     missingCompound: 'The dose has no compound.',
