@@ -7,12 +7,12 @@ import {
   Column,
   createThemedStyles,
   EqualColumns,
-  IconTile,
   radii,
   Row,
   spacing,
   Text,
 } from '../../design';
+import { RowContent } from '../../design/components/ListRow';
 import { useFormatters } from '../../runtime';
 
 const PRIMARY_ENTITIES = ['doseLog', 'weightEntry', 'checkIn'] as const;
@@ -40,17 +40,7 @@ export function RecordCountsCard({
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} />
-        <Column fill>
-          <Text role="heading" variant="bodyStrong">
-            {title}
-          </Text>
-          {description !== undefined && (
-            <Text variant="caption" color="secondary">
-              {description}
-            </Text>
-          )}
-        </Column>
+        <RowContent icon={icon} title={title} description={description} />
       </Row>
       <Column gap="sm">
         <EqualColumns>{PRIMARY_ENTITIES.map(renderTile)}</EqualColumns>
