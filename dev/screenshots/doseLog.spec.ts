@@ -48,6 +48,9 @@ test('log a due dose', async ({ app, page, captureScreen }) => {
   await app.enterText('Amount', '5');
   await captureScreen('log-dose-warnings');
 
+  await app.enterText('Amount', '0.125');
+  await captureScreen('log-dose-different-amount');
+
   await app.enterText('Amount', '0.5');
   await selectRadio('Middle abdomen');
   await page.getByRole('checkbox', { name: 'Upper' }).click();
