@@ -10,6 +10,7 @@ import { Badge, Column, Row, spacing, Text, Touchable, useTheme } from '../../de
 import { useFormatters } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { useCompounds } from '../compounds/useCompounds';
+import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 
 interface DoseLogRowProps {
@@ -21,22 +22,19 @@ interface DoseLogRowProps {
 export function DoseLogRow({ log, isPossibleDuplicate = false }: DoseLogRowProps): ReactNode {
   const { t } = useTranslation('doseLog');
   const { colors } = useTheme();
-  const { formatAmount, formatDayAndTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
+  const { formatDoseAmount } = useScheduleFormatters();
   const { getCompound } = useCompounds();
   const getSiteLabel = useSiteLabel();
 
-  const titleValues = { compound: getCompound(log.compoundId).name, amount: formatAmount(log) };
-  const title =
-    log.equivalentMg === null
-      ? t('compoundAndAmount', titleValues)
-      : t('row.titleWithEquivalent', {
-          ...titleValues,
-          equivalent: formatAmount({ amount: log.equivalentMg, unit: 'mg' }),
-        });
-  const description = t('row.description', {
-    time: formatDayAndTime(convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes)),
-    site: getSiteLabel(log),
+  const title = t('compoundAndAmount', {
+    compound: getCompound(log.compoundId).name,
+    amount: formatDoseAmount(log),
   });
+  const description = joinLabels([
+    formatDayAndTime(convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes)),
+    getSiteLabel(log),
+  ]);
   const extraLabel = log.isExtra ? t('row.extra') : null;
   const duplicateLabel = isPossibleDuplicate ? t('row.possibleDuplicate') : null;
 

@@ -1,6 +1,10 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildLinkedLog, getDoseId } from '@halflight/dev/testing/doseBuilders';
-import { buildDoseLog, buildProtocolStatusChange, buildSupply } from '@halflight/dev/testing/recordBuilders';
+import {
+  buildDoseLog,
+  buildProtocolStatusChange,
+  buildSupply,
+} from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton } from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
@@ -86,7 +90,11 @@ describe('Edit Dose', () => {
 
   it('keeps the link of a dose that was logged before its protocol ended', async () => {
     const log = buildLinkedLog(plan, '2027-01-21', { takenAt: Date.parse('2027-01-21T07:00Z') });
-    const ending = buildProtocolStatusChange({ protocolId: plan.protocol[0].id, status: 'ended', effectiveAt: '2027-01-21T07:30' });
+    const ending = buildProtocolStatusChange({
+      protocolId: plan.protocol[0].id,
+      status: 'ended',
+      effectiveAt: '2027-01-21T07:30',
+    });
     const { listRecords } = await renderApp({
       url: `/dose-logs/${log.id}`,
       records: buildDiary(plan, { doseLog: [log], protocolStatusChange: [ending] }),
@@ -95,7 +103,9 @@ describe('Edit Dose', () => {
     await enterText('Note', 'Last one');
     await pressButton('Save changes');
 
-    expect(listRecords('doseLog')).toMatchObject([{ scheduledDoseId: log.scheduledDoseId, note: 'Last one' }]);
+    expect(listRecords('doseLog')).toMatchObject([
+      { scheduledDoseId: log.scheduledDoseId, note: 'Last one' },
+    ]);
   });
 
   it('explains that a deleted log is gone', async () => {

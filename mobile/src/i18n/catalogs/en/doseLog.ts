@@ -23,8 +23,6 @@ export const doseLog = {
   siteOf: 'Site for {{compound}}',
   sameSite: 'Same site for all',
   row: {
-    titleWithEquivalent: '{{compound}} {{amount}} ({{equivalent}})',
-    description: '{{time}} · {{site}}',
     extra: 'Extra dose',
     possibleDuplicate: 'Possible duplicate',
   },
