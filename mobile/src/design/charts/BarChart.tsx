@@ -113,5 +113,6 @@ export function BarLabels({ labels, color }: BarLabelsProps): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden', marginVertical: spacing.xs, pointerEvents: 'none' },
-  label: { flex: 1 },
+  // A label such as "100%" can be slightly wider than its column on a small phone.
+  label: { flex: 1, marginHorizontal: -spacing.xs, fontSize: 11 },
 });

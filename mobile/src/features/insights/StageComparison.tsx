@@ -1,7 +1,8 @@
 import type { StageSummary } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row, Text } from '../../design';
+import { Column, Divider, Row, Text } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useStageText } from './useStageText';
 
@@ -9,9 +10,26 @@ const MAX_ROW_COUNT = 4;
 
 /** The weekly rates of the latest stages, one line each, labelled like the chart's bands. */
 export function StageComparison({ stages }: { stages: readonly StageSummary[] }): ReactNode {
-  return stages
-    .slice(-MAX_ROW_COUNT)
-    .map((stage) => <StageRow key={stage.startDate} stage={stage} />);
+  const { t } = useTranslation('insights');
+  if (stages.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Divider />
+      <Row accessible gap="sm">
+        <Text variant="caption" color="secondary" style={styles.amount}>
+          {t('stages.dose')}
+        </Text>
+        {[t('stages.weightRate'), t('stages.minutes')].map((title) => (
+          <Text key={title} variant="caption" color="secondary" align="right" style={styles.rate}>
+            {title}
+          </Text>
+        ))}
+      </Row>
+      {stages.slice(-MAX_ROW_COUNT).map((stage) => (
+        <StageRow key={stage.startDate} stage={stage} />
+      ))}
+    </Column>
+  );
 }
 
 function StageRow({ stage }: { stage: StageSummary }): ReactNode {

@@ -36,7 +36,7 @@ export function useStageText({ stageIndex, weight, workouts }: StageSummary): St
     const caption = t('workoutCount', { count: entryCount });
     if (entryCount === 0) return { value: emptyText, isMissing: true };
     if (perWeek === null) return { value: t('stages.tooShort'), isMissing: true, caption };
-    return { value: t('stages.perWeek', { value: formatValue(perWeek) }), caption };
+    return { value: formatValue(perWeek), caption };
   }
 
   return {
@@ -45,9 +45,7 @@ export function useStageText({ stageIndex, weight, workouts }: StageSummary): St
         ? t('stages.unscheduled')
         : t('stages.numbered', { number: stageIndex + 1 }),
     weightChange: describeWeightFigure(weight.changeKg, formatWeightChange),
-    weightRate: describeWeightFigure(weight.rateKgPerWeek, (rate) =>
-      t('stages.perWeek', { value: formatWeightChange(rate, 2) }),
-    ),
+    weightRate: describeWeightFigure(weight.rateKgPerWeek, (rate) => formatWeightChange(rate, 2)),
     minutes: describeWorkoutFigure(workouts.minutes, t('noWorkouts'), (minutes) =>
       t('workouts:duration', { minutes: formatNumber(minutes, 0) }),
     ),

@@ -82,15 +82,15 @@ describe('Insights', () => {
 
     // 82.5 - 84 over 3 weeks; 80 minutes and 10 sets over 4 weeks.
     expect(screen.getByLabelText('Weight change, −1.5 kg, 3 weights')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Rate, −0.5 kg / week, 3 weights')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Workout minutes, 20 min / week, 1 workout')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Sets, 2.5 / week, 1 workout')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Weight / week, −0.5 kg, 3 weights')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Minutes / week, 20 min, 1 workout')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sets / week, 2.5, 1 workout')).toBeOnTheScreen();
   });
 
   it('shows no rate for a stage with too few entries', async () => {
     await renderInsights();
 
-    expect(screen.getByLabelText('Rate, Too few entries, 1 weight')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Weight / week, Too few entries, 1 weight')).toBeOnTheScreen();
   });
 
   it('calculates adherence over the chosen period', async () => {
