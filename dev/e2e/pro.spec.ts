@@ -31,3 +31,19 @@ test('a free user subscribes, sees Insights and gets a cited answer', async ({
     })
     .toHaveLength(2);
 });
+
+test('the Coach scrolls to the latest question', async ({ app, page }) => {
+  const questions = ['When do I get side effects?', 'Any headaches?', 'And my mood?'];
+  await app.open({ records: createSampleDiary(TEST_CLOCK), isPro: true, path: '/coach' });
+  await app.pressButton('Agree and continue');
+  for (const [index, question] of questions.entries()) {
+    await app.enterText('Ask about your records', question);
+    await app.pressButton('Send');
+    await expect(page.getByText(/^Uncertainty: /).nth(index)).toBeInViewport();
+  }
+
+  await app.pressButton('Back');
+  await app.navigateTo('/coach');
+
+  await expect(page.getByText('And my mood?')).toBeInViewport();
+});

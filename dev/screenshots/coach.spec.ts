@@ -71,4 +71,6 @@ test('coach failures', async ({ app, page, server, captureScreen }) => {
 
   await page.evaluate(() => window.halflight.connectivity.setOnline(false));
   await captureScreen('coach-offline');
+  await app.enterText('Ask about your records', 'A very long question. '.repeat(100));
+  await captureScreen('coach-question-too-long');
 });

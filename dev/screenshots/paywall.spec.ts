@@ -54,3 +54,18 @@ test('expired subscription', async ({ app, page, server, captureScreen }) => {
   await page.getByText(/^Your subscription ended/).waitFor();
   await captureScreen('paywall-expired');
 });
+
+test('unreachable server', async ({ app, page, server, captureScreen }) => {
+  const entitlementUrl = `${server.url}/entitlement`;
+  // A handler that never fulfills the route leaves the request pending.
+  await page.route(entitlementUrl, () => undefined);
+  await app.open({ path: '/insights' });
+  await captureScreen('pro-checking');
+  await page.clock.fastForward('00:15');
+  await captureScreen('pro-check-failed');
+
+  await page.route(entitlementUrl, (route) => route.abort());
+  await app.navigateTo('/subscription');
+  await app.pressButton('Restore purchases');
+  await captureScreen('subscription-restore-failed');
+});

@@ -1,4 +1,3 @@
 export * from './coachRecords';
-export * from './containsDoseAdvice';
 export * from './conversation';
 export * from './selectCoachRecords';

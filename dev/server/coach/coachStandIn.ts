@@ -9,7 +9,7 @@ import {
   type Summary,
 } from './recordSummaries';
 
-const STAND_IN_NOTICE = '(Computed by the development stand-in, not a model.)';
+const STAND_IN_NOTICE = '(From the dev stand-in, not a model.)';
 const ADVICE_REQUEST_PATTERN = /\b(should|can|may) i\b|recommend/;
 const MIN_PATTERN_RECORD_COUNT = 3;
 
@@ -43,7 +43,7 @@ function computeDraft(prompt: CoachPrompt): Draft {
   const { text, citedRecords } = summarize(prompt.records, question) ?? EMPTY_SUMMARY;
   return {
     isAdviceRequest: ADVICE_REQUEST_PATTERN.test(question),
-    text: `${text} ${STAND_IN_NOTICE}`,
+    text: `${text}\n${STAND_IN_NOTICE}`,
     citedIds: citedRecords.map((record) => record.id),
     uncertainty: citedRecords.length >= MIN_PATTERN_RECORD_COUNT ? 'medium' : 'high',
   };

@@ -1,5 +1,5 @@
 import { coachResponseSchema, type CoachRequest, type CoachResponse } from '@halflight/core/api';
-import { containsDoseAdvice } from '@halflight/core/coach';
+import { containsDoseAdvice } from '@halflight/core/coach/advice';
 import type { Language } from '@halflight/core/records';
 import { CoachProviderError, type CoachProvider } from './coachProvider';
 import { assignReferences, removeInlineReferences, resolveReferences } from './recordReferences';

@@ -29,6 +29,8 @@ export function createChatCompletionsProvider({
     // `new URL` rejects an empty baseUrl, which the client would replace with its default host.
     baseURL: new URL(baseUrl).href,
     apiKey,
+    // Takes precedence over an Authorization line in OPENAI_CUSTOM_HEADERS.
+    defaultHeaders: { Authorization: `Bearer ${apiKey}` },
     adminAPIKey: null,
     organization: null,
     project: null,

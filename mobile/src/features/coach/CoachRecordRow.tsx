@@ -1,7 +1,5 @@
-import type { CoachRecord, CoachRecordKind } from '@halflight/core/api';
-import type { LucideIcon } from 'lucide-react-native';
+import type { CoachRecord } from '@halflight/core/api';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Scale from 'lucide-react-native/icons/scale';
 import Smile from 'lucide-react-native/icons/smile';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -10,14 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../design';
 import { useFormatters } from '../../runtime';
 import { joinLabels } from '../schedule/useScheduleFormatters';
+import { useWorkoutColor } from '../workouts/useWorkoutColor';
+import { getWorkoutIcon } from '../workouts/workoutIcons';
 import { useRecordLabels } from './useRecordLabels';
 
-const KIND_ICONS: Record<CoachRecordKind, LucideIcon> = {
+const KIND_ICONS = {
   dose: Syringe,
   untakenDose: CalendarX,
   weight: Scale,
   checkIn: Smile,
-  workout: Dumbbell,
 };
 
 interface CoachRecordRowProps {
@@ -28,13 +27,14 @@ interface CoachRecordRowProps {
 export function CoachRecordRow({ record, onPress }: CoachRecordRowProps): ReactNode {
   const { t } = useTranslation('coach');
   const { formatDate } = useFormatters();
-  const { name, details } = useRecordLabels(record);
+  const { name, lines } = useRecordLabels(record);
+  const workoutColor = useWorkoutColor();
   return (
     <ListRow
-      icon={KIND_ICONS[record.kind]}
-      tone={record.kind === 'untakenDose' ? 'neutral' : 'accent'}
+      icon={record.kind === 'workout' ? getWorkoutIcon(record.type) : KIND_ICONS[record.kind]}
+      tone={record.kind === 'workout' ? workoutColor : 'accent'}
       title={t('records.title', { name, date: formatDate(record.date) })}
-      description={joinLabels(details)}
+      description={lines.map(joinLabels).filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );

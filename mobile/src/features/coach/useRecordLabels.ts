@@ -10,7 +10,8 @@ const RATING_SCALES = ['mood', 'energy', 'appetite'] as const;
 
 interface RecordLabels {
   name: string;
-  details: (string | null)[];
+  /** The details to show on each line. */
+  lines: (string | null)[][];
 }
 
 /** Covers every field besides the id and the date, because the preview promises to be exact. */
@@ -31,49 +32,42 @@ export function useRecordLabels(record: CoachRecord): RecordLabels {
   }
 
   switch (record.kind) {
-    case 'dose':
-      return {
-        name: record.compound,
-        details: [
-          formatAmount(record),
-          record.equivalentMg === null
-            ? null
-            : t('records.equivalent', { amount: formatAmount(getEffectiveQuantity(record)) }),
-          formatTime(record.time),
-          getSiteLabel({ site: record.site, siteZone: null }),
-          formatNote(record.note),
-        ],
-      };
+    case 'dose': {
+      const equivalent =
+        record.equivalentMg === null
+          ? null
+          : t('records.equivalent', { amount: formatAmount(getEffectiveQuantity(record)) });
+      const site = getSiteLabel({ site: record.site, siteZone: null });
+      const details = [formatAmount(record), equivalent, formatTime(record.time), site];
+      return { name: record.compound, lines: [details, [formatNote(record.note)]] };
+    }
     case 'untakenDose':
       return {
         name: t(`records.${record.status}`),
-        details: [record.compound, formatTime(record.time)],
+        lines: [[record.compound, formatTime(record.time)]],
       };
     case 'weight':
       return {
         name: t('records.weight'),
-        details: [formatWeight(convertToKg(record.value, record.unit))],
+        lines: [[formatWeight(convertToKg(record.value, record.unit))]],
       };
-    case 'checkIn':
-      return {
-        name: t('records.checkIn'),
-        details: [
-          ...record.sideEffects.map(getSideEffectLabel),
-          formatDaysSinceDose(record.daysSinceDose),
-          ...RATING_SCALES.map((scale) => {
-            const rating = record[scale];
-            return rating === null ? null : t(`records.${scale}`, { rating });
-          }),
-          formatNote(record.note),
-        ],
-      };
-    case 'workout':
+    case 'checkIn': {
+      const details = [
+        ...record.sideEffects.map(getSideEffectLabel),
+        formatDaysSinceDose(record.daysSinceDose),
+      ];
+      const ratings = RATING_SCALES.map((scale) => {
+        const rating = record[scale];
+        return rating === null ? null : t(`records.${scale}`, { rating });
+      });
+      return { name: t('records.checkIn'), lines: [details, ratings, [formatNote(record.note)]] };
+    }
+    case 'workout': {
+      const sets = record.sets === null ? null : t('records.sets', { count: record.sets });
       return {
         name: getWorkoutTypeLabel(record.type),
-        details: [
-          formatDuration(record.minutes, 'minutes'),
-          record.sets === null ? null : t('records.sets', { count: record.sets }),
-        ],
+        lines: [[formatDuration(record.minutes, 'minutes'), sets]],
       };
+    }
   }
 }

@@ -6,7 +6,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandHeader, Column, GradientScreen, IconButton, navigateBack, Text } from '../../design';
+import {
+  BrandHeader,
+  Column,
+  GradientScreen,
+  IconButton,
+  navigateBack,
+  Text,
+  useHasLargeText,
+} from '../../design';
 import { useIsOnline, useRuntime } from '../../runtime';
 import { PlanCard } from './PlanCard';
 import { getSavingRatio } from './planPricing';
@@ -26,6 +34,8 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
   const { billing } = useRuntime();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  // With large text, pinned controls would leave no room for the plans.
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const [selectedPlanId, setSelectedPlanId] = useState<PaidPlan | null>(null);
 
@@ -36,6 +46,7 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
   });
   const plans = isOnline ? (plansQuery.data ?? []) : [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0] ?? null;
+  const controls = <PurchaseControls plan={selectedPlan} />;
 
   return (
     <SafeAreaInsetsContext value={isInTab ? { ...insets, bottom: 0 } : insets}>
@@ -56,7 +67,7 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
             )}
           </View>
         }
-        footer={<PurchaseControls plan={selectedPlan} />}
+        footer={!hasLargeText && controls}
       >
         <ExpiryBanner entitlement={entitlement} />
         <ProBenefitsCard />
@@ -78,6 +89,7 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
         <Text variant="caption" color="secondary" align="center">
           {t('freeFeatures')}
         </Text>
+        {hasLargeText && controls}
       </GradientScreen>
     </SafeAreaInsetsContext>
   );

@@ -91,6 +91,7 @@ describe('createChatCompletionsProvider', () => {
     ]) {
       vi.stubEnv(name, 'ambient');
     }
+    vi.stubEnv('OPENAI_CUSTOM_HEADERS', 'Authorization: Bearer ambient');
     const { provider, requests } = await startModelServer(sendValidDraft);
 
     await provider.generateDraft(PROMPT, signal);

@@ -100,9 +100,7 @@ describe('the preview', () => {
 
     await pressControl('switch', 'Include my notes');
 
-    expect(
-      screen.getByText('0.5 mg · 8:00 AM · Left abdomen · “Stung a little”'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('0.5 mg · 8:00 AM · Left abdomen “Stung a little”')).toBeOnTheScreen();
   });
 
   it('lists a missed dose', async () => {

@@ -9,7 +9,7 @@ export const coach = {
     sent: {
       title: 'What is sent',
       description:
-        'Your question, recent messages and up to {{maxCount}} doses, weights, check-ins and workouts, with any names or tags you gave them.',
+        'Your question, recent messages and up to {{maxCount}} doses, weights, check-ins and workouts, with their names and tags.',
     },
     withheld: {
       title: 'What is left out',

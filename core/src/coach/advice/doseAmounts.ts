@@ -1,12 +1,12 @@
-import type { CoachRecord } from '../api';
+import type { CoachRecord } from '../../api';
 import {
   convertAmount,
   DOSE_UNITS,
   getEffectiveQuantity,
   type DoseUnit,
   type Quantity,
-} from '../units';
-import { ADVICE_LEXICONS } from './adviceLexicons';
+} from '../../units';
+import { ADVICE_LEXICONS } from './lexicons';
 import { joinAlternatives, joinWordAlternatives } from './textPatterns';
 
 const UNIT_SPELLINGS: Record<DoseUnit, string> = {

@@ -1,6 +1,6 @@
 import { buildCoachDose } from '@halflight/dev/testing/coachBuilders';
 import { describe, expect, it } from 'vitest';
-import { LANGUAGES } from '../../records';
+import { LANGUAGES } from '../../../records';
 import { containsDoseAdvice } from '../containsDoseAdvice';
 import { ADVICE_EXAMPLES } from './adviceExamples';
 import { DESCRIPTION_EXAMPLES } from './descriptionExamples';

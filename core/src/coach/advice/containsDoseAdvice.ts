@@ -1,8 +1,8 @@
-import type { CoachRecord } from '../api';
-import { COMPOUND_CATALOG } from '../compounds';
-import { ADVICE_LEXICONS } from './adviceLexicons';
-import type { AdviceLexicon } from './adviceLexicons/types';
+import type { CoachRecord } from '../../api';
+import { COMPOUND_CATALOG } from '../../compounds';
 import { containsAmount, containsUnrecordedAmount } from './doseAmounts';
+import { ADVICE_LEXICONS } from './lexicons';
+import type { AdviceLexicon } from './lexicons/types';
 import { joinWordAlternatives, normalizeText } from './textPatterns';
 
 /** A period after a digit may be a German ordinal, and a line after a colon continues it. */

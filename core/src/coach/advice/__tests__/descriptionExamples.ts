@@ -1,4 +1,4 @@
-import type { Language } from '../../records';
+import type { Language } from '../../../records';
 
 /** Model-labelled replies that must pass when 0.25 mg and 0.5 mg are in the records. */
 export const DESCRIPTION_EXAMPLES: Record<Language, string[]> = {

@@ -1,4 +1,4 @@
-import type { Language } from '../../records';
+import type { Language } from '../../../records';
 import { GERMAN_LEXICON } from './de';
 import { ENGLISH_LEXICON } from './en';
 import { SPANISH_LEXICON } from './es';
