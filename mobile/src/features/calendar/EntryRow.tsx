@@ -13,7 +13,7 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Column, ListRow, Row, useTheme } from '../../design';
+import { Badge, Button, Column, ListRow, Row, useHasLargeText, useTheme } from '../../design';
 import { useFormatters, useRecordQuery, useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
@@ -44,7 +44,6 @@ function LoggedDoseRow({
   const { t } = useTranslation('calendar');
   const { formatDate } = useFormatters();
   const getSiteLabel = useSiteLabel();
-  const getDoseTitle = useDoseTitle();
   const dateTime = convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes);
   const description = [
     useDescription(dateTime, getSiteLabel(log), listDate),
@@ -57,12 +56,11 @@ function LoggedDoseRow({
     .join('\n');
 
   return (
-    <ListRow
-      leading={<CompoundTile compoundId={log.compoundId} />}
-      title={getDoseTitle(log)}
+    <DoseRow
+      dose={log}
       description={description}
       trailing={<Badge label={t('status.taken')} tone="success" icon={Check} />}
-      accessibilityLabel={[getDoseTitle(log), description, t('status.taken')].join(', ')}
+      statusLabel={t('status.taken')}
       onPress={() => router.push(`/dose-logs/${log.id}`)}
     />
   );
@@ -77,7 +75,6 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   const protocol = useRecordQuery('protocol', dose.protocolId);
   const today = useToday();
 
-  const title = getDoseTitle(dose);
   const description = useDescription(
     joinDateTime(dose.date, dose.time),
     protocol?.name ?? null,
@@ -90,9 +87,8 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   return (
     <Row gap="sm">
       <Column fill>
-        <ListRow
-          leading={<CompoundTile compoundId={dose.compoundId} />}
-          title={title}
+        <DoseRow
+          dose={dose}
           description={description}
           trailing={
             isDue ? (
@@ -101,7 +97,7 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
               <Badge label={badgeLabel} tone={dose.status === 'missed' ? 'danger' : 'neutral'} />
             )
           }
-          accessibilityLabel={[title, description, statusLabel].join(', ')}
+          statusLabel={statusLabel}
           onPress={() => setIsMenuOpen(true)}
         />
       </Column>
@@ -109,7 +105,7 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
         <Button
           size="small"
           label={t('entry.log')}
-          accessibilityLabel={t('entry.logLabel', { dose: title })}
+          accessibilityLabel={t('entry.logLabel', { dose: getDoseTitle(dose) })}
           onPress={() => openLogForm([dose], listDate)}
         />
       )}
@@ -122,6 +118,37 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
         />
       )}
     </Row>
+  );
+}
+
+interface DoseRowProps {
+  dose: ScheduledDose | DoseLog;
+  description: string;
+  statusLabel: string;
+  trailing: ReactNode;
+  onPress: () => void;
+}
+
+/** Large text needs the full width, so the status becomes a line of the description. */
+function DoseRow({ dose, description, statusLabel, trailing, onPress }: DoseRowProps): ReactNode {
+  const getDoseTitle = useDoseTitle();
+  const hasLargeText = useHasLargeText();
+  const title = getDoseTitle(dose);
+  const rowProps = {
+    title,
+    onPress,
+    accessibilityLabel: [title, description, statusLabel].join(', '),
+  };
+
+  return hasLargeText ? (
+    <ListRow {...rowProps} description={joinLabels([statusLabel, description])} />
+  ) : (
+    <ListRow
+      {...rowProps}
+      leading={<CompoundTile compoundId={dose.compoundId} />}
+      description={description}
+      trailing={trailing}
+    />
   );
 }
 

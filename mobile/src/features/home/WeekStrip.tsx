@@ -24,7 +24,7 @@ function WeekStripDay({ day }: { day: CalendarDay }): ReactNode {
   const color = isToday ? 'gradientStart' : 'onGradient';
 
   function openCalendar(): void {
-    router.navigate({ pathname: '/calendar', params: { date: day.date } });
+    router.navigate({ pathname: '/calendar', params: isToday ? {} : { date: day.date } });
   }
 
   return (

@@ -3,7 +3,12 @@ import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { addConflict, buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
-import { advanceTime, pressButton, runAction } from '@halflight/dev/testing/screenActions';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  runAction,
+} from '@halflight/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
@@ -144,6 +149,15 @@ describe('Home', () => {
     await pressButton('Monday, January 18');
 
     expect(screen.getByRole('heading', { name: 'Mon, Jan 18' })).toBeOnTheScreen();
+  });
+
+  it('opens Calendar on today after another day was selected', async () => {
+    await renderApp({ records: plan, url: '/calendar?date=2026-12-01' });
+    await pressControl('tab', 'Home');
+
+    await pressButton(/^Today, Thursday/);
+
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
   });
 
   it('syncs on pull-to-refresh', async () => {
