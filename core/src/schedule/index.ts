@@ -1,4 +1,4 @@
-export { getAmountWarning, type AmountWarning } from './amountWarning';
+export { getAmountWarning } from './amountWarning';
 export { applyWrites } from './applyWrites';
 export { canChangeAmount, changeAmount } from './changeAmount';
 export {
@@ -20,12 +20,12 @@ export {
   createManualLinkFields,
   getLinkRange,
   proposeLink,
-  type LinkFields,
   type LinkProposal,
   type LinkRequest,
 } from './linkProposal';
 export { findMovableDoseIds, getMoveRange, moveDose } from './moveDose';
 export {
+  listAmountChanges,
   listChangedCompounds,
   previewChange,
   previewStageOutlines,

@@ -1,6 +1,8 @@
 import type { ProtocolCompound, RecordWrite } from '../records';
 import type { Clock } from '../time';
+import type { Quantity } from '../units';
 import { applyWrites } from './applyWrites';
+import { buildSchedules, findSchedule } from './compoundSchedule';
 import type { CompoundDraft, ProtocolDraft } from './protocolDraft';
 import { saveProtocol } from './saveProtocol';
 import { listStageOutlines, type StageOutline } from './stageOutlines';
@@ -8,6 +10,12 @@ import type { ScheduleRecords, WriteContext } from './types';
 
 /** A user action as a function, so that the same code is previewed and then saved. */
 export type CreateWrites = (records: ScheduleRecords, context: WriteContext) => RecordWrite[];
+
+interface StageAmountChange {
+  stageId: string;
+  planned: Quantity;
+  entered: Quantity;
+}
 
 /** Returns `records` as they would be after the change, with temporary ids for new records. */
 export function previewChange(
@@ -49,6 +57,24 @@ export function listChangedCompounds(
   return newRecords.protocolCompound.filter(({ id }) =>
     newRevisions.some(({ protocolCompoundId }) => protocolCompoundId === id),
   );
+}
+
+/** Returns the old and new amount of each stored stage whose amount or unit `draft` changes. */
+export function listAmountChanges(
+  records: ScheduleRecords,
+  draft: ProtocolDraft,
+): StageAmountChange[] {
+  const schedules = buildSchedules(records);
+  return draft.compounds.flatMap(({ protocolCompoundId, stages, unit }) => {
+    const revision = findSchedule(schedules, protocolCompoundId)?.latestRevision;
+    if (!revision) return [];
+    return stages.flatMap(({ id, amount }) => {
+      const oldStage = revision.stages.find((stage) => stage.id === id);
+      if (!oldStage || (oldStage.amount === amount && revision.unit === unit)) return [];
+      const planned = { amount: oldStage.amount, unit: revision.unit };
+      return { stageId: id, planned, entered: { amount, unit } };
+    });
+  });
 }
 
 function previewDraft(

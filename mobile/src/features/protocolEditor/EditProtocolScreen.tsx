@@ -6,7 +6,7 @@ import { StackScreen, StatusCard } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { ScheduleConflictCards } from '../protocols/ScheduleConflictCards';
-import { useProtocolSummariesQuery } from '../schedule/scheduleQueries';
+import { useProtocolSummariesQuery, useScheduleConflictsQuery } from '../schedule/scheduleQueries';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { ProtocolForm } from './ProtocolForm';
 import { convertToProtocolValues } from './protocolValues';
@@ -19,7 +19,9 @@ export function EditProtocolScreen(): ReactNode {
   const summary = useProtocolSummariesQuery().find(({ protocol }) => protocol.id === id);
 
   // The form pre-fills amounts, so it opens only without a conflict. A later one keeps it open.
-  const hasConflict = summary?.compounds.some((compound) => compound.hasConflict) ?? false;
+  const hasConflict = useScheduleConflictsQuery().some(
+    ({ protocolCompound }) => protocolCompound.protocolId === id,
+  );
   const [isFormOpen, setIsFormOpen] = useState(!hasConflict);
   if (!isFormOpen && !hasConflict) setIsFormOpen(true);
 

@@ -2,6 +2,7 @@ import {
   applyWrites,
   getFirstDueDateRange,
   getProtocolStatus,
+  listAmountChanges,
   listChangedCompounds,
   previewChange,
   resumeProtocol,
@@ -16,6 +17,7 @@ import { Banner, Button, Column, Sheet } from '../../design';
 import { useClock } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { DateField } from '../forms';
+import { AmountChangeWarning } from '../schedule/AmountChangeWarning';
 import { ChangePreview } from '../schedule/ChangePreview';
 import { PastDoseQuestion } from './PastDoseQuestion';
 import type { Review } from './useProtocolSubmission';
@@ -40,7 +42,9 @@ export function ReviewSheet({
 
   const isPaused = getProtocolStatus(records, draft.id) === 'paused';
   const createPreviewWrites: CreateWrites = (current, context) => {
-    const writes = saveProtocol(current, draft, pastDoseChoice ?? 'missed', context);
+    // Logs of past doses do not affect the next ones, so the preview does not create them.
+    const choice = pastDoseChoice === 'untracked' ? 'untracked' : 'missed';
+    const writes = saveProtocol(current, draft, choice, context);
     return isPaused
       ? [...writes, ...resumeProtocol(applyWrites(current, writes), draft.id, context)]
       : writes;
@@ -71,6 +75,9 @@ export function ReviewSheet({
         onChange={setPastDoseChoice}
         isSubmitted={isSubmitted}
       />
+      {listAmountChanges(records, draft).map(({ stageId, ...amounts }) => (
+        <AmountChangeWarning key={stageId} {...amounts} />
+      ))}
       {isPaused && <Banner tone="neutral" message={t('review.pausedNote')} />}
       {pastDoseChoice !== null &&
         listChangedCompounds(records, draft, clock).map(({ id, compoundId }) => {

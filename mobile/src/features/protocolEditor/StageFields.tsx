@@ -47,7 +47,8 @@ export function StageFields({
         <TextField
           label={t('common:amount')}
           value={values.amount}
-          onChangeText={(amount) => onChange({ amount })}
+          // The mg equivalent describes the previous amount, and the app never recomputes it.
+          onChangeText={(amount) => onChange({ amount, equivalentMg: '' })}
           error={errors.amount?.[0]}
           inputMode="decimal"
           accessory={<UnitButton value={unit} onChange={onUnitChange} />}
@@ -122,7 +123,9 @@ export function StageFields({
           label={t('stage.duration')}
           accessibilityLabel={t('stage.durationLabel')}
           placeholder={isOngoing ? t('stage.ongoing') : undefined}
-          suffix={t('stage.weeksSuffix', { count: Number(values.durationWeeks) })}
+          suffix={
+            isOngoing ? undefined : t('stage.weeksSuffix', { count: Number(values.durationWeeks) })
+          }
           value={values.durationWeeks}
           onChangeText={(durationWeeks) => onChange({ durationWeeks })}
           error={errors.durationWeeks?.[0]}

@@ -1,10 +1,11 @@
 import { LIMITS } from '@halflight/core/records';
 import type { StageOutline } from '@halflight/core/schedule';
+import type { DoseUnit } from '@halflight/core/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Divider, Row, spacing, SwitchRow, Text } from '../../design';
+import { Button, Column, Divider, Row, spacing, SwitchRow, Text, useToast } from '../../design';
 import { useServices } from '../../runtime';
 import { StageMarker } from '../schedule/StageMarker';
 import { CollapsedStage } from './CollapsedStage';
@@ -32,6 +33,7 @@ export function StageList({
 }: StageListProps): ReactNode {
   const { t } = useTranslation('protocolEditor');
   const { createId } = useServices();
+  const showToast = useToast();
   const { stages, unit, isRepeating } = schedule;
   const lastStage = stages.at(-1);
 
@@ -47,6 +49,15 @@ export function StageList({
     const stage = createFollowingStage(createId(), previous);
     onChange({ ...schedule, stages: [...stages, stage] });
     setExpandedIds([stage.id]);
+  }
+
+  /** The unit applies to every stage and converts no amount, so all stages expand for checking. */
+  function changeUnit(newUnit: DoseUnit): void {
+    if (newUnit === unit) return;
+    const newStages = stages.map((stage) => ({ ...stage, equivalentMg: '' }));
+    onChange({ ...schedule, unit: newUnit, stages: newStages });
+    setExpandedIds(stages.map(({ id }) => id));
+    if (stages.length > 1) showToast({ message: t('stage.unitChanged') });
   }
 
   return (
@@ -84,7 +95,7 @@ export function StageList({
                   onChange={(changes) =>
                     onChange({ ...schedule, stages: stages.with(index, { ...values, ...changes }) })
                   }
-                  onUnitChange={(newUnit) => onChange({ ...schedule, unit: newUnit })}
+                  onUnitChange={changeUnit}
                 />
                 {outline && <StageDatePreview outline={outline} />}
               </Column>

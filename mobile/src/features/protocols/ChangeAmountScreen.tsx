@@ -1,7 +1,6 @@
 import {
   canChangeAmount,
   changeAmount,
-  getAmountWarning,
   previewChange,
   type CreateWrites,
   type ScheduledDose,
@@ -13,14 +12,16 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Banner, Card } from '../../design';
+import { Card } from '../../design';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { EquivalentMgField, FormScreen, FormTextField, useFieldSchemas } from '../forms';
+import { AmountChangeWarning } from '../schedule/AmountChangeWarning';
 import { ChangePreview } from '../schedule/ChangePreview';
 import { CompoundHeader } from '../schedule/CompoundHeader';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { NEXT_DOSE_COUNT } from './NextDosesSection';
 import { UnavailableChangeScreen } from './UnavailableChangeScreen';
 import { useRouteDose } from './useRouteDose';
 
@@ -53,7 +54,6 @@ function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
     defaultValues: { amount: '', equivalentMg: '' },
   });
   const amounts = schema.safeParse(useWatch({ control: form.control })).data;
-  const warning = amounts && getAmountWarning({ amount: amounts.amount, unit: dose.unit }, dose);
 
   function createChange(values: z.output<typeof schema>): CreateWrites {
     return (latest, context) =>
@@ -87,8 +87,8 @@ function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
         {isVolumeUnit(dose.unit) && (
           <EquivalentMgField control={form.control} name="equivalentMg" />
         )}
-        {warning && (
-          <Banner message={t(`changeAmount.${warning}`, { amount: formatAmount(dose) })} />
+        {amounts && (
+          <AmountChangeWarning entered={{ ...amounts, unit: dose.unit }} planned={dose} />
         )}
       </Card>
       <Card>
@@ -96,6 +96,7 @@ function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
           title={t(amounts ? 'previewTitle' : 'currentTitle')}
           records={amounts ? previewChange(records, createChange(amounts), clock) : records}
           protocolCompoundId={dose.protocolCompoundId}
+          doseCount={NEXT_DOSE_COUNT}
         />
       </Card>
     </FormScreen>

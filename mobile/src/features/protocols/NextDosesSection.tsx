@@ -14,10 +14,10 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, SectionHeader, StatusCard } from '../../design';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
+import { DoseActionSheet } from '../doseActions/DoseActionSheet';
 import { UpcomingDoseRow } from '../schedule/UpcomingDoseRow';
-import { NextDoseSheet } from './NextDoseSheet';
 
-const NEXT_DOSE_COUNT = 5;
+export const NEXT_DOSE_COUNT = 5;
 const EMPTY_STATE_ICONS = { active: CircleCheck, paused: Pause, ended: Flag };
 
 interface NextDosesSectionProps {
@@ -80,11 +80,7 @@ export function NextDosesSection({ records, summary }: NextDosesSectionProps): R
         />
       )}
       {selectedDose && (
-        <NextDoseSheet
-          records={records}
-          dose={selectedDose}
-          onClose={() => setSelectedDoseId(null)}
-        />
+        <DoseActionSheet dose={selectedDose} onClose={() => setSelectedDoseId(null)} />
       )}
     </>
   );

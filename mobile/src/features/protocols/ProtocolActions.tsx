@@ -31,6 +31,9 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   const saveChange = useSaveScheduleChange();
   const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | null>(null);
   const { protocol, status } = summary;
+  const hasConflict = listScheduleConflicts(records).some(
+    ({ protocolCompound }) => protocolCompound.protocolId === protocol.id,
+  );
 
   function confirmAction(action: 'end' | 'delete'): Promise<boolean> {
     return requestConfirmation({
@@ -42,9 +45,6 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   }
 
   function requestResume(): void {
-    const hasConflict = listScheduleConflicts(records).some(
-      ({ protocolCompound }) => protocolCompound.protocolId === protocol.id,
-    );
     if (!hasConflict) return setOpenSheet('resume');
     void requestConfirmation({
       title: t('conflict.blockedTitle'),
@@ -70,8 +70,9 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
     if (isDeleted) onDeleted();
   }
 
-  // Sync can change the status while a sheet is open, which closes that sheet.
-  const availableSheet = { active: 'pause', paused: 'resume', ended: null }[status];
+  // A change that syncs while a sheet is open can make its action unavailable, which closes it.
+  const isSheetAvailable =
+    openSheet === 'pause' ? status === 'active' : status === 'paused' && !hasConflict;
 
   return (
     <Row wrap gap="sm">
@@ -108,7 +109,7 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
           onPress={() => void requestDeletion()}
         />
       </View>
-      {openSheet !== null && openSheet === availableSheet && (
+      {openSheet !== null && isSheetAvailable && (
         <StatusChangeSheet
           action={openSheet}
           records={records}

@@ -14,6 +14,7 @@ interface ChangePreviewProps {
   records: ScheduleRecords;
   protocolCompoundId: string;
   title: string;
+  doseCount?: number;
 }
 
 /** The next doses of one schedule, and the days between the last logged dose and the first of them. */
@@ -21,10 +22,11 @@ export function ChangePreview({
   records,
   protocolCompoundId,
   title,
+  doseCount = PREVIEW_DOSE_COUNT,
 }: ChangePreviewProps): ReactNode {
   const { t } = useTranslation('schedule');
   const clock = useClock();
-  const doses = listNextDoses(records, { count: PREVIEW_DOSE_COUNT, protocolCompoundId }, clock);
+  const doses = listNextDoses(records, { count: doseCount, protocolCompoundId }, clock);
   const [nextDose] = doses;
 
   return (

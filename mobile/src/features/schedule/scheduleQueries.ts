@@ -3,16 +3,14 @@ import {
   type DoseAgenda,
   type ProtocolSummary,
   type ScheduleConflict,
-  type ScheduledDose,
   type ScheduleRecords,
 } from '@halflight/core/schedule';
-import type { Clock, DateRange, LocalDate } from '@halflight/core/time';
+import type { Clock, LocalDate } from '@halflight/core/time';
 import type { Database } from '../../db/database';
 import {
   getDoseAgenda,
   listMovableDoseIds,
   listProtocolSummaries,
-  listScheduledDoses,
   readCurrentScheduleRecords,
   readPlanRecords,
   SCHEDULE_TABLE_NAMES,
@@ -30,12 +28,6 @@ export function useScheduleQuery<Result>(
     tableNames: SCHEDULE_TABLE_NAMES,
     read: (database) => read(database, clock),
   });
-}
-
-export function useScheduledDosesQuery(range: DateRange): ScheduledDose[] {
-  return useScheduleQuery(['scheduledDoses', range], (database, clock) =>
-    listScheduledDoses(database, range, clock),
-  );
 }
 
 export function useDoseAgendaQuery(): DoseAgenda {

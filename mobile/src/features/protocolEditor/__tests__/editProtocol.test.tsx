@@ -7,7 +7,12 @@ import {
 } from '@halflight/dev/testing/planFixtures';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { renderApp, type RenderedApp } from '@halflight/dev/testing/renderApp';
-import { enterText, pressButton, runAction } from '@halflight/dev/testing/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  runAction,
+} from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import { writeRecords } from '../../../db/writeRecords';
 
@@ -49,6 +54,25 @@ describe('editing a protocol', () => {
     await pressButton('Confirm and save');
 
     expect(screen.getByRole('button', { name: /Saturday, January 23/ })).toBeOnTheScreen();
+  });
+
+  it('warns when a new unit changes an amount a thousandfold', async () => {
+    await openEditor(buildPlanFixture({ unit: 'mcg' }));
+    await pressButton('Unit, mcg');
+    await pressControl('radio', 'mg');
+
+    await pressButton('Save protocol');
+
+    expect(screen.getByText(/^0.5 mg is at least 5 times the 0.5 mcg/)).toBeOnTheScreen();
+  });
+
+  it('clears the mg equivalent when its amount changes', async () => {
+    const stages = [buildStage({ amount: 10, equivalentMg: 2.5 })];
+    await openEditor(buildPlanFixture({ unit: 'units', stages }));
+
+    await enterText('Amount', '20');
+
+    expect(screen.getByLabelText('The same amount in mg')).toHaveDisplayValue('');
   });
 
   it('renames without a review or a revision', async () => {

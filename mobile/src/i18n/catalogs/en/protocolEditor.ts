@@ -27,6 +27,7 @@ export const protocolEditor = {
     title: 'Stage {{number}}',
     add: 'Add stage',
     options: 'Options for stage {{number}}',
+    unitChanged: 'The unit changed for every stage. Check each amount.',
     time: 'Time',
     numberedTime: 'Time {{number}}',
     removeTime: 'Remove time {{number}}',

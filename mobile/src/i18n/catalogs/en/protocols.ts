@@ -39,18 +39,11 @@ export const protocols = {
       message: 'Its last stage has no more doses. If your plan continues, edit it and add a stage.',
     },
   },
-  doseActions: {
-    log: 'Log dose',
-    skip: 'Skip dose',
-    skipped: 'Dose skipped',
-    move: 'Move this and later doses',
-    changeAmount: 'Change amount from this dose',
-  },
   pause: {
     action: 'Pause',
     title: 'Pause this protocol?',
     message:
-      'These doses and all later ones wait until you resume. Their reminders stop, and none counts as missed.',
+      'Doses that are not due yet wait until you resume. Their reminders stop, and they do not count as missed.',
     confirm: 'Pause protocol',
     done: 'Protocol paused',
   },
@@ -97,8 +90,6 @@ export const protocols = {
     current: '{{amount}} planned for {{date}}',
     newAmount: 'New amount',
     hint: 'Applies to this stage from this dose on. Earlier doses stay as they are.',
-    muchHigher: 'This is at least 5 times your planned {{amount}}. Check the number and the unit.',
-    muchLower: 'This is a fifth or less of your planned {{amount}}. Check the number and the unit.',
     submit: 'Save amount',
     done: 'Amount changed',
     unavailableTitle: 'The amount cannot change from this dose',

@@ -22,6 +22,12 @@ export const schedule = {
     restWeek: 'rest week {{number}} of {{total}}',
   },
   amountUncertain: 'Amount to confirm',
+  amountWarning: {
+    muchHigher:
+      '{{entered}} is at least 5 times the {{planned}} you had planned. Check the number and the unit.',
+    muchLower:
+      '{{entered}} is a fifth or less of the {{planned}} you had planned. Check the number and the unit.',
+  },
   preview: {
     noDoses: 'No further doses.',
     alreadyLogged: 'You already logged a dose on {{date}}. The next one is not on a later day.',
