@@ -6,7 +6,7 @@ import { navigateBack } from '../../design';
 import { useRuntime, useSaveRecords } from '../../runtime';
 import { getEntryDate } from './doseFormValues';
 import { createDoseLogWrites, type ValidDoseForm, type ValidEntry } from './doseLogWrites';
-import { linkEntries } from './entryLinks';
+import { linkEntries, type Linked } from './entryLinks';
 import { findMovableSuccessor, listLateDoses } from './lateDoses';
 import { useDoseText } from './useDoseText';
 import { useQuestionSheet } from './useQuestionSheet';
@@ -43,17 +43,24 @@ export function useDoseSubmission(): DoseSubmission {
     });
   }
 
-  /** Returns the entries with the user's answers, or null when a question was dismissed. */
-  async function confirmLinks({ entries, time }: ValidDoseForm): Promise<ValidEntry[] | null> {
-    const confirmedEntries = linkEntries(database, entries, time, environment.readClock());
-    for (const entry of confirmedEntries) {
+  /** Links the entries with the user's answers. Returns null when a question was dismissed. */
+  async function confirmLinks({
+    entries,
+    time,
+  }: ValidDoseForm): Promise<Linked<ValidEntry>[] | null> {
+    const linkedEntries = linkEntries(database, entries, time, environment.readClock());
+    let hasAnswer = false;
+    for (const entry of linkedEntries) {
       const dose = entry.link.earlyDose ?? entry.link.lateDose;
       if (!dose) continue;
       const isThatDose = await askAboutLink(entry.link, dose);
       if (isThatDose === null) return null;
       entry.pickedLink = { doseId: isThatDose ? dose.id : null, date: getEntryDate(time) };
+      hasAnswer = true;
     }
-    return confirmedEntries;
+    if (!hasAnswer) return linkedEntries;
+    // Reads the schedule again, because a sync can change it while a question is open.
+    return linkEntries(database, linkedEntries, time, environment.readClock());
   }
 
   async function offerMove(lateDose: ScheduledDose): Promise<void> {
@@ -71,11 +78,9 @@ export function useDoseSubmission(): DoseSubmission {
   }
 
   async function submitDoses(values: ValidDoseForm): Promise<boolean> {
-    const confirmedEntries = await confirmLinks(values);
-    if (!confirmedEntries) return false;
+    const entries = await confirmLinks(values);
+    if (!entries) return false;
 
-    // Linked again, because a sync can change the schedule while a question is open.
-    const entries = linkEntries(database, confirmedEntries, values.time, environment.readClock());
     const lateDoses = listLateDoses(database, entries, values.time.instant);
     const message = t('saved', { count: entries.length });
     if (!saveRecords(createDoseLogWrites({ ...values, entries }), { message })) return false;
