@@ -18,7 +18,8 @@ export default defineConfig({
     timezoneId: TEST_CLOCK.timeZone,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes text widths.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },

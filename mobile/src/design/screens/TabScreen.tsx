@@ -38,5 +38,10 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, marginTop: spacing.sm, paddingLeft: spacing.xs },
+  header: {
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
 });

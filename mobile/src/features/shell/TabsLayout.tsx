@@ -4,7 +4,10 @@ import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
