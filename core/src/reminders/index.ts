@@ -1,0 +1,3 @@
+export { FOLLOW_UP_HOURS, SNOOZE_MINUTES } from './doseNotifications';
+export { planNotifications } from './planNotifications';
+export type * from './types';
