@@ -6,6 +6,7 @@ import { outbox } from '@halflight/mobile/src/db/deviceTables';
 import { createLocalStore, type LocalStore } from '@halflight/mobile/src/db/localStore';
 import { listRecords } from '@halflight/mobile/src/db/recordRepository';
 import { writeRecords } from '@halflight/mobile/src/db/writeRecords';
+import { registerReminderController } from '@halflight/mobile/src/features/reminders/reminderController';
 import { AppRoot } from '@halflight/mobile/src/features/shell/AppRoot';
 import { createRuntimeLoader, type Runtime } from '@halflight/mobile/src/runtime';
 import { openSessionStorage } from '@halflight/mobile/src/sync/sessionStorage';
@@ -71,10 +72,15 @@ export async function launchApp(
   url = '/',
 ): Promise<() => Promise<Runtime>> {
   const loadRuntime = createRuntimeLoader(services);
+  const reminderController = registerReminderController(services, loadRuntime);
   renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <AppRoot services={services} loadRuntime={loadRuntime}>
+      <AppRoot
+        services={services}
+        loadRuntime={loadRuntime}
+        reminderController={reminderController}
+      >
         {children}
       </AppRoot>
     ),

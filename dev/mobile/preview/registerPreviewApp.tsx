@@ -5,12 +5,16 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { API_URL_STORAGE_KEY, getDevApiUrl } from '../devApiUrl';
+import { DevPanel } from '../panel/DevPanel';
+import { isDevPanelEnabled } from '../panel/panelVisibility';
 import { createDeviceStandIns, type DeviceStandIns } from '../standIns/deviceStandIns';
 import { createTestAccountSignIn, TestAccountPicker } from '../standIns/testAccountSignIn';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFileSystem } from './browserFileSystem';
 import { readBrowserRegionalSettings } from './browserRegionalSettings';
 import { browserSecureStore, openBrowserSqliteClient } from './browserStorage';
+
+const DELIVERY_INTERVAL_MS = 5000;
 
 export function registerPreviewApp(): void {
   const standIns = createDeviceStandIns();
@@ -20,9 +24,16 @@ export function registerPreviewApp(): void {
   document.addEventListener('visibilitychange', () =>
     standIns.appLifecycle.setState(document.hidden ? 'background' : 'active'),
   );
+  setInterval(() => void standIns.notifications.deliverDueNotifications(), DELIVERY_INTERVAL_MS);
   window.halflight = { ...standIns, navigate: (path) => router.navigate(path) };
 
-  registerApp(createPreviewServices(standIns), <TestAccountPicker />);
+  registerApp(
+    createPreviewServices(standIns),
+    <>
+      <TestAccountPicker />
+      {isDevPanelEnabled() && <DevPanel standIns={standIns} />}
+    </>,
+  );
 }
 
 function createPreviewServices(standIns: DeviceStandIns): Services {

@@ -1,5 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { AppLifecycle } from './appLifecycle';
+import type { BackgroundTask } from './backgroundTask';
 import type { CreateBilling } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DateTimePicker } from './dateTimePicker';
@@ -8,6 +9,7 @@ import type { FileSystem } from './fileSystem';
 import type { GoogleSignIn } from './googleSignIn';
 import type { HttpTransport } from './httpTransport';
 import type { LocalAuthentication } from './localAuthentication';
+import type { Notifications } from './notifications';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
 
@@ -15,6 +17,7 @@ import type { SecureStore } from './secureStore';
 export interface Services {
   appLifecycle: AppLifecycle;
   appVersion: string;
+  backgroundTask: BackgroundTask;
   connectivity: Connectivity;
   createBilling: CreateBilling;
   /** Returns a random UUID. */
@@ -25,6 +28,7 @@ export interface Services {
   googleSignIn: GoogleSignIn;
   httpTransport: HttpTransport;
   localAuthentication: LocalAuthentication;
+  notifications: Notifications;
   openSqliteClient: () => Promise<SQLiteDatabase>;
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;

@@ -7,6 +7,8 @@ import { OverlayProvider, useAppFonts } from '../../design';
 import { RuntimeProvider, type Runtime } from '../../runtime';
 import type { Services } from '../../services/services';
 import { LockGate } from '../lock/LockGate';
+import type { ReminderController } from '../reminders/reminderController';
+import { ReminderProvider } from '../reminders/ReminderProvider';
 import { StartupFailureScreen } from './StartupFailureScreen';
 import { PreferredThemeProvider } from './ThemeProviders';
 import { useStartup } from './useStartup';
@@ -14,10 +16,16 @@ import { useStartup } from './useStartup';
 interface AppRootProps {
   services: Services;
   loadRuntime: () => Promise<Runtime>;
+  reminderController: ReminderController;
   children: ReactNode;
 }
 
-export function AppRoot({ services, loadRuntime, children }: AppRootProps): ReactNode {
+export function AppRoot({
+  services,
+  loadRuntime,
+  reminderController,
+  children,
+}: AppRootProps): ReactNode {
   const areFontsReady = useAppFonts();
   const { startup, retryStartup } = useStartup(loadRuntime);
   const isReady = areFontsReady && startup.status !== 'loading';
@@ -39,11 +47,13 @@ export function AppRoot({ services, loadRuntime, children }: AppRootProps): Reac
             />
           ) : (
             <RuntimeProvider runtime={startup.runtime}>
-              <PreferredThemeProvider>
-                <LockGate>
-                  <OverlayProvider>{children}</OverlayProvider>
-                </LockGate>
-              </PreferredThemeProvider>
+              <ReminderProvider controller={reminderController}>
+                <PreferredThemeProvider>
+                  <LockGate>
+                    <OverlayProvider>{children}</OverlayProvider>
+                  </LockGate>
+                </PreferredThemeProvider>
+              </ReminderProvider>
             </RuntimeProvider>
           )}
         </KeyboardProvider>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDismissOverlaysOnUnmount, useTheme } from '../../design';
 import { useScreenAnalytics } from '../analytics/useScreenAnalytics';
+import { NotificationNavigator } from '../reminders/NotificationNavigator';
+import { PermissionPrompt } from '../reminders/PermissionPrompt';
 
 /** The screens of a signed-in user. Routes in the (forms) group slide up. */
 export function DiaryLayout(): ReactNode {
@@ -13,15 +15,19 @@ export function DiaryLayout(): ReactNode {
   useDismissOverlaysOnUnmount();
 
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        contentStyle: { backgroundColor: colors.page },
-        ...(route.name.startsWith('(forms)/') && {
-          animation: formAnimation,
-          gestureEnabled: false,
-        }),
-      })}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.page },
+          ...(route.name.startsWith('(forms)/') && {
+            animation: formAnimation,
+            gestureEnabled: false,
+          }),
+        })}
+      />
+      <NotificationNavigator />
+      <PermissionPrompt />
+    </>
   );
 }

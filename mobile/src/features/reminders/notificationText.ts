@@ -1,0 +1,97 @@
+import {
+  SNOOZE_MINUTES,
+  type NotificationDetail,
+  type PlannedNotification,
+} from '@halflight/core/reminders';
+import { getToday, type Instant } from '@halflight/core/time';
+import type { i18n } from 'i18next';
+import { getCompoundsById } from '../../db/compoundRepository';
+import type { Database } from '../../db/database';
+import { createFormatters } from '../../i18n/formatters';
+import { readLocalePreferences } from '../../runtime/preferences';
+import type { RegionalSettings } from '../../services/deviceSettings';
+import type { LocalNotification, NotificationLabels } from '../../services/notifications';
+
+export const TEST_NOTIFICATION_ID = 'test';
+
+export interface NotificationEnvironment {
+  database: Database;
+  i18n: i18n;
+  regionalSettings: RegionalSettings;
+  now: Instant;
+}
+
+interface NotificationFormatter {
+  labels: NotificationLabels;
+  formatNotification: (notification: PlannedNotification) => LocalNotification;
+  createTestNotification: () => LocalNotification;
+}
+
+export function createNotificationFormatter({
+  database,
+  i18n: i18nInstance,
+  regionalSettings,
+  now,
+}: NotificationEnvironment): NotificationFormatter {
+  const preferences = readLocalePreferences(database, regionalSettings);
+  const t = i18nInstance.getFixedT(preferences.language, ['reminders', 'compounds']);
+  const { formatAmount, formatList, formatTime } = createFormatters(i18nInstance, {
+    ...regionalSettings,
+    ...preferences,
+    today: getToday({ now, timeZone: regionalSettings.timeZone }),
+  });
+  const compoundsById = getCompoundsById(database);
+
+  function formatDetail({ compoundId, quantity }: NotificationDetail): string {
+    const compound = compoundsById.get(compoundId)?.name ?? t('compounds:unknown');
+    if (!quantity) return compound;
+    return t('notification.detail', { compound, amount: formatAmount(quantity) });
+  }
+
+  function formatNotification(notification: PlannedNotification): LocalNotification {
+    const { id, fireAt, details } = notification;
+    const detailText = details.length > 0 ? formatList(details.map(formatDetail)) : null;
+
+    switch (notification.kind) {
+      case 'due':
+      case 'snooze':
+      case 'followUp': {
+        const { kind, doseIds, dueTime } = notification;
+        const key = kind === 'followUp' ? 'followUp' : 'due';
+        const count = doseIds.length;
+        const title = t(`notification.${key}.title`, { count, time: formatTime(dueTime) });
+        const body = detailText ?? t(`notification.${key}.body`, { count });
+        return { id, fireAt, title, body, path: '/log-dose', doseIds };
+      }
+      case 'planEnded': {
+        const title = t('notification.planEnded.title');
+        const body = detailText
+          ? t('notification.planEnded.detailedBody', { compounds: detailText })
+          : t('notification.planEnded.body');
+        const path = `/protocols/${notification.protocolId}`;
+        return { id, fireAt, title, body, path, doseIds: [] };
+      }
+      case 'limit': {
+        const title = t('notification.limit.title');
+        return { id, fireAt, title, body: t('notification.limit.body'), path: '/', doseIds: [] };
+      }
+    }
+  }
+
+  return {
+    labels: {
+      channelName: t('title'),
+      logAction: t('notification.logAction'),
+      snoozeAction: t('notification.snoozeAction', { minutes: SNOOZE_MINUTES }),
+    },
+    formatNotification,
+    createTestNotification: () => ({
+      id: TEST_NOTIFICATION_ID,
+      fireAt: now,
+      title: t('notification.test.title'),
+      body: t('notification.test.body'),
+      path: '/reminders',
+      doseIds: [],
+    }),
+  };
+}
