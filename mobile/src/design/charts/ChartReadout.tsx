@@ -19,7 +19,6 @@ import { ChartPointMarker } from './ChartSeriesLayer';
 
 /** A screen reader crosses the chart in at most this many adjustments. */
 const MAX_ADJUSTMENT_COUNT = 50;
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface ReadoutOptions<Point extends ChartPoint> {
   /** Describes the whole chart to screen readers. */
@@ -80,7 +79,11 @@ export function ChartReadout<Point extends ChartPoint>({
         aria-label={summary}
         aria-valuetext={point ? describePoint(point) : undefined}
         accessibilityHint={t('adjustHint')}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
+        // VoiceOver lists every action, and speaks the name of one that has no label.
+        accessibilityActions={[
+          { name: 'increment', label: t('laterValue') },
+          { name: 'decrement', label: t('earlierValue') },
+        ]}
         onAccessibilityAction={adjustSelection}
         collapsable={false}
         style={StyleSheet.absoluteFill}

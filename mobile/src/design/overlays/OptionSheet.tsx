@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { DividedList } from '../components/Card';
+import { RadioList } from '../components/RadioList';
 import type { Option } from '../components/SegmentedControl';
-import { RadioRow } from '../components/SelectionRows';
 import { Sheet } from './Sheet';
 
 interface OptionSheetProps<Value> {
@@ -23,22 +21,15 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        <DividedList>
-          {options.map((option, index) => (
-            <RadioRow
-              key={index}
-              title={option.label}
-              description={option.description}
-              isSelected={option.value === value}
-              onSelect={() => {
-                onClose();
-                onChange(option.value);
-              }}
-            />
-          ))}
-        </DividedList>
-      </View>
+      <RadioList
+        label={title}
+        options={options}
+        value={value}
+        onChange={(selectedValue) => {
+          onClose();
+          onChange(selectedValue);
+        }}
+      />
     </Sheet>
   );
 }

@@ -6,8 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { spacing } from '../../design';
-import { createHorizontalPan } from '../../design/horizontalPan';
+import { createHorizontalPan, spacing } from '../../design';
 
 const SWIPE_DISTANCE = 60;
 /** A flick counts as the distance that its velocity covers in this time. */

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Banner,
+  CardSegment,
   Column,
   ListCard,
   ListRow,
@@ -13,7 +14,6 @@ import {
   spacing,
   StackScreen,
 } from '../../design';
-import { CardSegment } from '../history/CardSegment';
 import { useCoachContextQuery, useConversationQuery, type CoachContext } from './coachQueries';
 import { CoachRecordRow } from './CoachRecordRow';
 import { ContextOptionsCard } from './ContextOptionsCard';

@@ -1,10 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, spacing, StackScreen, type Action } from '../../design';
-import { CardSegment } from '../history/CardSegment';
+import {
+  CardSegment,
+  IconButton,
+  ScreenList,
+  spacing,
+  StackScreen,
+  type Action,
+} from '../../design';
 
 interface EntryListScreenProps<Entry> {
   title: string;
@@ -25,7 +29,6 @@ export function EntryListScreen<Entry extends { id: string }>({
   header,
   addAction,
 }: EntryListScreenProps<Entry>): ReactNode {
-  const insets = useSafeAreaInsets();
   if (entries.length === 0) return <StackScreen title={title}>{emptyState}</StackScreen>;
 
   return (
@@ -34,12 +37,9 @@ export function EntryListScreen<Entry extends { id: string }>({
       isScrollable={false}
       headerAction={addAction && <IconButton {...addAction} icon={Plus} variant="primary" />}
     >
-      <FlashList
+      <ScreenList
         data={entries}
         keyExtractor={({ id }) => id}
-        // The default would keep a new first row above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.xl }}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         renderItem={({ item, index }) => (
@@ -52,7 +52,4 @@ export function EntryListScreen<Entry extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-  header: { paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

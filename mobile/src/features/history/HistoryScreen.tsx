@@ -1,6 +1,5 @@
 import { idSchema } from '@halflight/core/records';
 import type { LocalDate } from '@halflight/core/time';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,12 +7,13 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  CardSegment,
   Column,
   IconButton,
   ListCard,
   ListRow,
+  ScreenList,
   SectionHeader,
   spacing,
   StackScreen,
@@ -21,7 +21,6 @@ import {
 } from '../../design';
 import { useFormatters } from '../../runtime';
 import { DoseLogRow } from '../doseLog/DoseLogRow';
-import { CardSegment } from './CardSegment';
 import { HistoryFilters } from './HistoryFilters';
 import type { HistoryItem } from './historyItems';
 import type { HistoryFilter } from './historyPage';
@@ -31,7 +30,6 @@ const NO_FILTER: HistoryFilter = { compoundId: null, protocolId: null };
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation(['history', 'doseLog', 'sites']);
-  const insets = useSafeAreaInsets();
   const protocolId = idSchema.safeParse(useLocalSearchParams().protocolId).data ?? null;
   const [filter, setFilter] = useState({ ...NO_FILTER, protocolId });
   const { items, loadNextPage } = useHistoryQuery(filter);
@@ -56,23 +54,17 @@ export function HistoryScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       isScrollable={false}
-      headerAction={<IconButton icon={Plus} {...logDoseAction} />}
+      headerAction={<IconButton icon={Plus} variant="primary" {...logDoseAction} />}
     >
-      <FlashList
+      <ScreenList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
-        // FlashList holds the scroll position by default, which would hide a new first row.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: spacing.lg,
-          paddingBottom: insets.bottom + spacing.xl,
-        }}
         ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
+          <Column gap="md">
             <ListCard>
               <ListRow
                 icon={PersonStanding}
@@ -116,7 +108,4 @@ function MonthHeader({ startDate }: { startDate: LocalDate }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
-  month: { paddingVertical: spacing.md },
-});
+const styles = StyleSheet.create({ month: { paddingVertical: spacing.md } });

@@ -18,7 +18,7 @@ import {
   Text,
   useTheme,
 } from '../../design';
-import { LineSwatch } from '../../design/charts/LineSwatch';
+import { LineSwatch } from '../../design/charts';
 import { LINE_VARIANTS } from './levelChartSeries';
 import { LevelIllustration } from './LevelIllustration';
 

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
+  CardSegment,
   CheckboxRow,
   Column,
   EqualColumns,
@@ -21,7 +22,6 @@ import {
 } from '../../design';
 import { useFormatters, useToday } from '../../runtime';
 import { useDoseText } from '../doseLog/useDoseText';
-import { CardSegment } from '../history/CardSegment';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
 import { readMissedDoses } from './missedDoses';

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, Divider, radii, spacing } from '../../design';
+import { createThemedStyles } from '../themeContext';
+import { radii, spacing } from '../tokens';
+import { Divider } from './Card';
 
 interface CardSegmentProps {
   isFirst: boolean;
