@@ -1,5 +1,6 @@
 import {
   SNOOZE_MINUTES,
+  type DoseNotification,
   type NotificationDetail,
   type PlannedNotification,
 } from '@halflight/core/reminders';
@@ -21,6 +22,8 @@ export interface NotificationEnvironment {
   now: Instant;
 }
 
+type NotificationText = Pick<LocalNotification, 'title' | 'body'>;
+
 interface NotificationFormatter {
   labels: NotificationLabels;
   formatNotification: (notification: PlannedNotification) => LocalNotification;
@@ -41,6 +44,7 @@ export function createNotificationFormatter({
     today: getToday({ now, timeZone: regionalSettings.timeZone }),
   });
   const compoundsById = getCompoundsById(database);
+  const doseTextCache = new Map<string, NotificationText>();
 
   function formatDetail({ compoundId, quantity }: NotificationDetail): string {
     const compound = compoundsById.get(compoundId)?.name ?? t('compounds:unknown');
@@ -48,25 +52,37 @@ export function createNotificationFormatter({
     return t('notification.detail', { compound, amount: formatAmount(quantity) });
   }
 
+  function formatDetails(details: readonly NotificationDetail[]): string | null {
+    return details.length > 0 ? formatList(details.map(formatDetail)) : null;
+  }
+
+  /** Most of a schedule's notifications have the same text, and i18next is slow without a JIT. */
+  function formatDoseText({ kind, dueTime, doseIds, details }: DoseNotification): NotificationText {
+    const key = kind === 'followUp' ? 'followUp' : 'due';
+    const count = doseIds.length;
+    const cacheKey = JSON.stringify([key, dueTime, count, details]);
+    const text = doseTextCache.get(cacheKey) ?? {
+      title: t(`notification.${key}.title`, { count, time: formatTime(dueTime) }),
+      body: formatDetails(details) ?? t(`notification.${key}.body`, { count }),
+    };
+    doseTextCache.set(cacheKey, text);
+    return text;
+  }
+
   function formatNotification(notification: PlannedNotification): LocalNotification {
     const { id, fireAt, details } = notification;
-    const detailText = details.length > 0 ? formatList(details.map(formatDetail)) : null;
-
     switch (notification.kind) {
       case 'due':
       case 'snooze':
       case 'followUp': {
-        const { kind, doseIds, dueTime } = notification;
-        const key = kind === 'followUp' ? 'followUp' : 'due';
-        const count = doseIds.length;
-        const title = t(`notification.${key}.title`, { count, time: formatTime(dueTime) });
-        const body = detailText ?? t(`notification.${key}.body`, { count });
-        return { id, fireAt, title, body, path: '/log-dose', doseIds };
+        const { doseIds } = notification;
+        return { id, fireAt, ...formatDoseText(notification), path: '/log-dose', doseIds };
       }
       case 'planEnded': {
+        const compounds = formatDetails(details);
         const title = t('notification.planEnded.title');
-        const body = detailText
-          ? t('notification.planEnded.detailedBody', { compounds: detailText })
+        const body = compounds
+          ? t('notification.planEnded.detailedBody', { compounds })
           : t('notification.planEnded.body');
         const path = `/protocols/${notification.protocolId}`;
         return { id, fireAt, title, body, path, doseIds: [] };

@@ -94,9 +94,9 @@ export const reminders = {
       body_other: 'If you already took them, tap to log them.',
     },
     planEnded: {
-      title: 'Your plan’s last stage has ended',
-      body: 'It has no further doses or reminders. Tap to review it.',
-      detailedBody: 'It has no further doses or reminders for {{compounds}}. Tap to review it.',
+      title: 'The last stage of a plan has ended',
+      body: 'Tap to see which doses are no longer scheduled.',
+      detailedBody: 'That plan has no further doses of {{compounds}}.',
     },
     limit: {
       title: 'Open Halflight to keep your reminders',
