@@ -99,7 +99,12 @@ export const doseLogs = sqliteTable(
     index('dose_logs_compound_id_taken_at').on(table.compoundId, table.takenAt),
     index('dose_logs_scheduled_dose_id').on(table.scheduledDoseId),
     index('dose_logs_site_taken_at').on(table.site, table.takenAt),
-    index('dose_logs_supply_id').on(table.supplyId),
+    index('dose_logs_supply_id_quantity').on(
+      table.supplyId,
+      table.unit,
+      table.amount,
+      table.equivalentMg,
+    ),
   ],
 );
 

@@ -54,7 +54,7 @@ CREATE INDEX `dose_logs_taken_at` ON `dose_logs` (`taken_at`);--> statement-brea
 CREATE INDEX `dose_logs_compound_id_taken_at` ON `dose_logs` (`compound_id`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `dose_logs_scheduled_dose_id` ON `dose_logs` (`scheduled_dose_id`);--> statement-breakpoint
 CREATE INDEX `dose_logs_site_taken_at` ON `dose_logs` (`site`,`taken_at`);--> statement-breakpoint
-CREATE INDEX `dose_logs_supply_id` ON `dose_logs` (`supply_id`);--> statement-breakpoint
+CREATE INDEX `dose_logs_supply_id_quantity` ON `dose_logs` (`supply_id`,`unit`,`amount`,`equivalent_mg`);--> statement-breakpoint
 CREATE TABLE `dose_skips` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
