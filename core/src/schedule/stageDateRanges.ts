@@ -7,6 +7,7 @@ import {
   type DateRange,
 } from '../time';
 import type { DoseUnit } from '../units';
+import { hasSameCadence } from './cadence';
 import {
   buildSchedules,
   getSlotDay,
@@ -16,7 +17,7 @@ import {
 import { getProgressDay, iterateStagePeriods, type StagePeriod } from './stagePeriods';
 import type { PlanRecords } from './types';
 
-/** Consecutive days that the user spent in one stage at one amount. */
+/** Consecutive days that the user spent in one stage at one amount and frequency. */
 export interface StageDateRange extends DateRange {
   protocolId: string;
   protocolCompoundId: string;
@@ -125,6 +126,8 @@ function isContinuation(previous: StageDateRange, next: StageDateRange): boolean
     previous.stage.amount === next.stage.amount &&
     previous.stage.equivalentMg === next.stage.equivalentMg &&
     previous.unit === next.unit &&
+    hasSameCadence(previous.stage, next.stage) &&
+    previous.stage.timesOfDay.length === next.stage.timesOfDay.length &&
     addDays(previous.endDate, 1) === next.startDate
   );
 }

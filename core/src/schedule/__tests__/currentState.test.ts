@@ -147,3 +147,17 @@ describe('stage dates after a pause in the second stage', () => {
     ]);
   });
 });
+
+describe('stage dates after an edit', () => {
+  it('starts a new range when the interval of a stage is edited', () => {
+    const { records } = new TestDiary(buildDiary(buildPlan()))
+      .setTime('01-20 12:00')
+      .editStage({ intervalDays: 5 });
+    const january = { startDate: '2027-01-01', endDate: '2027-01-31' };
+
+    expect(listStageDateRanges(records, january)).toMatchObject([
+      { stage: { intervalDays: 7 }, endDate: '2027-01-19' },
+      { stage: { intervalDays: 5 }, startDate: '2027-01-20' },
+    ]);
+  });
+});
