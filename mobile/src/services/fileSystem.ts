@@ -6,11 +6,10 @@ export interface SharedFile {
 
 export interface PdfDocument {
   fileName: string;
+  /** Printed without margins, so it must have its own. */
   html: string;
   widthPoints: number;
   heightPoints: number;
-  /** Applied on iOS only. Android takes its margins from the `@page` rule in `html`. */
-  marginPoints: number;
 }
 
 export interface PickedFile {

@@ -23,12 +23,13 @@ function readAndDeleteFile(file: File): Promise<Uint8Array> {
 export const deviceFileSystem: FileSystem = {
   shareFile,
 
-  async sharePdf({ fileName, html, widthPoints, heightPoints, marginPoints }) {
+  async sharePdf({ fileName, html, widthPoints, heightPoints }) {
     const { uri } = await printToFileAsync({
       html,
       width: widthPoints,
       height: heightPoints,
-      margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
+      // Android's WebView would otherwise apply the system font scale, and overflow the pages.
+      textZoom: 100,
     });
     await shareFile({
       fileName,
