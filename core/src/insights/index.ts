@@ -18,11 +18,11 @@ export {
   type CheckInFigures,
 } from './checkInFigures';
 export { MAX_DAYS_SINCE_DOSE, type DaysSinceDoseGroup } from './daysSinceDose';
-export { LOG_MARGIN_DAYS } from './doseHistory';
+export { buildDoseHistory, LOG_MARGIN_DAYS } from './doseHistory';
 export { getPeriodRange, PERIODS, type Period } from './periods';
 export { getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
 export { listRequirements, type Requirement } from './requirements';
-export type { StageBand } from './stageBands';
+export { listStageBands, type StageBand } from './stageBands';
 export type { Average } from './statistics';
 export { listSubjectOptions, type InsightSubject, type SubjectOption } from './subjects';
 export type { WeeklySummary } from './weeklySummaries';

@@ -23,7 +23,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@halflight/core/time';
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { findFirstCheckIn, listCheckInsInRange } from './checkInRepository';
 import type { Database } from './database';
@@ -73,8 +73,7 @@ export function readInsights(
   const subject = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
   if (!subject || requirements.some(({ isMet }) => !isMet)) return { requirements, report: null };
 
-  const firstDate = listFirstRecordDates(database, plan).reduce(getEarlierDate, today);
-  const range = getPeriodRange(period, firstDate, today);
+  const range = getPeriodRange(period, getFirstRecordDate(database, today), today);
   const records = { ...plan, ...readEntries(database, subject.compoundId, range) };
   const insights = calculateInsights(records, { subject, range, firstWeekday }, clock);
   return { requirements, report: { ...insights, range, subject, subjects } };
@@ -112,17 +111,19 @@ function readEntries(
   };
 }
 
-function listFirstRecordDates(database: Database, plan: PlanRecords): LocalDate[] {
+/** Returns `today` when no record is earlier. */
+export function getFirstRecordDate(database: Database, today: LocalDate): LocalDate {
   const log = findFirstDoseLog(database);
   const weightEntry = findFirstWeightEntry(database);
   const workout = findFirstWorkout(database);
-  return [
-    ...plan.protocol.map(({ startDate }) => startDate),
+  const dates = [
+    ...listRecords(database, 'protocol').map(({ startDate }) => startDate),
     log && getDoseLogDate(log),
     weightEntry && getWeightDate(weightEntry),
     workout && getWorkoutDate(workout),
     findFirstCheckIn(database)?.date ?? null,
-  ].filter((date) => date !== null);
+  ];
+  return dates.filter((date) => date !== null).reduce(getEarlierDate, today);
 }
 
 function findFirstDoseLog(database: Database): DoseLog | null {
@@ -134,6 +135,6 @@ function listLoggedCompoundIds(database: Database): string[] {
   return rows.map(({ compoundId }) => compoundId);
 }
 
-function countRows(database: Database, table: SQLiteTable): number {
-  return database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }

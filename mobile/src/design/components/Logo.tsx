@@ -1,10 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
+import { DECAY_CURVE_PATH, DROP_PATH } from '../logoPaths';
 import { useTheme } from '../themeContext';
 import type { ColorName } from '../themes';
-
-const DROP_PATH = 'M32 5C32 5 12 27 12 40a20 20 0 0 0 40 0C52 27 32 5 32 5Z';
-const DECAY_CURVE_PATH = 'M8 20C18 36 30 42 56 43V64H8Z';
 
 export function Logo({ size, color = 'accent' }: { size: number; color?: ColorName }): ReactNode {
   const fill = useTheme().colors[color];

@@ -1,9 +1,8 @@
-import { isAbdomenSite, type SiteSelection } from '@halflight/core/sites';
+import type { SiteSelection } from '@halflight/core/sites';
 import { useTranslation } from 'react-i18next';
+import { formatSite } from './formatSite';
 
-/** Returns a function that names the site of a log, such as "Upper left abdomen". */
 export function useSiteLabel(): (selection: SiteSelection) => string {
   const { t } = useTranslation('sites');
-  return ({ site, siteZone }) =>
-    siteZone && isAbdomenSite(site) ? t(`zonedNames.${siteZone}.${site}`) : t(`names.${site}`);
+  return (selection) => formatSite(t, selection);
 }

@@ -1,16 +1,11 @@
 import type { StageBand, WeightTrendPoint } from '@halflight/core/insights';
-import {
-  convertToEpochDay,
-  MS_PER_DAY,
-  type DateRange,
-  type LocalDate,
-} from '@halflight/core/time';
-import { convertFromKg } from '@halflight/core/units';
+import type { DateRange } from '@halflight/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../design';
-import { TimeChart, type ChartPoint, type ChartSeries, type TimeDomain } from '../../design/charts';
+import { TimeChart, type ChartSeries } from '../../design/charts';
 import { useFormatters, useLocalePreferences } from '../../runtime';
+import { convertToDomain, createWeightPoint } from './weightChartPoints';
 
 export interface WeightChartProps {
   range: DateRange;
@@ -31,15 +26,8 @@ export function WeightChart({
   const { weightUnit } = useLocalePreferences();
   const { formatAmount, formatDate, formatNumber, formatWeight } = useFormatters();
 
-  function createPoint(date: LocalDate, valueKg: number): ChartPoint {
-    return {
-      time: (convertToEpochDay(date) + 0.5) * MS_PER_DAY,
-      value: convertFromKg(valueKg, weightUnit),
-    };
-  }
-
   const points = days.map(({ date, valueKg }) => ({
-    ...createPoint(date, valueKg),
+    ...createWeightPoint(date, valueKg, weightUnit),
     date,
     valueKg,
   }));
@@ -47,7 +35,7 @@ export function WeightChart({
     ? {
         variant: 'line',
         curve: 'smooth',
-        points: days.map(({ date, trendKg }) => createPoint(date, trendKg)),
+        points: days.map(({ date, trendKg }) => createWeightPoint(date, trendKg, weightUnit)),
       }
     : { variant: 'area', points };
 
@@ -72,11 +60,4 @@ export function WeightChart({
       }
     />
   );
-}
-
-function convertToDomain({ startDate, endDate }: DateRange): TimeDomain {
-  return {
-    startAt: convertToEpochDay(startDate) * MS_PER_DAY,
-    endAt: (convertToEpochDay(endDate) + 1) * MS_PER_DAY - 1,
-  };
 }
