@@ -22,7 +22,7 @@ test('delivers, snoozes and taps a reminder, then logs its dose', async ({ app, 
   await page.getByRole('radio', { name: 'Left abdomen', exact: true }).click();
   await app.pressButton('Save dose');
 
-  await expect(page.getByText(/^Jan 28, 10:00\sAM$/)).toBeVisible();
+  await expect(page.getByText(/^Next: Jan 28, 10:00\sAM$/)).toBeVisible();
 });
 
 test('follows a zone change and a denied permission while offline', async ({ app, page }) => {
@@ -30,7 +30,7 @@ test('follows a zone change and a denied permission while offline', async ({ app
   await page.getByRole('switch', { name: 'Offline' }).click();
   await page.getByRole('radio', { name: 'Asia/Tokyo' }).click();
   await app.pressButton('Close');
-  await expect(page.getByText(/^Jan 28, 10:00\sAM$/)).toBeVisible();
+  await expect(page.getByText(/^Next: Jan 28, 10:00\sAM$/)).toBeVisible();
 
   await app.pressButton('Open dev panel');
   await page.getByRole('radio', { name: 'Permissions' }).click();

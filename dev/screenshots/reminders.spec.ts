@@ -22,7 +22,7 @@ test('reminders', async ({ app, page, captureScreen }) => {
   await app.open({ records: createSampleDiary(TEST_CLOCK), path: '/reminders' });
   await captureScreen('reminders');
 
-  await page.getByRole('switch', { name: 'Show compound and amount' }).click();
+  await page.getByRole('switch', { name: 'Show dose details' }).click();
   await changeSystemSettings(page, { areExactAlarmsAllowed: false });
   await captureScreen('reminders-inexact-alarms');
 
@@ -47,9 +47,20 @@ test('reminders', async ({ app, page, captureScreen }) => {
   await captureScreen('reminders-device-off');
 });
 
-test('reminders before the first protocol', async ({ app, captureScreen }) => {
+test('reminders before the first protocol', async ({ app, page, captureScreen }) => {
   await app.open({ path: '/reminders' });
   await captureScreen('reminders-empty');
+
+  await changeSystemSettings(page, { permission: 'requestable' });
+  await app.pressButton('Create protocol');
+  await app.pressButton('Choose a compound');
+  await app.pressButton(/^Semaglutide/);
+  await app.enterText('Name', 'Weekly plan');
+  await app.enterText('Amount', '0.5');
+  await app.enterText('Days between doses', '7');
+  await app.pressButton('Save protocol');
+  await page.getByRole('dialog', { name: 'Get your reminders' }).waitFor();
+  await captureScreen('reminders-permission-prompt');
 });
 
 test('reminders of inactive protocols with long names', async ({ app, captureScreen }) => {

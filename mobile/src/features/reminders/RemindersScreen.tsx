@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, SectionHeader, spacing, StackScreen, StatusCard, Text } from '../../design';
-import { useDeviceValueQuery } from '../../runtime';
+import { useDeviceValueQuery, useSaveDeviceValue } from '../../runtime';
 import { FirstPullCard } from '../sync/FirstPullCard';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { CompoundReminderCard } from './CompoundReminderCard';
@@ -23,6 +23,7 @@ export function RemindersScreen(): ReactNode {
   const { t } = useTranslation('reminders');
   const isFirstPullPending = useIsFirstPullPending();
   const isDeviceOn = useDeviceValueQuery(DEVICE_REMINDERS_ON);
+  const saveDeviceValue = useSaveDeviceValue();
   const problem = useReminderProblem();
 
   return (
@@ -34,6 +35,10 @@ export function RemindersScreen(): ReactNode {
           icon={BellOff}
           title={t('deviceOff.title')}
           message={t('deviceOff.message')}
+          action={{
+            label: t('deviceOff.action'),
+            onPress: () => saveDeviceValue(DEVICE_REMINDERS_ON, true),
+          }}
         />
       )}
       {isFirstPullPending ? (

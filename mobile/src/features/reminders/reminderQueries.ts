@@ -10,16 +10,15 @@ export type ReminderProblem =
 
 export type CompoundReminder = CompoundSummary & Pick<ProtocolSummary, 'protocol' | 'status'>;
 
-/** Returns the most severe problem, or null when there is none or this device's switch is off. */
+/** Returns the most severe problem. System settings are ignored while this device's switch is off. */
 export function useReminderProblem(): ReminderProblem | null {
   const settings = useReminderState((state) => state.settings);
   const hasFailed = useReminderState((state) => state.hasFailed);
   const isDeviceOn = useDeviceValueQuery(DEVICE_REMINDERS_ON);
   const hasRequestedPermission = useDeviceValueQuery(HAS_REQUESTED_PERMISSION);
 
-  if (!isDeviceOn) return null;
   if (hasFailed) return 'schedulingFailed';
-  if (!settings) return null;
+  if (!settings || !isDeviceOn) return null;
   if (settings.permission === 'requestable' && !hasRequestedPermission) return 'permissionNeeded';
   if (settings.permission !== 'granted') return 'permissionDenied';
   if (settings.isChannelBlocked) return 'channelBlocked';

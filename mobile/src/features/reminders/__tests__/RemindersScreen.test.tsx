@@ -88,7 +88,7 @@ describe('Reminders', () => {
     const { notifications } = (await renderApp({ url, records: plan })).services;
     expect(JSON.stringify(await notifications.listPending())).not.toMatch(/semaglutide|mg/i);
 
-    await pressControl('switch', 'Show compound and amount');
+    await pressControl('switch', 'Show dose details');
 
     expect((await notifications.listPending())[0].body).toMatch(/^Semaglutide 0.5\smg$/);
   });
@@ -132,6 +132,15 @@ describe('the banner on Reminders', () => {
     await pressButton(buttonName);
 
     expect(services.notifications.state.getState().openedSettingsPage).toBe(expectedPage);
+  });
+
+  it('turns reminders back on for this device', async () => {
+    const { services } = await renderApp({ url, records: plan });
+    await pressControl('switch', 'Remind on this device');
+
+    await pressButton('Turn on');
+
+    expect(listAlarmTimes(services)[0]).toBe('2027-01-21T10:00');
   });
 
   it('offers a retry when one notification could not be scheduled', async () => {

@@ -5,6 +5,7 @@ import { dropRequest, PULL_ROUTE } from '@halflight/dev/testing/interceptedTrans
 import { launchApp, renderApp } from '@halflight/dev/testing/renderApp';
 import { pressButton, runAction } from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
+import { writeRecords } from '../../../db/writeRecords';
 import { createRuntimeLoader } from '../../../runtime';
 import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
 import { registerReminderController } from '../reminderController';
@@ -75,6 +76,22 @@ describe('reconciliation', () => {
     );
 
     expect(listAlarmTimes(services)[0]).toBe('2027-01-21T15:00');
+  });
+
+  it('rewrites the pending text after a language change', async () => {
+    const { services, runtime } = await renderApp({ records: plan });
+    runtime.i18n.addResource(
+      'de',
+      'reminders',
+      'notification.due.body_one',
+      'Zum Eintragen tippen.',
+    );
+
+    await runAction(() =>
+      writeRecords(runtime.store, [createSettingWrite('locale', 'de')], Date.now()),
+    );
+
+    expect((await services.notifications.listPending())[0].body).toBe('Zum Eintragen tippen.');
   });
 
   it('does not repeat an early reminder that was dismissed while the app was closed', async () => {
@@ -180,7 +197,7 @@ describe('without a React tree', () => {
     await runAction(services.backgroundTask.runTask);
 
     expect(await services.notifications.listDisplayed()).toMatchObject([
-      { body: 'Tap to see it and log it.' },
+      { body: 'Open Halflight to log it.' },
     ]);
   });
 

@@ -14,6 +14,7 @@ export const reminders = {
   deviceOff: {
     title: 'Reminders are off on this device',
     message: 'The choices below still apply to your other devices.',
+    action: 'Turn on',
   },
   compound: {
     title: 'Compounds',
@@ -30,15 +31,15 @@ export const reminders = {
     title: 'Options',
     device: {
       title: 'Remind on this device',
-      description: 'Does not affect your other devices.',
+      description: 'Other devices are not affected.',
     },
     followUp: {
       title: 'Follow up',
       description: 'Remind me again after {{duration}} if a dose is not logged.',
     },
     details: {
-      title: 'Show compound and amount',
-      description: 'Others may see them on your lock screen.',
+      title: 'Show dose details',
+      description: 'Names the compound and amount, also on your lock screen.',
     },
   },
   problems: {
@@ -84,8 +85,8 @@ export const reminders = {
     due: {
       title_one: 'Dose due at {{time}}',
       title_other: '{{count}} doses due at {{time}}',
-      body_one: 'Tap to see it and log it.',
-      body_other: 'Tap to see them and log them.',
+      body_one: 'Open Halflight to log it.',
+      body_other: 'Open Halflight to log them.',
     },
     followUp: {
       title_one: 'Your {{time}} dose is not logged',
