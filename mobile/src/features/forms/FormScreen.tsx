@@ -51,6 +51,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   function deleteRecord(): void {
     if (phaseRef.current !== 'editing' || !deletion?.onDelete()) return;
     phaseRef.current = 'finished';
+    Keyboard.dismiss();
     navigateBack();
   }
 

@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { Banner, Button, Column, Text, useHardwareBack } from '../../design';
 import type { AuthenticationResult } from '../../services/localAuthentication';
 import { useLockController } from './lockController';
@@ -25,7 +25,6 @@ export function LockScreen({ isActive }: { isActive: boolean }): ReactNode {
   useEffect(() => {
     if (!isActive || hasPromptedRef.current) return;
     hasPromptedRef.current = true;
-    Keyboard.dismiss();
     void promptAutomatically();
   }, [isActive]);
 

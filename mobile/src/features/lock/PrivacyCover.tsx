@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Logo, spacing, useTheme } from '../../design';
 
@@ -10,6 +10,9 @@ const MAX_WIDTH = 420;
 /** An opaque screen with the logo, drawn over the diary. */
 export function PrivacyCover({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  // The keyboard is drawn above the app, and its suggestions reveal what was typed.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <LinearGradient
       colors={[colors.gradientStart, colors.gradientEnd]}

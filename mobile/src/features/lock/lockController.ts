@@ -44,8 +44,9 @@ export function createLockController(
   }
 
   async function showPrompt(promptMessage: string): Promise<AuthenticationResult> {
-    const result = await localAuthentication.authenticate(promptMessage);
-    pendingPrompt = null;
+    const result = await localAuthentication.authenticate(promptMessage).finally(() => {
+      pendingPrompt = null;
+    });
     if (result === 'success') {
       // Android reports the passcode prompt as time in the background, which must not lock again.
       if (backgroundedAt !== null) backgroundedAt = Date.now();
