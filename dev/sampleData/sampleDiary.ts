@@ -1,5 +1,6 @@
 import type { DiarySnapshot } from '@halflight/core/records';
 import { addDays, DAYS_PER_WEEK, getToday, getWeekday, type Clock } from '@halflight/core/time';
+import { addSupplies } from './addSupplies';
 import { generateDiary } from './generateDiary';
 
 const WEEK_COUNT = 22;
@@ -10,7 +11,7 @@ export function createSampleDiary(clock: Clock): DiarySnapshot {
   const startDate = addDays(today, -WEEK_COUNT * DAYS_PER_WEEK);
   const vitaminStartDate = addDays(today, -52);
 
-  return generateDiary(
+  const diary = generateDiary(
     {
       seed: 20_270_104,
       startDate,
@@ -38,4 +39,8 @@ export function createSampleDiary(clock: Clock): DiarySnapshot {
     },
     clock,
   );
+  return addSupplies(diary, [
+    { compoundId: 'semaglutide', kind: 'pen', dosesPerSupply: 4, unopenedAmounts: [4, 4] },
+    { compoundId: 'cyanocobalamin', kind: 'vial', dosesPerSupply: 10, unopenedAmounts: [10] },
+  ]);
 }

@@ -1,7 +1,11 @@
 import { parseRecordWrite } from '@halflight/core/records';
 import { generateScheduledDoses } from '@halflight/core/schedule';
+import { isRunningLow } from '@halflight/core/supplies';
+import { listInventories } from '@halflight/mobile/src/db/inventoryRepository';
+import { writeRecords } from '@halflight/mobile/src/db/writeRecords';
 import { describe, expect, it } from 'vitest';
 import { convertToWrites } from '../../testing/diaryBuilders';
+import { createTestStore } from '../../testing/localStore';
 import { createSampleDiary } from '../sampleDiary';
 
 const clock = { now: Date.parse('2031-07-09T00:05+09:00'), timeZone: 'Asia/Tokyo' };
@@ -14,6 +18,18 @@ describe('createSampleDiary', () => {
 
   it('logs no dose in the future', () => {
     expect(Math.max(...diary.doseLog.map((log) => log.takenAt))).toBeLessThan(clock.now);
+  });
+
+  it('has supplies that are not running low', async () => {
+    const store = await createTestStore();
+    writeRecords(store, convertToWrites(diary), 1);
+
+    const inventories = listInventories(store.database, clock);
+
+    expect(inventories.map((inventory) => isRunningLow(inventory, '2031-07-09'))).toEqual([
+      false,
+      false,
+    ]);
   });
 
   it('has one dose due today', () => {

@@ -1,11 +1,11 @@
 import { getAmountWarning } from '@halflight/core/schedule';
+import type { DoseQuantity } from '@halflight/core/supplies';
 import { convertAmount, getEffectiveQuantity, type Quantity } from '@halflight/core/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useReferenceDoseQuery } from './doseFormQueries';
-import type { DoseQuantity } from './doseFormValues';
 import type { EntryProps } from './entryProps';
 
 interface AmountNoticeProps extends Pick<EntryProps, 'link' | 'time'> {

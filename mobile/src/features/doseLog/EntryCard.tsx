@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { Card, FieldError } from '../../design';
 import { useRegionalSettings } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
+import { SupplyField } from '../supplies/SupplyField';
 import { AmountFields, type AmountFieldsProps } from './AmountFields';
 import { AmountNotice } from './AmountNotice';
-import { parseQuantity } from './doseFormValues';
+import { getEntryDate, parseQuantity } from './doseFormValues';
 import { GroupEntryHeader, SingleEntryHeader } from './EntryHeaders';
 import type { EntryProps } from './entryProps';
 import { LinkNotice } from './LinkNotice';
@@ -49,6 +50,16 @@ export function EntryCard({
             <AmountNotice compoundId={compoundId} quantity={quantity} link={link} time={time} />
           )}
           <LinkNotice link={link} onInstantChange={onInstantChange} />
+          {compoundId !== null && (
+            <SupplyField
+              logId={entry.logId}
+              compoundId={compoundId}
+              compoundName={isInGroup ? compoundName : null}
+              dose={quantity && { ...quantity, date: getEntryDate(time) }}
+              value={entry.supplyChoice}
+              onChange={(supplyChoice) => onChange({ ...entry, supplyChoice })}
+            />
+          )}
         </>
       )}
     </Card>

@@ -1,11 +1,12 @@
 import type { Compound, DoseLog } from '@halflight/core/records';
 import type { ScheduledDose } from '@halflight/core/schedule';
 import type { SiteSelection } from '@halflight/core/sites';
+import type { DoseQuantity } from '@halflight/core/supplies';
 import { convertToLocalDateAtOffset, type LocalDate } from '@halflight/core/time';
 import { isVolumeUnit, parseDecimal, type DoseUnit } from '@halflight/core/units';
 import type { EntryTime } from '../forms/entryTime';
+import type { SupplyChoice } from '../supplies/supplyChoice';
 
-export type DoseQuantity = Pick<DoseLog, 'amount' | 'unit' | 'equivalentMg'>;
 export type FormatNumber = (value: number) => string;
 
 export interface AmountValues {
@@ -34,7 +35,7 @@ export interface EntryValues extends AmountValues, LinkValues {
   /** A compound with a free name, which is stored together with the log. */
   newCompound: Compound | null;
   siteSelection: SiteSelection | null;
-  supplyId: string | null;
+  supplyChoice: SupplyChoice;
 }
 
 export interface DoseFormValues {
@@ -93,7 +94,7 @@ export function createBlankEntry(logId: string): EntryValues {
     isIncluded: true,
     newCompound: null,
     siteSelection: null,
-    supplyId: null,
+    supplyChoice: 'automatic',
   };
 }
 
@@ -103,7 +104,7 @@ export function convertToFormValues(log: DoseLog, formatNumber: FormatNumber): D
     ...formatQuantity(log, formatNumber),
     compoundId: log.compoundId,
     siteSelection: { site: log.site, siteZone: log.siteZone },
-    supplyId: log.supplyId,
+    supplyChoice: { supplyId: log.supplyId },
   };
   return {
     entries: [entry],

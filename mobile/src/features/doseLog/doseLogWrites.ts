@@ -1,11 +1,14 @@
 import { createUpsert, type DoseLog, type RecordWrite } from '@halflight/core/records';
 import type { SiteSelection } from '@halflight/core/sites';
+import type { DoseQuantity } from '@halflight/core/supplies';
+import type { Database } from '../../db/database';
 import type { EntryTime } from '../forms/entryTime';
-import type { DoseQuantity, EntryValues, LinkValues } from './doseFormValues';
+import { readSupplyOptions, resolveSupplyId } from '../supplies/supplyChoice';
+import { getEntryDate, type EntryValues, type LinkValues } from './doseFormValues';
 import type { Linked } from './entryLinks';
 
 export interface ValidEntry
-  extends DoseQuantity, LinkValues, Pick<EntryValues, 'newCompound' | 'supplyId'> {
+  extends DoseQuantity, LinkValues, Pick<EntryValues, 'newCompound' | 'supplyChoice'> {
   compoundId: string;
   siteSelection: SiteSelection;
 }
@@ -17,11 +20,17 @@ export interface ValidDoseForm<Entry extends ValidEntry = ValidEntry> {
   note: string;
 }
 
-export function createDoseLogWrites({
-  entries,
-  time,
-  note,
-}: ValidDoseForm<Linked<ValidEntry>>): RecordWrite[] {
+export function createDoseLogWrites(
+  database: Database,
+  { entries, time, note }: ValidDoseForm<Linked<ValidEntry>>,
+  timeZone: string,
+): RecordWrite[] {
+  function readSupplyId(entry: ValidEntry): string | null {
+    const { states } = readSupplyOptions(database, entry);
+    const dose = { ...entry, date: getEntryDate(time) };
+    return resolveSupplyId(entry.supplyChoice, states, dose, timeZone);
+  }
+
   const logs = entries.map((entry): DoseLog => ({
     ...entry.link.fields,
     ...entry.siteSelection,
@@ -32,7 +41,7 @@ export function createDoseLogWrites({
     equivalentMg: entry.equivalentMg,
     takenAt: time.instant,
     utcOffsetMinutes: time.utcOffsetMinutes,
-    supplyId: entry.supplyId,
+    supplyId: readSupplyId(entry),
     note,
   }));
   const compounds = entries.flatMap(({ newCompound }) => newCompound ?? []);

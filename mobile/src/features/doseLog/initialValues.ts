@@ -88,7 +88,7 @@ export function changeEntryCompound(
     compoundId: compound.id,
     newCompound: getCompoundsById(context.database).has(compound.id) ? null : compound,
     pickedLink: null,
-    supplyId: null,
+    supplyChoice: 'automatic',
   };
   const isAmountEnteredFirst = entry.compoundId === null && entry.amount !== '';
   return isAmountEnteredFirst ? changedEntry : prefillAmount(context, changedEntry, time);

@@ -20,7 +20,7 @@ export function useDoseFormSchema(): z.ZodType<ValidDoseForm, DoseFormValues> {
     unit: z.enum(DOSE_UNITS),
     equivalentMg: optionalAmountSchema,
     siteSelection: createRequiredSchema<SiteSelection>(t('errors.siteRequired')),
-    supplyId: z.string().nullable(),
+    supplyChoice: z.custom<EntryValues['supplyChoice']>(),
   });
 
   /** A value that the form does not show is neither validated nor saved. */

@@ -83,7 +83,9 @@ export function useDoseSubmission(): DoseSubmission {
 
     const lateDoses = listLateDoses(database, entries, values.time.instant);
     const message = t('saved', { count: entries.length });
-    if (!saveRecords(createDoseLogWrites({ ...values, entries }), { message })) return false;
+    const { timeZone } = environment.readClock();
+    const writes = createDoseLogWrites(database, { ...values, entries }, timeZone);
+    if (!saveRecords(writes, { message })) return false;
 
     for (const lateDose of lateDoses) await offerMove(lateDose);
     return true;

@@ -24,6 +24,7 @@ import { useFormatters, useToday } from '../../runtime';
 import { useDoseText } from '../doseLog/useDoseText';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { SubtractDosesSwitch } from '../supplies/SubtractDosesSwitch';
 import { readMissedDoses } from './missedDoses';
 import { useMissedDoseSelection } from './useMissedDoseSelection';
 
@@ -37,8 +38,11 @@ export function MissedDosesScreen(): ReactNode {
     ['missedDoses', startDate],
     (database, clock) => readMissedDoses(database, startDate, clock),
   );
-  const { selectedIds, selectDoses, markTaken, markSkipped, error } =
-    useMissedDoseSelection(startDate);
+  const [areSuppliesUsed, setAreSuppliesUsed] = useState(true);
+  const { selectedIds, selectDoses, markTaken, markSkipped, error } = useMissedDoseSelection(
+    startDate,
+    areSuppliesUsed,
+  );
 
   const earlierAction = hasEarlierDates
     ? {
@@ -108,6 +112,11 @@ export function MissedDosesScreen(): ReactNode {
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
             <Banner tone="accent" message={t('missed.explanation')} />
+            <SubtractDosesSwitch
+              doses={doses}
+              value={areSuppliesUsed}
+              onChange={setAreSuppliesUsed}
+            />
             <SectionHeader
               title={t('missed.since', { date: formatDate(startDate) })}
               action={selectionAction}

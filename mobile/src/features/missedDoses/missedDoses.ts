@@ -1,5 +1,6 @@
-import { createUpsert, type RecordWrite } from '@halflight/core/records';
+import { createUpsert } from '@halflight/core/records';
 import { createPlannedLog, type ScheduledDose, type WriteContext } from '@halflight/core/schedule';
+import { assignSupplies, type SupplyChange, type SupplyState } from '@halflight/core/supplies';
 import { getToday, type Clock, type LocalDate } from '@halflight/core/time';
 import type { Database } from '../../db/database';
 import { listRecords } from '../../db/recordRepository';
@@ -26,11 +27,19 @@ export function readMissedDoses(
   };
 }
 
-export function createTakenWrites(
+/** Creates the logs of `doses`, which draw from `states` in the order they were due. */
+export function prepareTakenLogs(
   doses: readonly ScheduledDose[],
-  { clock, createId }: WriteContext,
-): RecordWrite[] {
-  return doses.map((dose) =>
-    createUpsert('doseLog', createPlannedLog(dose, createId(), clock.timeZone)),
-  );
+  states: readonly SupplyState[],
+  { clock: { timeZone }, createId }: WriteContext,
+): SupplyChange {
+  const plannedLogs = doses.map((dose) => createPlannedLog(dose, createId(), timeZone));
+  const logs = assignSupplies(states, plannedLogs, timeZone);
+  const usedSupplyIds = new Set(logs.map(({ supplyId }) => supplyId));
+  return {
+    writes: logs.map((log) => createUpsert('doseLog', log)),
+    openedSupplies: states
+      .filter(({ supply, status }) => status === 'unopened' && usedSupplyIds.has(supply.id))
+      .map(({ supply }) => supply),
+  };
 }

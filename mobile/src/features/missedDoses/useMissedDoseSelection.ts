@@ -3,9 +3,11 @@ import { createSkipWrite, type ScheduledDose } from '@halflight/core/schedule';
 import type { LocalDate } from '@halflight/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listActiveSupplies } from '../../db/supplyRepository';
 import { useRuntime, useSaveRecords, useServices } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
-import { createTakenWrites, readMissedDoses } from './missedDoses';
+import { useLabelCheckPrompt } from '../supplies/labelCheck';
+import { prepareTakenLogs, readMissedDoses } from './missedDoses';
 
 interface MissedDoseSelection {
   selectedIds: readonly string[];
@@ -17,12 +19,16 @@ interface MissedDoseSelection {
 }
 
 /** Holds the selected missed doses from `startDate` on, and marks them. */
-export function useMissedDoseSelection(startDate: LocalDate): MissedDoseSelection {
+export function useMissedDoseSelection(
+  startDate: LocalDate,
+  areSuppliesUsed: boolean,
+): MissedDoseSelection {
   const { t } = useTranslation('doseLog');
   const { store, environment } = useRuntime();
   const { createId } = useServices();
   const { getCompound } = useCompounds();
   const saveRecords = useSaveRecords();
+  const promptLabelCheck = useLabelCheckPrompt();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [error, setError] = useState<string>();
 
@@ -37,9 +43,14 @@ export function useMissedDoseSelection(startDate: LocalDate): MissedDoseSelectio
     return doses.filter(({ id }) => selectedIds.includes(id));
   }
 
-  function saveWrites(writes: RecordWrite[], message: string): void {
-    if (writes.length === 0) setError(t('missed.selectionRequired'));
-    else if (saveRecords(writes, { message, isUndoable: true })) selectDoses([]);
+  function saveWrites(writes: RecordWrite[], message: string): boolean {
+    if (writes.length === 0) {
+      setError(t('missed.selectionRequired'));
+      return false;
+    }
+    const isSaved = saveRecords(writes, { message, isUndoable: true });
+    if (isSaved) selectDoses([]);
+    return isSaved;
   }
 
   function markTaken(): void {
@@ -49,8 +60,11 @@ export function useMissedDoseSelection(startDate: LocalDate): MissedDoseSelectio
       setError(t('missed.conflict', { compound: getCompound(uncertainDose.compoundId).name }));
       return;
     }
-    const writes = createTakenWrites(doses, { clock: environment.readClock(), createId });
-    saveWrites(writes, t('missed.markedTaken', { count: doses.length }));
+    const context = { clock: environment.readClock(), createId };
+    const states = areSuppliesUsed ? listActiveSupplies(store.database) : [];
+    const { writes, openedSupplies } = prepareTakenLogs(doses, states, context);
+    const isSaved = saveWrites(writes, t('missed.markedTaken', { count: doses.length }));
+    if (isSaved) void promptLabelCheck(openedSupplies);
   }
 
   function markSkipped(): void {

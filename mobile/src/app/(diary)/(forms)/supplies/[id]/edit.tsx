@@ -1,0 +1,1 @@
+export { EditSupplyScreen as default } from '../../../../../features/supplies/EditSupplyScreen';

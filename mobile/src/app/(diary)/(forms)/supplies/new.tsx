@@ -1,0 +1,1 @@
+export { NewSupplyScreen as default } from '../../../../features/supplies/NewSupplyScreen';

@@ -1,0 +1,1 @@
+export { SupplyDetailScreen as default } from '../../../features/supplies/SupplyDetailScreen';

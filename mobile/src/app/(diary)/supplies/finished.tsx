@@ -1,0 +1,1 @@
+export { FinishedSuppliesScreen as default } from '../../../features/supplies/FinishedSuppliesScreen';
