@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { getUtcOffsetMinutes, MS_PER_MINUTE, type Instant } from '../time';
+import { getUtcOffsetMinutes, MS_PER_MINUTE, padTwoDigits, type Instant } from '../time';
 import { CSV_COLUMNS, type CellFormat } from './csvColumns';
 import { FORMULA_PATTERN } from './formulaEscape';
 import type { TableName } from './tables';
@@ -8,19 +8,22 @@ import type { TableName } from './tables';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 export function formatCsv(tableName: TableName, rows: readonly object[], timeZone: string): string {
-  const columns = Object.entries<CellFormat>(CSV_COLUMNS[tableName]);
+  const columns = Object.entries<CellFormat>(CSV_COLUMNS[tableName]).map(([name, format]) => ({
+    name,
+    format,
+  }));
   const cellRows = rows.map((row: Partial<Record<string, unknown>>) =>
-    columns.map(([name, format]) => {
+    columns.map(({ name, format }) => {
       const value = row[name];
+      if (format === 'scalar' || value === null) return value;
       if (format === 'list' && Array.isArray(value)) return value.join('; ');
-      if (format === 'json') return JSON.stringify(value);
-      if (format !== 'instant' || typeof value !== 'number') return value;
+      if (format === 'json' || typeof value !== 'number') return JSON.stringify(value);
       // A record that has its own UTC offset keeps the clock time at which it was logged.
       const { utcOffsetMinutes = getUtcOffsetMinutes(value, timeZone) } = row;
       return formatInstant(value, Number(utcOffsetMinutes));
     }),
   );
-  const headers = columns.map(([name]) => name);
+  const headers = columns.map(({ name }) => name);
   const csv = Papa.unparse([headers, ...cellRows], { escapeFormulae: FORMULA_PATTERN });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
@@ -29,7 +32,6 @@ export function formatCsv(tableName: TableName, rows: readonly object[], timeZon
 function formatInstant(instant: Instant, utcOffsetMinutes: number): string {
   const dateTime = new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 19);
   const minuteCount = Math.abs(utcOffsetMinutes);
-  const hours = String(Math.floor(minuteCount / 60)).padStart(2, '0');
-  const minutes = String(minuteCount % 60).padStart(2, '0');
-  return `${dateTime}${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+  const offset = `${padTwoDigits(Math.floor(minuteCount / 60))}:${padTwoDigits(minuteCount % 60)}`;
+  return `${dateTime}${utcOffsetMinutes < 0 ? '-' : '+'}${offset}`;
 }

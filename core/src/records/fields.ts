@@ -18,7 +18,8 @@ export const nameSchema = textSchema.trim().min(1).max(LIMITS.nameLength.max);
 export const noteSchema = textSchema.max(LIMITS.noteLength.max);
 
 /** A UUID, a catalog slug, a setting key, a date or a scheduled dose id. */
-export const idSchema = z.string().regex(/^[\w:-]{1,100}$/);
+export const ID_PATTERN = /^[\w:-]{1,100}$/;
+export const idSchema = z.string().regex(ID_PATTERN);
 
 export const instantSchema = z.int().min(0).max(MAX_INSTANT);
 export const utcOffsetMinutesSchema = z

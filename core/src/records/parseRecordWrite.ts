@@ -1,6 +1,6 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import { ENTITY_SCHEMAS, isEntity, type Entity, type RecordData } from './entities';
-import { idSchema } from './fields';
+import { ID_PATTERN } from './fields';
 import type { RecordWrite } from './recordWrite';
 import { isSettingKey, SETTING_VALUE_SCHEMAS } from './setting';
 
@@ -14,19 +14,26 @@ export interface UnvalidatedWrite {
 export type WriteParseResult =
   { success: true; write: RecordWrite } | { success: false; message: string };
 
+const compiledSchemas: Partial<Record<Entity, (typeof ENTITY_SCHEMAS)[Entity]>> = {};
+
 /** Validates and sanitizes a write. Local writes, pushes and pulls all pass through it. */
 export function parseRecordWrite({ entity, id, data }: UnvalidatedWrite): WriteParseResult {
   if (!isEntity(entity)) return { success: false, message: 'entity: unknown entity' };
-  if (!idSchema.safeParse(id).success) return { success: false, message: 'id: invalid format' };
+  if (!ID_PATTERN.test(id)) return { success: false, message: 'id: invalid format' };
   if (data === null) return { success: true, write: { entity, id, data } };
 
-  const result = ENTITY_SCHEMAS[entity].safeParse(data);
+  const result = getCompiledSchema(entity).safeParse(data);
   if (!result.success) return { success: false, message: formatIssues(result.error) };
 
   const message = findIdMismatch(entity, id, result.data);
   return message === null
     ? { success: true, write: { entity, id, data: result.data } }
     : { success: false, message };
+}
+
+/** Compiles on first use, not at launch. Where it cannot generate code, zod returns the schema. */
+function getCompiledSchema(entity: Entity): (typeof ENTITY_SCHEMAS)[Entity] {
+  return (compiledSchemas[entity] ??= z.compile(ENTITY_SCHEMAS[entity]));
 }
 
 /** Checks the entities whose id constrains their data. */

@@ -75,3 +75,7 @@ export function getDatePart(dateTime: LocalDateTime): LocalDate {
 export function getTimePart(dateTime: LocalDateTime): TimeOfDay {
   return dateTime.slice(11);
 }
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -77,11 +77,11 @@ export function commitImport(
   const { database } = store;
   const previousEditedAtByKey = getEditedAtByKey(database, writes);
   const undoWrites = createUndoWrites(database, writes);
-  writeRecords(store, writes, now);
+  const changes = writeRecords(store, writes, now);
   return {
     undoWrites,
     previousEditedAtByKey,
-    importedAtByKey: getUpdatedAtByKey(database, writes),
+    importedAtByKey: new Map(changes.map((change) => [getRecordKey(change), change.updatedAt])),
   };
 }
 

@@ -8,6 +8,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database';
 import { ENTITY_TABLES } from './entityTables';
+import { listTableColumns } from './listTableColumns';
 
 /** Like `inArray`, but binds one parameter, so `ids` is not subject to SQLite's parameter limit. */
 export function matchIds(column: Column, ids: readonly string[]): SQL {
@@ -21,8 +22,23 @@ export function listRecords<E extends Entity>(
   condition?: SQL,
 ): StoredRecord<E>[] {
   const table: SQLiteTable = ENTITY_TABLES[entity];
+  const columns = listTableColumns(table);
+  // Drizzle's own row mapper supports nested selections, and takes three times as long as the query.
+  const records = database
+    .select()
+    .from(table)
+    .where(condition)
+    .values()
+    .map((values: unknown[]) => {
+      const record: Record<string, unknown> = {};
+      columns.forEach(({ property, column }, index) => {
+        const value = values[index];
+        record[property] = value === null ? null : column.mapFromDriverValue(value);
+      });
+      return record;
+    });
   // ENTITY_TABLES is checked against StoredRecord, but Drizzle cannot infer a generic table's rows.
-  return database.select().from(table).where(condition).all() as StoredRecord<E>[];
+  return records as StoredRecord<E>[];
 }
 
 export function listRecordsByIds<E extends Entity>(

@@ -1,8 +1,9 @@
 import { splitIntoChunks } from '@halflight/core/collections';
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Database } from './database';
+import { listTableColumns } from './listTableColumns';
 
 /** Keeps a statement on the widest table below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 500;
@@ -16,14 +17,14 @@ export function replaceRows(
   table: SQLiteTable,
   rows: readonly Record<string, unknown>[],
 ): void {
-  const columns = Object.entries(getTableColumns(table));
-  const columnList = columns.map(([, column]) => `"${column.name}"`).join(',');
+  const columns = listTableColumns(table);
+  const columnList = columns.map(({ column }) => `"${column.name}"`).join(',');
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
 
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
     const parameters: SQLiteBindValue[] = [];
     for (const row of chunk) {
-      for (const [property, column] of columns) {
+      for (const { property, column } of columns) {
         const value = row[property] ?? null;
         // Drizzle types every driver value as unknown; SQLite columns map to strings and numbers.
         parameters.push(

@@ -9,14 +9,16 @@ import { replaceRows } from './replaceRows';
 /**
  * The only write path for the user's records: validates `writes`, then stores them with their
  * outbox entries in one transaction. If a record occurs more than once, its last write applies.
+ * Returns the stored changes.
  */
 export function writeRecords(
   store: LocalStore,
   writes: readonly RecordWrite[],
   now: Instant,
-): void {
+): Change[] {
   const { database } = store;
   const writesByEntity = groupBy(writes.map(validateWrite), (write) => write.entity);
+  const changeBatches: Change[][] = [];
 
   store.commit({ origin: 'user', tableNames: [...writesByEntity.keys(), 'outbox'] }, () => {
     for (const [entity, entityWrites] of writesByEntity) {
@@ -33,8 +35,10 @@ export function writeRecords(
         outbox,
         changes.map(({ id, updatedAt }) => ({ entity, id, updatedAt })),
       );
+      changeBatches.push(changes);
     }
   });
+  return changeBatches.flat();
 }
 
 function validateWrite(write: RecordWrite): RecordWrite {
