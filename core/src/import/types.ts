@@ -26,6 +26,7 @@ type DoseLogValues = Omit<
 export interface ImportedDose extends ImportedRow, DoseLogValues {
   /** Null when `compoundName` is not in the catalog. */
   compoundId: string | null;
+  /** As the file spells it. */
   compoundName: string;
   /** False when the row has no time and DEFAULT_IMPORT_TIME was used. */
   hasTime: boolean;

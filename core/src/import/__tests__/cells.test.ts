@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { COMPOUND_CATALOG } from '../../compounds';
 import { parseCompoundCell } from '../cells/compoundCell';
 import { parseDateCell } from '../cells/dateCell';
 import { parseQuantityCell, parseWeightCell } from '../cells/quantityCell';
@@ -17,6 +18,14 @@ describe('parseDateCell', () => {
     'Feb 3, 2026 at 8:30 PM',
     'mar. 3 févr. 2026',
     '3 de fevereiro de 2026',
+    '3 feb 2026 (mar)',
+    'Di., 3. Feb. 2026',
+    'the 3rd of February 2026',
+    'Feb-03-26',
+    '2026-Feb-03',
+    '03Feb2026',
+    '3 febbraio 2026 ore 20:30',
+    '2026/02/03 9:41:00 PM GMT+1',
     '46056',
   ])('reads %s as February 3 in every order', (text) => {
     const date = '2026-02-03';
@@ -32,6 +41,11 @@ describe('parseDateCell', () => {
     '2026-02-30',
     '31/31/2026',
     'March 3',
+    'March 16-22',
+    '16-22 March',
+    '16 March 10 pm',
+    '16 mars 20h',
+    'Week 2 March 16',
     '3/2',
     '3/2/202',
     '3 jui 2026',
@@ -63,6 +77,8 @@ describe('parseTimeCell', () => {
     ['12:15 AM', '00:15'],
     ['12:15 PM', '12:15'],
     ['20h', '20:00'],
+    ['20:00 hs', '20:00'],
+    ['12/30/1899 20:30:00', '20:30'],
   ])('reads %s as %s', (text, expectedTime) => {
     expect(parseTimeCell(text)?.time).toBe(expectedTime);
   });
@@ -71,9 +87,12 @@ describe('parseTimeCell', () => {
     expect(parseTimeCell(text)).toBeNull();
   });
 
-  it.each(['08:00-09:00', '8-10pm'])('does not read the range %s as a UTC offset', (text) => {
-    expect(parseTimeCell(text)).toBeNull();
-  });
+  it.each(['08:00-09:00', '8-10pm', '8pm-10', '8h-10'])(
+    'does not read the range %s as a UTC offset',
+    (text) => {
+      expect(parseTimeCell(text)).toBeNull();
+    },
+  );
 });
 
 describe('parseQuantityCell', () => {
@@ -107,16 +126,30 @@ describe('parseCompoundCell', () => {
     ['250 mcg BPC 157', 'bpc-157', '250 mcg'],
     ['TB-500 2 mg', 'tb-500', '2 mg'],
     ['TB-500 - 2 mg', 'tb-500', '2 mg'],
+    ['Sémaglutide', 'semaglutide', ''],
+    ['Mounjaro KwikPen 5 mg', 'tirzepatide', '5 mg'],
+    ['Semaglutide (compounded)', 'semaglutide', ''],
     ['TB 500', 'tb-500', ''],
     ['Mounjaro 2.5', 'tirzepatide', '2.5'],
   ])('reads %s', (text, compoundId, amountText) => {
     expect(parseCompoundCell(text)).toMatchObject({ compoundId, amountText });
   });
 
+  it.each(COMPOUND_CATALOG)('reads every name of $id', ({ id, name, aliases }) => {
+    for (const text of [name, ...aliases]) {
+      expect(parseCompoundCell(text)).toMatchObject({ compoundId: id, amountText: '' });
+    }
+  });
+
+  it.each(['"', '?', 'same'])('rejects the placeholder %s', (text) => {
+    expect(parseCompoundCell(text)).toBeNull();
+  });
+
   it('keeps the number in a name outside the catalog', () => {
     expect(parseCompoundCell('Melanotan 2')).toEqual({
       compoundId: null,
       name: 'Melanotan 2',
+      sourceName: 'Melanotan 2',
       amountText: '',
     });
   });

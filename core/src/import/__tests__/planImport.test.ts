@@ -1,39 +1,13 @@
-import {
-  buildDiary,
-  buildPlan,
-  convertToWrites,
-  type DiaryRecords,
-} from '@halflight/dev/testing/diaryBuilders';
-import {
-  buildCheckIn,
-  buildCompound,
-  buildDoseLog,
-  buildStage,
-  buildWeightEntry,
-  createTestId,
-} from '@halflight/dev/testing/recordBuilders';
+import { buildDiary, buildPlan, convertToWrites } from '@halflight/dev/testing/diaryBuilders';
+import { buildCompound, buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { listOverlappingCompoundIds } from '../plan/overlap';
-import { planImport } from '../plan/planImport';
 import {
   getWrittenDateRange,
   listWrittenRecords,
   selectSampleEntries,
 } from '../plan/summarizeWrites';
-import type { ImportPlan } from '../plan/types';
-import { parseLines } from './helpers';
-
-const CLOCK = { now: Date.parse('2027-02-01T12:00Z'), timeZone: 'UTC' };
-const DOSE_HEADER = 'Date,Time,Shot';
-
-function planLines(lines: string[], ...records: DiaryRecords[]): ImportPlan {
-  return planImport(parseLines(lines, { timeZone: CLOCK.timeZone }), {
-    diary: buildDiary(...records),
-    findEditedAt: () => null,
-    createId: createTestId,
-    clock: CLOCK,
-  });
-}
+import { CLOCK, DOSE_HEADER, planLines } from './planHelpers';
 
 describe('imported doses', () => {
   it('link to their scheduled doses', () => {
@@ -45,6 +19,20 @@ describe('imported doses', () => {
       { scheduledDoseId: `${protocol.protocolCompound[0].id}:2027-01-11:0` },
     ]);
   });
+
+  it.each([[['22:00']], [['08:00', '20:00']]])(
+    'without a time link to the doses of their own date at %j',
+    (timesOfDay) => {
+      const protocol = buildPlan({ stages: [buildStage({ intervalDays: 1, timesOfDay })] });
+      const rows = timesOfDay.map(() => '2027-01-11,,Ozempic 0.5 mg');
+
+      const { writes } = planLines([DOSE_HEADER, ...rows], protocol);
+
+      expect(listWrittenRecords(writes, 'doseLog').map((log) => log.scheduledDoseId)).toEqual(
+        timesOfDay.map((_, index) => `${protocol.protocolCompound[0].id}:2027-01-11:${index}`),
+      );
+    },
+  );
 
   it('create one compound for the spellings of an unknown name', () => {
     const { writes } = planLines([
@@ -59,10 +47,10 @@ describe('imported doses', () => {
     expect(listWrittenRecords(writes, 'doseLog')).toMatchObject([{ compoundId }, { compoundId }]);
   });
 
-  it("reuse the user's own compound", () => {
-    const compound = buildCompound({ name: 'Glow blend' });
+  it.each(['Glow blend', 'Compounded semaglutide'])("reuse the user's own compound %s", (name) => {
+    const compound = buildCompound({ name });
 
-    const { writes } = planLines([DOSE_HEADER, '2027-01-04,,glow blend 1 mg'], {
+    const { writes } = planLines([DOSE_HEADER, `2027-01-04,,${name.toLowerCase()} 1 mg`], {
       compound: [compound],
     });
 
@@ -92,86 +80,6 @@ describe('imported doses', () => {
     expect(plan).toMatchObject({
       truncatedNoteCount: 1,
       writes: [{ data: { note: `${'a'.repeat(499)}…` } }],
-    });
-  });
-});
-
-describe('duplicate doses', () => {
-  const doseLog = [buildDoseLog({ amount: 0.5, takenAt: Date.parse('2027-01-04T08:00:30Z') })];
-
-  it.each([
-    ['the same minute and a corrected amount', '2027-01-04,08:00,Ozempic 5 mg'],
-    ['a nearby time and the same amount in mcg', '2027-01-04,09:30,Ozempic 500 mcg'],
-    ['the same date and no time', '2027-01-04,,Ozempic 0.5 mg'],
-  ])('include a row with %s', (_, row) => {
-    expect(planLines([DOSE_HEADER, row], { doseLog })).toMatchObject({
-      writes: [],
-      duplicateWrites: [{ entity: 'doseLog' }],
-    });
-  });
-
-  it.each([
-    ['another compound', '2027-01-04,08:00,Mounjaro 0.5 mg'],
-    ['another date', '2027-01-05,08:00,Ozempic 0.5 mg'],
-    ['an evening time', '2027-01-04,20:00,Ozempic 0.5 mg'],
-  ])('exclude a row with %s', (_, row) => {
-    expect(planLines([DOSE_HEADER, row], { doseLog }).writes).toHaveLength(1);
-  });
-
-  it('include a row whose scheduled dose is already taken, as an extra dose', () => {
-    const plan = planLines([DOSE_HEADER, '2027-01-04,20:00,Ozempic 1 mg'], buildPlan(), {
-      doseLog,
-    });
-
-    expect(plan).toMatchObject({ writes: [], duplicateWrites: [{ data: { isExtra: true } }] });
-  });
-
-  it('exclude the second dose of a twice-daily stage', () => {
-    const protocol = buildPlan({
-      stages: [buildStage({ intervalDays: 1, timesOfDay: ['08:00', '20:00'] })],
-    });
-
-    const plan = planLines([DOSE_HEADER, '2027-01-04,20:00,Ozempic 0.5 mg'], protocol, { doseLog });
-
-    expect(plan.writes).toHaveLength(1);
-  });
-
-  it('match one existing log to one row only', () => {
-    const row = '2027-01-04,,Ozempic 0.5 mg';
-
-    const plan = planLines([DOSE_HEADER, row, row], { doseLog });
-
-    expect([plan.writes.length, plan.duplicateWrites.length]).toEqual([1, 1]);
-  });
-
-  it('include a row that the file repeats with the same time', () => {
-    const row = '2027-01-04,08:00,Ozempic 0.5 mg';
-
-    const plan = planLines([DOSE_HEADER, row, row]);
-
-    expect([plan.writes.length, plan.duplicateWrites.length]).toEqual([1, 1]);
-  });
-});
-
-describe('duplicate weights and check-ins', () => {
-  it('include the same weight in pounds on the same date', () => {
-    const plan = planLines(['Date,lbs', '2027-01-04,198.4'], {
-      weightEntry: [buildWeightEntry({ valueKg: 90 })],
-    });
-
-    expect(plan).toMatchObject({ writes: [], duplicateWrites: [{ entity: 'weightEntry' }] });
-  });
-
-  it('add to an existing check-in without replacing its values', () => {
-    const checkIn = [buildCheckIn({ mood: 5, sideEffects: ['fatigue'], note: 'mine' })];
-
-    const plan = planLines(['Date,Mood,Nausea,Notes', '2027-01-04,1,3,imported'], { checkIn });
-
-    expect(plan).toMatchObject({
-      writes: [],
-      duplicateWrites: [
-        { data: { mood: 5, sideEffects: ['fatigue', 'nausea'], note: 'mine\nimported' } },
-      ],
     });
   });
 });

@@ -55,6 +55,8 @@ describe('a number that could be grouped thousands', () => {
     [['1,500'], 'de'],
     [['1.000'], 'en-US'],
     [['1,125', '0.5'], 'de'],
+    [['1.000', '0.5'], 'de'],
+    [['1,000', '0,5'], 'en-US'],
     [['1.125', '0.5', '0,5'], 'en-US'],
   ])('is asked for %j in %s', (amounts, locale) => {
     expect(parseAmounts(amounts, locale).questions).toMatchObject([
@@ -159,6 +161,8 @@ describe('columns', () => {
     ['noValues', ['Date,Scale', '2026-03-16,91']],
     ['noAmount', ['Date,Drug,How much', '2026-03-16,Ozempic,1 mg']],
     ['repeatedRole', ['Date,Drug,Dose (mg),Units', '2026-03-16,Ozempic,0.5,20']],
+    ['repeatedRole', ['Date,Drug,Dose (mg),Actual dose (mg)', '2026-03-16,Ozempic,1,0.5']],
+    ['repeatedRole', ['Date,Shot,,Weigh date,kg', '2026-03-16,Ozempic 1 mg,,2026-01-01,99']],
   ])('are asked about for the problem %s', (problem, lines) => {
     expect(parseLines(lines).questions).toMatchObject([{ kind: 'columns', problem }]);
   });

@@ -125,6 +125,13 @@ describe('weight exports', () => {
     expect(result).toMatchObject({ doses: [], checkIns: [], rowErrors: [] });
   });
 
+  it('reads an openScale 2 file in kilograms', () => {
+    const text =
+      'caliper1,comment,dateTime,fat,visceralFat,weight\n0.0,,2026-03-02 07:05,30.1,0.0,91.3';
+
+    expect(formatWeights(parseText(text))).toEqual(['2026-03-02T07:05 91.30']);
+  });
+
   it.each(['fitbit.csv', 'openscale-v3.csv'])('asks for the unit, which %s omits', (fileName) => {
     expect(parseText(readFixture(fileName)).questions).toEqual([
       { kind: 'weightUnit', example: '91.3' },

@@ -5,11 +5,12 @@ import {
   MS_PER_DAY,
   MS_PER_MINUTE,
   MS_PER_SECOND,
+  padTwoDigits,
   type LocalDate,
 } from '../../time';
 import { findMonth } from '../vocabulary/months';
 import { foldText } from './text';
-import { padTwoDigits, parseFoldedTime, type TimeCell } from './timeCell';
+import { parseFoldedTime, type TimeCell } from './timeCell';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -28,9 +29,20 @@ const TWO_DIGIT_YEAR_BASE = 2000;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const DATE_AND_TIME_PATTERN =
-  /^(.*?\d)(?:t|,? (?:(?:at|um|a|as|alle|a las|-) )?)(\d{1,2}(?:[:.]\d\d| ?h| ?[ap]\.? ?m).*)$/;
+  /^(.*?\d)(?:t|,? (?:(?:at|um|a|as|alle|ore|alle ore|a las|-) )?)(\d{1,2}(?:[:.]\d\d| ?h| ?[ap]\.? ?m).*)$/;
 /** The optional leading word is a weekday. */
 const NUMERIC_DATE_PATTERN = /^(?:[a-z-]+\.?,? )?(\d{1,4})([-/.]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/;
+const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er|o|°)?`;
+const MONTH = '([a-z]{3,10})';
+/** Text can follow only a four-digit year: the 10 of "16 March 10 pm" is not a year. */
+const YEAR = String.raw`['’]?(\d{4}|\d\d$)\D*`;
+const SEPARATOR = '[ .,/-]*(?:(?:de|del|of) )?';
+const DAY_MONTH_YEAR_PATTERN = new RegExp(`^\\D*${DAY}${SEPARATOR}${MONTH}${SEPARATOR}${YEAR}$`);
+const MONTH_DAY_YEAR_PATTERN = new RegExp(`^\\D*?${MONTH}${SEPARATOR}${DAY}[ .,/-]+${YEAR}$`);
+const YEAR_MONTH_DAY_PATTERN = new RegExp(`^\\D*(\\d{4})${SEPARATOR}${MONTH}${SEPARATOR}${DAY}$`);
+/** "March 16-22" and "Week 2 March 16" name a week, and have no year. */
+const WEEK_PATTERN =
+  /[a-z]\.? \d{1,2}[a-z]* ?- ?\d\d$|^(?:week|wk|semana|woche|kw|semaine|settimana)/;
 const COMPACT_DATE_PATTERN = /^(20\d\d)(\d\d)(\d\d)$/;
 /** Days since the spreadsheet epoch, from 2009 to 2064. */
 const SERIAL_DATE_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
@@ -68,14 +80,19 @@ function parseNumericDate(text: string): DateByOrder | null {
 
 /** Parses "31 Jan 2026", "Monday, March 2nd, 2026", "5 de octubre de 2026" and "31-Jan-26". */
 function parseNamedDate(text: string): LocalDate | null {
-  const [first, second, ...otherNumbers] = text.match(/\d+/g) ?? [];
-  if (first === undefined || second === undefined || otherNumbers.length > 0) return null;
-  // The last match is the month: a leading "mar" can be Tuesday in Spanish, French or Italian.
-  const month = (text.match(/[a-z]+/g) ?? []).map(findMonth).findLast((value) => value !== null);
-  if (month === undefined) return null;
-  return first.length === 4
-    ? createDate(first, month, Number(second))
-    : createDate(second, month, Number(first));
+  if (WEEK_PATTERN.test(text)) return null;
+  const [day, monthName = '', year = ''] = splitNamedDate(text);
+  const month = findMonth(monthName);
+  return month === null ? null : createDate(year, month, Number(day));
+}
+
+/** Returns the day, the month name and the year, or an empty array. */
+function splitNamedDate(text: string): (string | undefined)[] {
+  const dayFirst = DAY_MONTH_YEAR_PATTERN.exec(text);
+  if (dayFirst) return dayFirst.slice(1);
+  const monthFirst = MONTH_DAY_YEAR_PATTERN.exec(text);
+  if (monthFirst) return [monthFirst[2], monthFirst[1], monthFirst[3]];
+  return YEAR_MONTH_DAY_PATTERN.exec(text)?.slice(1).reverse() ?? [];
 }
 
 function createDate(yearText: string, month: number, day: number): LocalDate | null {

@@ -12,14 +12,14 @@ export interface HeaderCell {
 }
 
 /** A comment marker or trademark sign, or a hint such as "(DD/MM/YYYY)", "(hh:mm)" or "(1-5)". */
-const DECORATION_PATTERN = /^#(?=[a-z])|®|\((?:[dmyjta]+[-/.][dmyjta/.-]+|hh:mm|24h|1[-–]5)\)/gi;
+const DECORATION_PATTERN = /^#(?=[a-z])|[®™]|\((?:[dmyjta]+[-/.][dmyjta/.-]+|hh:mm|24h|1[-–]5)\)/gi;
 /** The last word of "Weight (kg)", "Dose in mg", "dose_mg" or "mg". */
 const LAST_WORD_PATTERN = /^(?:(.*?)(?: in| en| em)?[ _,([]+)?([^ _,()[\]]+)[)\]]?$/i;
 
 export function parseHeaderCell(cellText: string): HeaderCell {
   const text = cellText
-    .normalize('NFKC')
     .replace(DECORATION_PATTERN, '')
+    .normalize('NFKC')
     .replace(/([a-z])(Kg|Lbs?|Mg|Mcg)$/, '$1 $2')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,3 +1,5 @@
+import { LIMITS } from '../../records';
+
 const BLANK_PATTERN = /^\s*([-–—]+|n\/?a|null)?\s*$/i;
 
 /** Returns true for an empty cell and for the placeholders that exports write instead. */
@@ -70,4 +72,8 @@ export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   // A trailing high surrogate is half of a character.
   return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+export function truncateNote(note: string): string {
+  return truncateText(note, LIMITS.noteLength.max);
 }

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND, type TimeOfDay } from '../../time';
+import { MS_PER_SECOND, padTwoDigits, type TimeOfDay } from '../../time';
 import { foldText } from './text';
 
 export interface TimeCell {
@@ -12,24 +12,30 @@ export interface TimeCell {
 const MAX_OFFSET_HOURS = 14;
 
 const CLOCK = String.raw`(\d{1,2})(?:(?:[:.]| ?h ?)([0-5]\d)(?:[:.]([0-5]\d(?:\.\d+)?))?)?`;
-const SUFFIX = String.raw`(?:([ap])\.? ?m?\.?|(h|hrs?|uhr))?`;
-const ZONE = String.raw`(z|utc|gmt)?(?:([+-])(\d\d):?([0-5]\d)?)?`;
+const SUFFIX = String.raw`(?:([ap])\.? ?m?\.?|(hs?|hrs?|uhr))?`;
+const ZONE = String.raw`(z|utc|gmt)?(?:([+-])(\d\d?):?([0-5]\d)?)?`;
 const TIME_PATTERN = new RegExp(`^${CLOCK} ?${SUFFIX} ?${ZONE}$`);
+const TWELVE_HOUR_PATTERN = /^(?:0?[1-9]|1[0-2])(?:[:.]\d\d)*$/;
 
 /** A spreadsheet writes an unformatted time as a fraction of a day, so "0.35" is not 00:35. */
 const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 
 /** In a time column, "08:00-09:00" is a range and not a UTC offset. */
-const TIME_RANGE_PATTERN = /^\d{1,2}\D\d\d ?(?:[ap]m ?)?-/;
+const TIME_RANGE_PATTERN = /^\d{1,2}(?:\D\d\d)? ?(?:[ap]m|h)? ?-/;
 
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
+/** A spreadsheet can write a time with the date of its epoch, as in "12/30/1899 20:30:00". */
+const EPOCH_DATE_PATTERN = /^[\d./-]*1899[\d./-]* /;
 
 /** Parses "20:40", "8:30:00 AM", "8pm", "8h30", "20.40 Uhr", "06:10:00.000Z" and "07:05:00-05:00". */
 export function parseTimeCell(cellText: string): TimeCell | null {
-  const text = foldText(cellText);
+  const text = foldText(cellText).replace(EPOCH_DATE_PATTERN, '');
   return TIME_RANGE_PATTERN.test(text) ? null : parseFoldedTime(text);
+}
+
+/** Appends the AM or PM of another cell to a time that could be either. */
+export function appendMeridiem(timeText: string, meridiem: string): string {
+  const isApplicable = meridiem !== '' && TWELVE_HOUR_PATTERN.test(timeText.trim());
+  return isApplicable ? `${timeText} ${meridiem}` : timeText;
 }
 
 export function parseFoldedTime(text: string): TimeCell | null {

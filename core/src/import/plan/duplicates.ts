@@ -1,17 +1,22 @@
-import { groupBy } from '../../collections';
-import type { DoseLog, WeightEntry } from '../../records';
-import type { ScheduleRecords } from '../../schedule';
+import { groupBy, indexById } from '../../collections';
+import { createUpsert, type DoseLog, type RecordWrite, type WeightEntry } from '../../records';
+import { createLinkFields } from '../../schedule';
 import {
   convertToLocalDateAtOffset,
   convertToLocalDateTimeAtOffset,
   getTimePart,
   MS_PER_HOUR,
   MS_PER_MINUTE,
-  type Clock,
 } from '../../time';
-import { convertAmount } from '../../units';
+import { convertAmount, getEffectiveQuantity, type Quantity } from '../../units';
 import { DEFAULT_IMPORT_TIME } from '../table/readValues';
-import { findDosesByLogId, getLogDateRange } from './links';
+import {
+  findDosesByLogId,
+  getCompoundDateKey,
+  getLogDateRange,
+  linkLogs,
+  type LinkContext,
+} from './links';
 import { createMatcher } from './matcher';
 
 /** Two apps rarely hold the same minute for one injection; two doses of one day are further apart. */
@@ -23,8 +28,7 @@ const SAME_WEIGHT_TOLERANCE_KG = 0.08;
 /** Returns the imported logs that repeat an earlier row, an existing log or a taken dose. */
 export function findDuplicateLogs(
   importedLogs: readonly DoseLog[],
-  records: ScheduleRecords,
-  clock: Clock,
+  context: LinkContext,
 ): Set<DoseLog> {
   const repeatedLogs = new Set(
     listRepeatedItems(
@@ -32,10 +36,10 @@ export function findDuplicateLogs(
       (log) => `${log.compoundId} ${log.takenAt} ${log.amount} ${log.unit} ${log.site}`,
     )
       // Equal rows without a time can be two doses of one day.
-      .filter((log) => !hasDefaultTime(log)),
+      .filter((log) => !context.untimedLogIds.has(log.id)),
   );
   const distinctLogs = importedLogs.filter((log) => !repeatedLogs.has(log));
-  return new Set([...repeatedLogs, ...findMatchingLogs(distinctLogs, records, clock)]);
+  return new Set([...repeatedLogs, ...findMatchingLogs(distinctLogs, context)]);
 }
 
 /** Returns the imported weights that repeat an earlier row or an existing weight. */
@@ -49,31 +53,40 @@ export function findDuplicateWeights(
   ]);
 }
 
+/** As an extra dose, a duplicate cannot take the next scheduled dose and cancel its reminder. */
+export function createDuplicateLogWrite(log: DoseLog): RecordWrite {
+  return createUpsert('doseLog', { ...log, ...createLinkFields(null), isExtra: true });
+}
+
+/** Stricter rules run first, so that a looser one cannot take the exact match of another row. */
 export function findMatchingLogs(
   importedLogs: readonly DoseLog[],
-  records: ScheduleRecords,
-  clock: Clock,
+  context: LinkContext,
 ): ReadonlySet<DoseLog> {
+  const { records, untimedLogIds, clock } = context;
   const matcher = createMatcher(importedLogs, records.doseLog);
+  const getMinuteKey = (log: DoseLog): string =>
+    `${log.compoundId} ${Math.floor(log.takenAt / MS_PER_MINUTE)}`;
+  matcher.applyRule({ getKey: getMinuteKey, isMatch: hasSameAmount });
   matcher.applyRule({
-    getKey: (log) => `${log.compoundId} ${Math.floor(log.takenAt / MS_PER_MINUTE)}`,
+    getKey: getCompoundDateKey,
+    isMatch: (imported, existing) =>
+      hasSameAmount(imported, existing) &&
+      (untimedLogIds.has(imported.id) ||
+        hasDefaultTime(existing) ||
+        hasNearbyTime(imported, existing)),
   });
-  matcher.applyRule({
-    getKey: (log) =>
-      `${log.compoundId} ${convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes)}`,
-    isMatch: isSameDose,
-  });
+  matcher.applyRule({ getKey: getMinuteKey });
 
-  const range = records.doseLog.length > 0 ? getLogDateRange(matcher.listUnmatched()) : null;
+  const unmatchedLogs = matcher.listUnmatched();
+  const range = records.doseLog.length > 0 ? getLogDateRange(unmatchedLogs) : null;
   if (range) {
     const takenDoses = findDosesByLogId(records, range, clock);
-    const nearestDoses = findDosesByLogId(
-      { ...records, doseLog: matcher.listUnmatched() },
-      range,
-      clock,
+    const linkedLogs = indexById(
+      linkLogs(unmatchedLogs, { ...context, records: { ...records, doseLog: [] } }),
     );
     matcher.applyRule({
-      getKey: ({ id }) => (nearestDoses.get(id) ?? takenDoses.get(id))?.id ?? null,
+      getKey: ({ id }) => linkedLogs.get(id)?.scheduledDoseId ?? takenDoses.get(id)?.id ?? null,
     });
   }
   return matcher.matchedItems;
@@ -84,22 +97,43 @@ export function findMatchingWeights(
   existingWeights: readonly WeightEntry[],
 ): ReadonlySet<WeightEntry> {
   const matcher = createMatcher(importedWeights, existingWeights);
-  matcher.applyRule({ getKey: (entry) => Math.floor(entry.measuredAt / MS_PER_MINUTE) });
+  const getMinuteKey = (entry: WeightEntry): number => Math.floor(entry.measuredAt / MS_PER_MINUTE);
+  matcher.applyRule({ getKey: getMinuteKey, isMatch: hasSameWeight });
   matcher.applyRule({
     getKey: (entry) => convertToLocalDateAtOffset(entry.measuredAt, entry.utcOffsetMinutes),
-    isMatch: (imported, existing) =>
-      Math.abs(imported.valueKg - existing.valueKg) <= SAME_WEIGHT_TOLERANCE_KG,
+    isMatch: hasSameWeight,
   });
+  matcher.applyRule({ getKey: getMinuteKey });
   return matcher.matchedItems;
 }
 
-function isSameDose(imported: DoseLog, existing: DoseLog): boolean {
-  const isNear = Math.abs(imported.takenAt - existing.takenAt) <= SAME_DOSE_WINDOW_MS;
-  const hasSameAmount = convertAmount(imported, existing.unit) === existing.amount;
-  return hasSameAmount && (isNear || hasDefaultTime(imported) || hasDefaultTime(existing));
+function hasSameWeight(first: WeightEntry, second: WeightEntry): boolean {
+  return Math.abs(first.valueKg - second.valueKg) <= SAME_WEIGHT_TOLERANCE_KG;
 }
 
-function hasDefaultTime({ takenAt, utcOffsetMinutes }: DoseLog): boolean {
+function hasSameAmount(first: DoseLog, second: DoseLog): boolean {
+  return (
+    isSameQuantity(first, second) ||
+    isSameQuantity(getEffectiveQuantity(first), getEffectiveQuantity(second))
+  );
+}
+
+function isSameQuantity(first: Quantity, second: Quantity): boolean {
+  return convertAmount(first, second.unit) === second.amount;
+}
+
+/** A file that is imported again in another time zone has the same clock times at other instants. */
+function hasNearbyTime(first: DoseLog, second: DoseLog): boolean {
+  const instantDifferenceMs = first.takenAt - second.takenAt;
+  const clockDifferenceMs =
+    instantDifferenceMs + (first.utcOffsetMinutes - second.utcOffsetMinutes) * MS_PER_MINUTE;
+  return (
+    Math.min(Math.abs(instantDifferenceMs), Math.abs(clockDifferenceMs)) <= SAME_DOSE_WINDOW_MS
+  );
+}
+
+/** A stored log does not record whether its time came from a file or is the default. */
+export function hasDefaultTime({ takenAt, utcOffsetMinutes }: DoseLog): boolean {
   return (
     getTimePart(convertToLocalDateTimeAtOffset(takenAt, utcOffsetMinutes)) === DEFAULT_IMPORT_TIME
   );

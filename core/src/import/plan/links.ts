@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import type { DoseLog } from '../../records';
 import {
   createLinkFields,
@@ -8,20 +9,50 @@ import {
 } from '../../schedule';
 import { addDays, convertToLocalDateAtOffset, type Clock, type DateRange } from '../../time';
 
-/** Returns `importedLogs`, each linked to the free scheduled dose that it is nearest to. */
+export interface LinkContext {
+  records: ScheduleRecords;
+  /** The imported logs whose row has no time. */
+  untimedLogIds: ReadonlySet<string>;
+  clock: Clock;
+}
+
+/** Returns `importedLogs`, each linked to its scheduled dose when that dose is free. */
 export function linkLogs(
   importedLogs: readonly DoseLog[],
-  records: ScheduleRecords,
-  clock: Clock,
-): DoseLog[] {
+  context: LinkContext,
+): readonly DoseLog[] {
+  const { records, untimedLogIds, clock } = context;
   const range = getLogDateRange(importedLogs);
   if (!range) return [];
-  const doseLog = [...records.doseLog, ...importedLogs];
+  const logs =
+    untimedLogIds.size > 0 ? linkUntimedLogs(importedLogs, range, context) : importedLogs;
+  const doseLog = [...records.doseLog, ...logs];
   const dosesByLogId = findDosesByLogId({ ...records, doseLog }, range, clock);
-  return importedLogs.map((log) => {
+  return logs.map((log) => {
     const dose = dosesByLogId.get(log.id);
     return dose ? { ...log, ...createLinkFields(dose) } : log;
   });
+}
+
+/** Links by date, because the dose nearest to the default time can be the previous evening's. */
+function linkUntimedLogs(
+  logs: readonly DoseLog[],
+  range: DateRange,
+  { records, untimedLogIds, clock }: LinkContext,
+): DoseLog[] {
+  const doseLog = [...records.doseLog, ...logs.filter(({ id }) => !untimedLogIds.has(id))];
+  const freeDosesByKey = groupBy(
+    generateScheduledDoses({ ...records, doseLog }, range, clock).filter((dose) => !dose.log),
+    (dose) => `${dose.compoundId} ${dose.date}`,
+  );
+  return logs.map((log) => {
+    const dose = untimedLogIds.has(log.id) && freeDosesByKey.get(getCompoundDateKey(log))?.shift();
+    return dose ? { ...log, ...createLinkFields(dose) } : log;
+  });
+}
+
+export function getCompoundDateKey(log: DoseLog): string {
+  return `${log.compoundId} ${convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes)}`;
 }
 
 export function findDosesByLogId(

@@ -1,6 +1,19 @@
 import { indexById } from '../../collections';
-import { ENTITIES, type Change, type Entity, type RecordWrite } from '../../records';
-import { findMatchingLogs, findMatchingWeights } from './duplicates';
+import { findCompoundByName } from '../../compounds';
+import {
+  ENTITIES,
+  type Change,
+  type Compound,
+  type DoseLog,
+  type Entity,
+  type RecordWrite,
+} from '../../records';
+import {
+  createDuplicateLogWrite,
+  findMatchingLogs,
+  findMatchingWeights,
+  hasDefaultTime,
+} from './duplicates';
 import { listWrittenRecords } from './summarizeWrites';
 import { EMPTY_PLAN, type ImportPlan, type PlanContext } from './types';
 
@@ -29,15 +42,23 @@ export function planRestore(backup: readonly Change[], context: PlanContext): Im
     else newerEditCount += 1;
   }
 
-  const duplicateIds = findDuplicateIds(additions, backup, context);
+  // A deleted log is a duplicate too when the user has entered it again.
+  const absentWrites = [...additions, ...deletedRecordWrites];
+  const duplicateIds = findDuplicateIds(absentWrites, backup, context);
+  const isDistinct = ({ id }: RecordWrite): boolean => !duplicateIds.has(id);
   return {
     ...EMPTY_PLAN,
-    writes: [...additions.filter(({ id }) => !duplicateIds.has(id)), ...updates],
-    duplicateWrites: additions.filter(({ id }) => duplicateIds.has(id)),
-    deletedRecordWrites,
+    writes: [...additions.filter(isDistinct), ...updates],
+    duplicateWrites: absentWrites.filter((write) => !isDistinct(write)).map(markLogAsExtra),
+    deletedRecordWrites: deletedRecordWrites.filter(isDistinct),
     unchangedCount,
     newerEditCount,
   };
+}
+
+function markLogAsExtra(write: RecordWrite): RecordWrite {
+  const [log] = listWrittenRecords([write], 'doseLog');
+  return log ? { ...write, ...createDuplicateLogWrite(log) } : write;
 }
 
 function hasSameValues(record: Fields, data: Fields): boolean {
@@ -49,16 +70,42 @@ function hasSameValues(record: Fields, data: Fields): boolean {
 
 /** Finds the doses and weights of a backup that the diary has under other ids. */
 function findDuplicateIds(
-  additions: readonly RecordWrite[],
+  writes: readonly RecordWrite[],
   backup: readonly Change[],
   { diary, clock }: PlanContext,
 ): Set<string> {
   const backupIds = new Set(backup.map(({ id }) => id));
   const doseLog = diary.doseLog.filter(({ id }) => !backupIds.has(id));
   const weights = diary.weightEntry.filter(({ id }) => !backupIds.has(id));
+  if (doseLog.length === 0 && weights.length === 0) return new Set();
+
+  const logs = listComparableLogs(
+    writes,
+    backup,
+    diary.compound.filter(({ id }) => !backupIds.has(id)),
+  );
+  const untimedLogIds = new Set(logs.filter(hasDefaultTime).map(({ id }) => id));
   const duplicates = [
-    ...findMatchingLogs(listWrittenRecords(additions, 'doseLog'), { ...diary, doseLog }, clock),
-    ...findMatchingWeights(listWrittenRecords(additions, 'weightEntry'), weights),
+    ...findMatchingLogs(logs, { records: { ...diary, doseLog }, untimedLogIds, clock }),
+    ...findMatchingWeights(listWrittenRecords(writes, 'weightEntry'), weights),
   ];
   return new Set(duplicates.map(({ id }) => id));
+}
+
+/** Returns the logs of `writes`, with the id of the local compound that has their compound's name. */
+function listComparableLogs(
+  writes: readonly RecordWrite[],
+  backup: readonly Change[],
+  localCompounds: readonly Compound[],
+): DoseLog[] {
+  const localIdsByBackupId = new Map(
+    listWrittenRecords(backup, 'compound').map(({ id, name }) => [
+      id,
+      findCompoundByName(localCompounds, name)?.id,
+    ]),
+  );
+  return listWrittenRecords(writes, 'doseLog').map((log) => {
+    const compoundId = localIdsByBackupId.get(log.compoundId);
+    return compoundId === undefined ? log : { ...log, compoundId };
+  });
 }

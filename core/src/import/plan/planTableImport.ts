@@ -1,23 +1,18 @@
 import { indexById, sortBy, sumBy } from '../../collections';
-import { createUserCompound, normalizeCompoundName } from '../../compounds';
 import {
   createUpsert,
   LIMITS,
   MAX_FUTURE_ENTRY_MS,
   type CheckIn,
-  type Compound,
-  type DoseLog,
   type WeightEntry,
 } from '../../records';
 import { getToday } from '../../time';
-import { joinNotes, truncateText } from '../cells/text';
+import { joinNotes, truncateNote } from '../cells/text';
 import type { RowError } from '../rowErrors';
-import type { ImportedCheckIn, ImportedDose, ImportedWeight, ParsedImport } from '../types';
-import { findDuplicateLogs, findDuplicateWeights } from './duplicates';
-import { linkLogs } from './links';
-import { EMPTY_PLAN, type ImportPlan, type PlanContext } from './types';
-
-type EntityPlan = Pick<ImportPlan, 'writes' | 'duplicateWrites' | 'defaultTimeCount'>;
+import type { ImportedCheckIn, ImportedWeight, ParsedImport } from '../types';
+import { findDuplicateWeights } from './duplicates';
+import { planDoses } from './planDoses';
+import { EMPTY_PLAN, type EntityPlan, type ImportPlan, type PlanContext } from './types';
 
 export function planTableImport(parsed: ParsedImport, context: PlanContext): ImportPlan {
   const { doses, weights, checkIns, rowErrors } = rejectFutureRows(parsed, context);
@@ -60,67 +55,6 @@ function rejectFutureRows(parsed: ParsedImport, { clock }: PlanContext): ParsedI
   }));
   const rowErrors = sortBy([...parsed.rowErrors, ...futureErrors], ({ line }) => line);
   return { ...parsed, doses, weights, checkIns, rowErrors };
-}
-
-function planDoses(doses: readonly ImportedDose[], context: PlanContext): EntityPlan {
-  const { diary, clock, createId } = context;
-  const { newCompounds, getCompoundId } = createCompoundResolver(context);
-  const logs = doses.map((dose): DoseLog => ({
-    id: createId(),
-    compoundId: dose.compoundId ?? getCompoundId(dose.compoundName),
-    protocolCompoundId: null,
-    stageId: null,
-    scheduledDoseId: null,
-    isExtra: dose.isExtra,
-    isLinkManual: false,
-    amount: dose.amount,
-    unit: dose.unit,
-    equivalentMg: dose.equivalentMg,
-    takenAt: dose.takenAt,
-    utcOffsetMinutes: dose.utcOffsetMinutes,
-    site: dose.site,
-    siteZone: dose.siteZone,
-    supplyId: null,
-    note: truncateNote(dose.note),
-  }));
-  const duplicates = findDuplicateLogs(logs, diary, clock);
-  const newLogs = linkLogs(
-    logs.filter((log) => !duplicates.has(log)),
-    diary,
-    clock,
-  );
-  return {
-    writes: [
-      ...newCompounds.map((compound) => createUpsert('compound', compound)),
-      ...newLogs.map((log) => createUpsert('doseLog', log)),
-    ],
-    // As an extra dose, a duplicate cannot take the next scheduled dose and cancel its reminder.
-    duplicateWrites: [...duplicates].map((log) =>
-      createUpsert('doseLog', { ...log, isExtra: true }),
-    ),
-    defaultTimeCount: logs.filter((log, index) => !doses[index]?.hasTime && !duplicates.has(log))
-      .length,
-  };
-}
-
-/** Resolves a name outside the catalog to the user's compound, which it creates on first use. */
-function createCompoundResolver({ diary, createId }: PlanContext): {
-  newCompounds: Compound[];
-  getCompoundId: (name: string) => string;
-} {
-  const idsByName = new Map(
-    diary.compound.map(({ id, name }) => [normalizeCompoundName(name), id]),
-  );
-  const newCompounds: Compound[] = [];
-  function getCompoundId(name: string): string {
-    const existingId = idsByName.get(normalizeCompoundName(name));
-    if (existingId !== undefined) return existingId;
-    const id = createId();
-    idsByName.set(normalizeCompoundName(name), id);
-    newCompounds.push(createUserCompound(id, name));
-    return id;
-  }
-  return { newCompounds, getCompoundId };
 }
 
 function planWeights(
@@ -170,8 +104,4 @@ function extendCheckIn(existing: CheckIn, imported: CheckIn): CheckIn {
     sideEffects: sideEffects.slice(0, LIMITS.sideEffectCount.max),
     note: isNoteAppended ? note : existing.note,
   };
-}
-
-function truncateNote(note: string): string {
-  return truncateText(note, LIMITS.noteLength.max);
 }

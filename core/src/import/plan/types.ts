@@ -26,6 +26,8 @@ export interface ImportPlan {
   rowErrors: RowError[];
 }
 
+export type EntityPlan = Pick<ImportPlan, 'writes' | 'duplicateWrites' | 'defaultTimeCount'>;
+
 export const EMPTY_PLAN: ImportPlan = {
   writes: [],
   duplicateWrites: [],

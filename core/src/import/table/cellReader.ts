@@ -6,10 +6,15 @@ import { parseQuantityCell, parseWeightCell, type QuantityCell } from '../cells/
 import { parseSiteCell, type SiteCell } from '../cells/siteCell';
 import { isBlank, memoizeParser, splitByDose } from '../cells/text';
 import { parseTimeCell, type TimeCell } from '../cells/timeCell';
-import { findFlag, findTakenStatus } from '../vocabulary/flags';
+import {
+  findFlag,
+  findFreeTextStatus,
+  findSkippedStatus,
+  findTakenStatus,
+} from '../vocabulary/flags';
 import type { ColumnRole } from '../vocabulary/headers';
 import type { Column } from './columns';
-import type { Cell } from './drafts';
+import type { Cell, DoseStatus } from './drafts';
 
 type CellParser<Value> = (text: string) => Cell<Value>;
 
@@ -24,7 +29,9 @@ export interface CellReader {
   parseCompound: CellParser<CompoundCell>;
   parseQuantity: CellParser<QuantityCell>;
   parseWeight: CellParser<QuantityCell>;
-  parseStatus: CellParser<'taken' | 'untaken'>;
+  parseTakenStatus: CellParser<DoseStatus>;
+  parseSkippedStatus: CellParser<DoseStatus>;
+  parseFreeTextStatus: CellParser<DoseStatus>;
   parseFlag: CellParser<'yes' | 'no'>;
   parseSite: (text: string) => SiteCell;
 }
@@ -35,13 +42,13 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
   return {
     listColumns: (role) => columnsByRole.get(role) ?? [],
     readText(cells, role, separator = '\n') {
-      const texts = columnsByRole.get(role)?.map(({ index }) => cells[index] ?? '');
-      return (
-        texts
-          ?.filter((text) => !isBlank(text))
-          .map(unescapeFormula)
-          .join(separator) ?? ''
-      );
+      const roleColumns = columnsByRole.get(role);
+      if (!roleColumns) return '';
+      return roleColumns.reduce((joinedText, { index }) => {
+        const text = cells[index] ?? '';
+        if (isBlank(text)) return joinedText;
+        return joinedText + (joinedText === '' ? '' : separator) + unescapeFormula(text);
+      }, '');
     },
     splitByDose: (text) => (isOwnExport ? [text] : splitByDose(text)),
     parseDate: createCellParser(parseDateCell),
@@ -49,7 +56,9 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
     parseCompound: createCellParser(isOwnExport ? parseCompoundName : parseCompoundCell),
     parseQuantity: createCellParser(parseQuantityCell),
     parseWeight: createCellParser(parseWeightCell),
-    parseStatus: createCellParser(findTakenStatus),
+    parseTakenStatus: createCellParser(findTakenStatus),
+    parseSkippedStatus: createCellParser(findSkippedStatus),
+    parseFreeTextStatus: createCellParser(findFreeTextStatus),
     parseFlag: createCellParser(findFlag),
     parseSite: memoizeParser((text) => parseSiteCell(text.trim())),
   };

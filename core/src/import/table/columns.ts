@@ -41,14 +41,15 @@ export function listColumns(table: Table, { columnRoles }: ImportAnswers): Colum
   const columns = listExamplesByColumn(table).flatMap((examples, index): Column[] => {
     if (examples.length === 0) return [];
     const header = table.headers[index] ?? '';
-    const { role, name, unitText } = parseHeaderCell(header);
+    const headerCell = parseHeaderCell(header);
+    const { role, name, unitText } = headerCell;
     return [
       {
         index,
         header,
         examples,
         name,
-        role: table.exportTableName ? role : refineRoleByValues(role, examples),
+        role: table.exportTableName ? role : refineRoleByValues(headerCell, examples),
         // "Units" is the unit of its own column when that column holds amounts.
         unitText: findDoseUnit(name) === null ? unitText : unitText || name,
       },
@@ -68,6 +69,10 @@ export function findColumnQuestion(columns: readonly Column[]): ImportQuestion |
     (role, index) => !REPEATABLE_ROLES.includes(role) && roles.indexOf(role) !== index,
   );
   if (repeatedRole) return { kind: 'columns', problem: 'repeatedRole', role: repeatedRole };
+  // "Tirzepatide (mg)" is the dose beside "Units", and can be an estimated level beside "Dose".
+  if (roles.includes('compoundAmount') && roles.includes('amount') && !roles.includes('compound')) {
+    return { kind: 'columns', problem: 'repeatedRole', role: 'amount' };
+  }
 
   if (!roles.some((role) => VALUE_ROLES.includes(role))) {
     return { kind: 'columns', problem: 'noValues', role: 'amount' };

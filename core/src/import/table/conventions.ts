@@ -33,7 +33,7 @@ export function inferDateOrder(cells: readonly Cell<DateCell>[]): Inference<Date
 
 /**
  * "1.125" is a decimal when the other numbers of the file use that separator and no other. In a
- * file without other decimals, `locale` decides, unless the number ends in 0 as "1.500" does.
+ * file without other decimals, `locale` decides. A number that ends in 0, as "1.500" does, is asked.
  * Grouped thousands are never assumed: a wrong reading is off by a factor of 1,000.
  */
 export function inferDecimalSeparator(
@@ -49,9 +49,7 @@ export function inferDecimalSeparator(
   const example = distinctTexts.find((text) => {
     const separator = findThousandsSeparator(text);
     if (separator === null) return false;
-    const hasEvidence =
-      fileSeparators.length === 0 ? !text.endsWith('0') : fileSeparators.length === 1;
-    return separator !== value || !hasEvidence;
+    return separator !== value || fileSeparators.length > 1 || text.endsWith('0');
   });
   if (example === undefined) return { value, question: null };
 

@@ -27,12 +27,14 @@ export interface QuantityDraft {
   defaultUnitText: string;
 }
 
+export type DoseStatus = 'taken' | 'untaken';
+
 export interface DoseDraft extends DatedDraft, QuantityDraft {
   compound: Cell<CompoundCell>;
   equivalentMg: Cell<QuantityCell>;
   site: SiteCell;
-  /** Null when the table has no such column. */
-  status: Cell<'taken' | 'untaken'> | null;
+  /** Null when nothing in the table suggests that the dose may not have been taken. */
+  status: Cell<DoseStatus> | null;
   isExtra: boolean;
   note: string;
 }

@@ -1,15 +1,15 @@
 import { isBlank, joinNotes } from '../cells/text';
-import type { ColumnRole } from '../vocabulary/headers';
+import { appendMeridiem } from '../cells/timeCell';
 import { createCellReader, type CellReader } from './cellReader';
 import type { Column } from './columns';
 import {
   RATING_NAMES,
   type CheckInDraft,
   type DatedDraft,
-  type DoseDraft,
   type RowDrafts,
   type WeightDraft,
 } from './drafts';
+import { extractDoses } from './extractDoses';
 import type { Table } from './readTable';
 
 type Row = Table['rows'][number];
@@ -21,9 +21,9 @@ export function extractDrafts(table: Table, columns: readonly Column[]): RowDraf
     const dated: DatedDraft = {
       line: row.line,
       date: reader.parseDate(reader.readText(row.cells, 'date')),
-      time: reader.parseTime(firstTimeText),
+      time: reader.parseTime(appendMeridiem(firstTimeText, reader.readText(row.cells, 'meridiem'))),
     };
-    const doses = extractDoses(reader, row, dated);
+    const doses = extractDoses(reader, row.cells, dated);
     return {
       date: dated.date,
       doses,
@@ -31,75 +31,6 @@ export function extractDrafts(table: Table, columns: readonly Column[]): RowDraf
       checkIn: extractCheckIn(reader, row, dated, doses.length > 0),
     };
   });
-}
-
-function extractDoses(reader: CellReader, { cells }: Row, dated: DatedDraft): DoseDraft[] {
-  const readRowText = (role: ColumnRole): string =>
-    reader.readText(cells, role, role === 'site' ? ' ' : '\n');
-
-  const namedColumnDoses = reader.listColumns('compoundAmount').flatMap((column) => {
-    const quantity = reader.parseQuantity(cells[column.index] ?? '');
-    // In a grid of days by compounds, 0 means that there was no dose.
-    if (quantity.text === '' || quantity.text === '0') return [];
-    const compound = reader.parseCompound(column.name);
-    const dose = extractDose(reader, dated, readRowText);
-    return [{ ...dose, compound, quantity, defaultUnitText: column.unitText }];
-  });
-
-  const doseTexts = [readRowText('compound'), readRowText('amount')];
-  if (doseTexts.every(isBlank)) {
-    // A site without an amount is a dose that cannot be read, and is reported as one.
-    const hasOnlySite = namedColumnDoses.length === 0 && readRowText('site') !== '';
-    return hasOnlySite ? [extractDose(reader, dated, readRowText)] : namedColumnDoses;
-  }
-
-  const doseCount = Math.max(...doseTexts.map((text) => reader.splitByDose(text.trim()).length));
-  if (doseCount === 1) return [...namedColumnDoses, extractDose(reader, dated, readRowText)];
-
-  const rowDoses = Array.from({ length: doseCount }, (_, doseIndex) =>
-    extractDose(reader, dated, (role) => {
-      const parts = reader.splitByDose(readRowText(role));
-      if (parts.length === doseCount) return parts[doseIndex] ?? '';
-      // A cell without one part per dose applies to each of them, but an amount is never shared.
-      return role === 'amount' || role === 'equivalentMg' ? '' : readRowText(role);
-    }),
-  );
-  return [...namedColumnDoses, ...rowDoses];
-}
-
-function extractDose(
-  reader: CellReader,
-  { line, date }: DatedDraft,
-  readText: (role: ColumnRole) => string,
-): DoseDraft {
-  const compound = reader.parseCompound(readText('compound'));
-  const [amountColumn] = reader.listColumns('amount');
-  // Beside an amount column, a number in the compound cell is the size of the pen or vial.
-  const amountText = amountColumn ? readText('amount') : (compound.value?.amountText ?? '');
-  return {
-    line,
-    date,
-    time: reader.parseTime(readText('time')),
-    compound,
-    quantity: reader.parseQuantity(amountText),
-    rowUnitText: readText('doseUnit').trim(),
-    defaultUnitText: amountColumn?.unitText ?? '',
-    equivalentMg: reader.parseQuantity(readText('equivalentMg')),
-    site: reader.parseSite(readText('site')),
-    status: extractStatus(reader, readText),
-    isExtra: reader.parseFlag(readText('extra')).value === 'yes',
-    note: readText('note').trim(),
-  };
-}
-
-function extractStatus(
-  reader: CellReader,
-  readText: (role: ColumnRole) => string,
-): DoseDraft['status'] {
-  const skipped = reader.parseFlag(readText('skipped'));
-  if (skipped.text !== '' && skipped.value !== 'no')
-    return { text: skipped.text, value: 'untaken' };
-  return reader.listColumns('taken').length > 0 ? reader.parseStatus(readText('taken')) : null;
 }
 
 function extractWeight(

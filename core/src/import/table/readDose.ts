@@ -19,14 +19,14 @@ export function isDoseTaken({ status }: DoseDraft, { answers }: ReadContext): bo
 
 export function readDose(draft: DoseDraft, context: ReadContext): ImportedDose {
   const { instant, utcOffsetMinutes, hasTime } = readTimestamp(draft, context);
-  const { compoundId, name } = readCompound(draft, context);
+  const { compoundId, sourceName } = readCompound(draft, context);
   const amount = readAmount(draft.quantity, context);
   const answeredUnit = context.answers.doseUnits?.get(getCompoundName(draft));
   const unit = readUnit(draft, context.findDoseUnit, answeredUnit);
   return {
     line: draft.line,
     compoundId,
-    compoundName: name,
+    compoundName: sourceName,
     amount,
     unit,
     equivalentMg: isVolumeUnit(unit) ? readEquivalentMg(draft.equivalentMg, context) : null,

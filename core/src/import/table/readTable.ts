@@ -14,13 +14,16 @@ export interface Table {
   /** Empty when the table has no header row. */
   headers: string[];
   rows: Pick<TableRow, 'line' | 'cells'>[];
-  /** Declared above the header, as in "#Units: lbs". */
+  /** Declared above the header, as in "#Units: lbs", or fixed by the app that wrote the file. */
   weightUnit: WeightUnit | null;
   /** Set when the file is part of a Halflight CSV export. */
   exportTableName: TableName | null;
   /** Rows that could not be split into the table's columns. */
   rowErrors: RowError[];
 }
+
+/** openScale 2 always exports kilograms. Version 3 has other headers and exports the user's unit. */
+const OPENSCALE_2_HEADERS = ['dateTime', 'caliper1', 'visceralFat', 'weight'];
 
 /** Locates the table in delimited text. Throws a RefusalError when there is none. */
 export function readTable(fileText: string): Table {
@@ -36,24 +39,28 @@ export function readTable(fileText: string): Table {
 
   const names = allRows[headerIndex]?.cells.map((cell) => cell.trim()) ?? [];
   const units = isUnitRow(rowsBelow[0]?.cells ?? []) ? rowsBelow.shift()?.cells : undefined;
-  const body = readBody(rowsBelow, names);
+  const body = readBody(rowsBelow, names, delimiter);
   const datedRowsAbove = rowsAbove.filter(isDatedRow);
   return {
     headers: names.map((name, index) => appendUnit(name, units?.[index] ?? '')),
     rows: body.rows,
     exportTableName: findTableNameByHeaders(names),
-    weightUnit: rowsAbove.map(findDeclaredWeightUnit).find((unit) => unit !== null) ?? null,
+    weightUnit: findTableWeightUnit(names, rowsAbove),
     rowErrors: [...reportOtherTable(datedRowsAbove), ...body.rowErrors],
   };
 }
 
-function readBody(allRows: TableRow[], headers: string[]): Pick<Table, 'rows' | 'rowErrors'> {
+function readBody(
+  allRows: TableRow[],
+  headers: string[],
+  delimiter: string,
+): Pick<Table, 'rows' | 'rowErrors'> {
   const dateIndex = headers.findIndex(isDateHeader);
   const rows: TableRow[] = [];
   const rowErrors: RowError[] = [];
   for (const [index, row] of allRows.entries()) {
     const { line, lastLine, cells } = row;
-    if (row.hasUnclosedQuote) {
+    if (row.hasUnclosedQuote || containsOtherRow(row, delimiter, dateIndex)) {
       rowErrors.push({ line, code: 'unclosedQuote', value: String(lastLine) });
     } else if (isDateHeader(cells[dateIndex] ?? '')) {
       const isRepeatedHeader = cells.every((cell, column) => cell.trim() === headers[column]);
@@ -67,6 +74,21 @@ function readBody(allRows: TableRow[], headers: string[]): Pick<Table, 'rows' | 
     }
   }
   return { rows, rowErrors };
+}
+
+/** A later quote, as in `needle 5/16"`, closes an unclosed one without a syntax error. */
+function containsOtherRow(
+  { line, lastLine, cells }: TableRow,
+  delimiter: string,
+  dateIndex: number,
+): boolean {
+  if (line === lastLine) return false;
+  return cells
+    .flatMap((cell) => cell.split('\n').slice(1))
+    .map((text) => text.split(delimiter))
+    .some(
+      (parts) => parts.length >= cells.length && parseDateCell(parts[dateIndex] ?? '') !== null,
+    );
 }
 
 function isDateHeader(cell: string): boolean {
@@ -97,6 +119,14 @@ function reportOtherTable(rows: readonly TableRow[]): RowError[] {
 function appendUnit(header: string, unitText: string): string {
   const isNeeded = findUnitRole(unitText) !== null && !splitWords(header).some(findUnitRole);
   return isNeeded ? `${header} ${unitText.trim()}` : header;
+}
+
+function findTableWeightUnit(
+  headers: readonly string[],
+  rowsAbove: readonly TableRow[],
+): WeightUnit | null {
+  if (OPENSCALE_2_HEADERS.every((header) => headers.includes(header))) return 'kg';
+  return rowsAbove.map(findDeclaredWeightUnit).find((unit) => unit !== null) ?? null;
 }
 
 function findDeclaredWeightUnit({ cells }: TableRow): WeightUnit | null {

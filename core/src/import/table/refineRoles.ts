@@ -1,18 +1,27 @@
 import { ratingSchema } from '../../records';
 import { parseCompoundCell } from '../cells/compoundCell';
 import { parseDateCell } from '../cells/dateCell';
+import type { HeaderCell } from '../cells/headerCell';
 import { parseQuantityCell } from '../cells/quantityCell';
 import { parseSiteCell } from '../cells/siteCell';
 import { splitByDose } from '../cells/text';
 import type { ImportColumn } from '../types';
 import { findTakenStatus } from '../vocabulary/flags';
 import type { ColumnRole } from '../vocabulary/headers';
-import { findWeightUnit } from '../vocabulary/units';
+import { findDoseUnit, findWeightUnit } from '../vocabulary/units';
+
+const MERIDIEM_PATTERN = /^[ap]\.?\s?m\.?$/i;
 
 /** Resolves headers that have several meanings, such as "Day", "Shot" and "Units". */
-export function refineRoleByValues(role: ColumnRole, examples: readonly string[]): ColumnRole {
+export function refineRoleByValues(
+  { role, unitText }: HeaderCell,
+  examples: readonly string[],
+): ColumnRole {
   switch (role) {
+    case 'ignored':
+      return examples.every((text) => MERIDIEM_PATTERN.test(text)) ? 'meridiem' : role;
     case 'compound':
+      if (examples.every((text) => isDoseAmount(text, unitText))) return 'amount';
       if (examples.every(findTakenStatus)) return 'taken';
       if (examples.every((text) => parseSiteCell(text).site !== 'other')) return 'site';
       return examples.every(isBareNumber) ? 'ignored' : role;
@@ -31,7 +40,7 @@ export function refineRoleByValues(role: ColumnRole, examples: readonly string[]
   }
 }
 
-/** Without a compound header, a column that consists of catalog names is the compound column. */
+/** Without a compound header, a column that contains a catalog name is the compound column. */
 export function assignCompoundColumn<Item extends ImportColumn>(
   columns: readonly Item[],
 ): readonly Item[] {
@@ -39,7 +48,7 @@ export function assignCompoundColumn<Item extends ImportColumn>(
   return columns.map((column) => {
     const isCompoundColumn =
       (column.role === 'ignored' || column.role === 'amount') &&
-      column.examples.flatMap(splitByDose).every((text) => parseCompoundCell(text)?.compoundId);
+      column.examples.flatMap(splitByDose).some((text) => parseCompoundCell(text)?.compoundId);
     return isCompoundColumn ? { ...column, role: 'compound' } : column;
   });
 }
@@ -54,11 +63,11 @@ export function refineRoleByTable(
       return !hasDates(column) && otherColumns.some(isDateColumn) ? 'ignored' : 'date';
     case 'time':
       return hasDates(column) && !otherColumns.some(isDateColumn) ? 'date' : 'time';
+    case 'meridiem':
+      return otherColumns.some(({ role }) => role === 'time') ? 'meridiem' : 'ignored';
     case 'compoundAmount':
-      // Beside a dose column, a column named after a compound holds its estimated level.
-      return otherColumns.some(({ role }) => role === 'compound' || role === 'amount')
-        ? 'ignored'
-        : 'compoundAmount';
+      // Beside a compound column, a column named after a compound holds its estimated level.
+      return otherColumns.some(({ role }) => role === 'compound') ? 'ignored' : 'compoundAmount';
     default:
       return column.role;
   }
@@ -74,4 +83,9 @@ function hasDates({ examples }: ImportColumn): boolean {
 
 function isBareNumber(text: string): boolean {
   return parseQuantityCell(text)?.unitText === '';
+}
+
+function isDoseAmount(text: string, headerUnitText: string): boolean {
+  const quantity = parseQuantityCell(text);
+  return quantity !== null && findDoseUnit(quantity.unitText || headerUnitText) !== null;
 }

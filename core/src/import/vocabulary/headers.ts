@@ -4,6 +4,8 @@ export const COLUMN_ROLES = [
   'ignored',
   'date',
   'time',
+  // AM or PM, for the time column.
+  'meridiem',
   'compound',
   'amount',
   // The header names a compound, and the cells hold its amounts.
@@ -32,8 +34,9 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export const findHeaderRole = createSynonymLookup<ColumnRole>({
   date: `date, day, date time, date and time, timestamp, when, taken at, measured at, date taken,
     injection date, shot date, jab date, dose date, date of injection, measurement date,
-    time of measurement, fecha, día, fecha y hora, data, data e hora, Datum, Tag, Zeitpunkt,
-    Datum und Uhrzeit, Datum Uhrzeit, jour, date et heure, giorno, data e ora`,
+    actual date, weight date, weigh date, weigh-in date, marca temporal, carimbo de data/hora,
+    Zeitstempel, horodateur, time of measurement, fecha, día, fecha y hora, data, data e hora,
+    Datum, Tag, Zeitpunkt, Datum und Uhrzeit, Datum Uhrzeit, jour, date et heure, giorno, data e ora`,
   time: `time, time of day, time taken, injection time, shot time, jab time, dose time, hora,
     horário, Zeit, Uhrzeit, heure, ora, orario`,
   compound: `compound, compound name, medication, medication name, medicine, med, meds, drug,
@@ -41,8 +44,9 @@ export const findHeaderRole = createSynonymLookup<ColumnRole>({
     compuesto, péptido, fármaco, inyección, medicação, remédio, composto, peptídeo, injeção,
     aplicação, Medikament, Wirkstoff, Präparat, Substanz, Peptid, Spritze, Injektion, médicament,
     produit, composé, molécule, piqûre, medicinale, iniezione`,
-  amount: `dose, dosage, amount, dose amount, amount taken, quantity, dosis, cantidad, dosagem,
-    quantidade, Dosierung, Menge, quantité, dosaggio, quantità`,
+  amount: `dose, dosage, amount, dose amount, amount taken, dose taken, actual dose, quantity,
+    volume, drawn, units drawn, syringe units, dosis, cantidad, volumen, dosagem, quantidade,
+    Dosierung, Menge, quantité, dosaggio, quantità`,
   doseUnit: `unit, units, dose unit, dosage unit, amount unit, unidad, unidades, unidade, Einheit,
     Einheiten, unité, unités, unità`,
   equivalentMg: 'equivalent',

@@ -2,7 +2,11 @@ import { createDeletion, createUpsert } from '@halflight/core/records';
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { buildCompleteDiary } from '@halflight/dev/testing/exportBuilders';
 import { createTestStore } from '@halflight/dev/testing/localStore';
-import { buildDoseLog, buildWeightEntry } from '@halflight/dev/testing/recordBuilders';
+import {
+  buildCompound,
+  buildDoseLog,
+  buildWeightEntry,
+} from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { commitImport, undoImport } from '../importRepository';
 import type { LocalStore } from '../localStore';
@@ -128,6 +132,36 @@ describe('restoring a backup', () => {
       writes: [],
       duplicateWrites: [{ entity: 'doseLog' }, { entity: 'weightEntry' }],
     });
+  });
+
+  it('treats a deleted dose that was entered again as a duplicate', async () => {
+    const store = await createStoreWith({ doseLog: [log] });
+    const backup = exportJson(store);
+    writeRecords(
+      store,
+      [createDeletion('doseLog', log.id), createUpsert('doseLog', buildDoseLog())],
+      NOW,
+    );
+
+    expect(planText(store, backup)).toMatchObject({
+      deletedRecordWrites: [],
+      duplicateWrites: [{ id: log.id, data: { isExtra: true } }],
+    });
+  });
+
+  it('treats a dose of an own compound that was created again as a duplicate', async () => {
+    function createStoreWithOwnCompound(): Promise<LocalStore> {
+      const compound = buildCompound({ name: 'Glow blend' });
+      return createStoreWith({
+        compound: [compound],
+        doseLog: [buildDoseLog({ compoundId: compound.id })],
+      });
+    }
+    const backup = exportJson(await createStoreWithOwnCompound());
+
+    const plan = planText(await createStoreWithOwnCompound(), backup);
+
+    expect(plan.duplicateWrites).toMatchObject([{ entity: 'doseLog' }]);
   });
 
   it('adds nothing to the diary that it was made from', async () => {

@@ -123,6 +123,7 @@ export const dataImport = {
     ignored: 'Not imported',
     date: 'Date',
     time: 'Time',
+    meridiem: 'AM or PM',
     compound: 'Compound',
     amount: 'Amount',
     compoundAmount: 'Amount of this compound',
