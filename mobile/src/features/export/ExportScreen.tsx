@@ -5,9 +5,8 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { countRecordsByEntity } from '../../db/exportRepository';
-import { Banner, Button, ListCard, RadioRow, SectionHeader, StackScreen } from '../../design';
+import { Banner, Button, ListCard, RadioList, SectionHeader, StackScreen } from '../../design';
 import { useDatabaseQuery, useDeviceValueQuery, useRuntime } from '../../runtime';
 import { LOCK_ON } from '../lock/lockController';
 import { CACHED_ENTITLEMENT } from '../paywall/useEntitlement';
@@ -30,6 +29,11 @@ export function ExportScreen(): ReactNode {
   const { isBusy, runTask } = useBlockingTask();
   const [format, setFormat] = useState<ExportFormat>('json');
   const [hasFailed, setHasFailed] = useState(false);
+  const formatOptions = EXPORT_FORMATS.map((value) => ({
+    value,
+    label: t(`${value}.title`),
+    description: t(`${value}.description`),
+  }));
 
   async function shareExport(): Promise<void> {
     const { user } = session.state.getState();
@@ -69,19 +73,14 @@ export function ExportScreen(): ReactNode {
       />
 
       <SectionHeader title={t('format')} />
-      <View role="radiogroup" aria-label={t('format')}>
-        <ListCard>
-          {EXPORT_FORMATS.map((option) => (
-            <RadioRow
-              key={option}
-              title={t(`${option}.title`)}
-              description={t(`${option}.description`)}
-              isSelected={option === format}
-              onSelect={() => setFormat(option)}
-            />
-          ))}
-        </ListCard>
-      </View>
+      <ListCard>
+        <RadioList
+          label={t('format')}
+          options={formatOptions}
+          value={format}
+          onChange={setFormat}
+        />
+      </ListCard>
       <Banner tone="accent" icon={LockOpen} message={t('privacy')} />
     </StackScreen>
   );

@@ -9,10 +9,10 @@ import {
   EqualColumns,
   radii,
   Row,
+  RowContent,
   spacing,
   Text,
 } from '../../design';
-import { RowContent } from '../../design/components/ListRow';
 import { useFormatters } from '../../runtime';
 
 const PRIMARY_ENTITIES = ['doseLog', 'weightEntry', 'checkIn'] as const;

@@ -2,7 +2,7 @@ import type { DoseUnit, WeightUnit } from '@halflight/core/units';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, DividedList, PickerField, RadioRow, Row, type Option } from '../../design';
+import { Chip, PickerField, Row } from '../../design';
 import { useFormatters } from '../../runtime';
 import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 
@@ -10,26 +10,6 @@ import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 interface ControlProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
-}
-
-export function RadioAnswer<Value>({
-  options,
-  value,
-  onChange,
-}: ControlProps<Value> & { options: readonly Option<Value>[] }): ReactNode {
-  return (
-    <DividedList>
-      {options.map((option, index) => (
-        <RadioRow
-          key={index}
-          title={option.label}
-          description={option.description}
-          isSelected={option.value === value}
-          onSelect={() => onChange(option.value)}
-        />
-      ))}
-    </DividedList>
-  );
 }
 
 export function UnitAnswer<Unit extends DoseUnit | WeightUnit>({

@@ -2,9 +2,9 @@ import type { ImportAnswers, ImportQuestion } from '@halflight/core/import';
 import { DOSE_UNITS, WEIGHT_UNITS } from '@halflight/core/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, FieldError, Text } from '../../design';
+import { Card, Column, FieldError, RadioList, Text } from '../../design';
 import { useFormatters } from '../../runtime';
-import { CompoundAnswer, RadioAnswer, UnitAnswer } from './AnswerControls';
+import { CompoundAnswer, UnitAnswer } from './AnswerControls';
 
 interface AnswerProps {
   question: ImportQuestion;
@@ -33,7 +33,7 @@ export function MappingQuestion({
           </Text>
         )}
       </Column>
-      <Answer {...answerProps} />
+      <Answer title={title} {...answerProps} />
       <FieldError message={hasError ? error : undefined} />
     </Card>
   );
@@ -72,7 +72,12 @@ function useQuestionText(question: ImportQuestion): { title: string; description
   }
 }
 
-function Answer({ question, answers, onAnswer }: AnswerProps): ReactNode {
+function Answer({
+  question,
+  answers,
+  onAnswer,
+  title,
+}: AnswerProps & { title: string }): ReactNode {
   const { t } = useTranslation('dataImport');
   const { formatDate, formatNumber } = useFormatters();
   switch (question.kind) {
@@ -87,9 +92,10 @@ function Answer({ question, answers, onAnswer }: AnswerProps): ReactNode {
           : { value: order, label: orderName };
       });
       return (
-        <RadioAnswer
+        <RadioList
+          label={title}
           options={options}
-          value={answers.dateOrder}
+          value={answers.dateOrder ?? null}
           onChange={(dateOrder) => onAnswer({ dateOrder })}
         />
       );
@@ -103,9 +109,10 @@ function Answer({ question, answers, onAnswer }: AnswerProps): ReactNode {
           : t('questions.decimalSeparator.thousands'),
       }));
       return (
-        <RadioAnswer
+        <RadioList
+          label={title}
           options={options}
-          value={answers.decimalSeparator}
+          value={answers.decimalSeparator ?? null}
           onChange={(decimalSeparator) => onAnswer({ decimalSeparator })}
         />
       );
@@ -141,9 +148,10 @@ function Answer({ question, answers, onAnswer }: AnswerProps): ReactNode {
         { value: false, label: t('questions.blankStatus.untaken') },
       ];
       return (
-        <RadioAnswer
+        <RadioList
+          label={title}
           options={options}
-          value={answers.isBlankStatusTaken}
+          value={answers.isBlankStatusTaken ?? null}
           onChange={(isBlankStatusTaken) => onAnswer({ isBlankStatusTaken })}
         />
       );

@@ -1,6 +1,7 @@
 import { buildCompleteDiary } from '@halflight/dev/testing/exportBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { advanceTime, pressButton, pressControl } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { fireEvent, screen } from '@testing-library/react-native';
 import JSZip from 'jszip';
 
@@ -48,6 +49,12 @@ describe('Export', () => {
     await advanceTime();
 
     expect(services.fileSystem.sharedFiles).toHaveLength(1);
+  });
+
+  it('warns that the file may be incomplete during the first pull', async () => {
+    await renderApp({ url: '/export', prepare: suspendFirstPull });
+
+    expect(screen.getByText(/the file may be incomplete/)).toBeOnTheScreen();
   });
 
   it('reports a file that cannot be written', async () => {

@@ -10,6 +10,7 @@ import {
   pressControl,
   runAction,
 } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { TEST_CLOCK } from '@halflight/dev/testing/testClock';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { writeRecords } from '../../../db/writeRecords';
@@ -61,15 +62,24 @@ describe('the mapping step', () => {
     expect(screen.getByText('Choose an answer to continue.')).toBeOnTheScreen();
   });
 
-  it('reads the file with the answers, and keeps them when the user goes back', async () => {
+  async function answerWeightQuestions(): Promise<void> {
     await pickText(AMBIGUOUS_WEIGHT);
     await pressControl('radio', 'Mar 2, 2026');
     await pressControl('radio', 'lb');
-
     await pressButton('Continue');
+  }
+
+  it('reads the file with the answers', async () => {
+    await answerWeightQuestions();
+
     expect(screen.getByText('200 lb')).toBeOnTheScreen();
+  });
+
+  it('keeps the answers when the user goes back', async () => {
+    await answerWeightQuestions();
 
     await pressButton('Back');
+
     expect(screen.getByRole('radio', { name: 'Mar 2, 2026' })).toBeChecked();
   });
 
@@ -88,8 +98,8 @@ describe('the mapping step', () => {
 });
 
 describe('the preview', () => {
-  it('describes the file and stores nothing', async () => {
-    const { listRecords } = await pickText(
+  it('describes the file', async () => {
+    await pickText(
       'Date,Shot,Pain\n2027-01-04,Ozempic 0.25 mg,1\n2027-01-11,Ozempic 0.5 mg,0\n2027-01-18,Ozempic,2',
     );
 
@@ -104,6 +114,11 @@ describe('the preview', () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('stores nothing', async () => {
+    const { listRecords } = await pickText(ONE_DOSE);
+
     expect(listRecords('doseLog')).toEqual([]);
   });
 
@@ -147,6 +162,15 @@ describe('the preview', () => {
     await pressButton(CONFIRM_LABEL);
 
     expect(listRecords('doseLog')).toHaveLength(1);
+  });
+
+  it('warns that duplicates may be missed during the first pull', async () => {
+    const { services } = await renderApp({ url: '/import', prepare: suspendFirstPull });
+    services.fileSystem.setPickedFile({ fileName: 'history.csv', text: ONE_DOSE });
+
+    await pressButton('Choose a file');
+
+    expect(screen.getByText(/some duplicates may be missed/)).toBeOnTheScreen();
   });
 
   it('warns when a backup adds a second protocol for a compound', async () => {
