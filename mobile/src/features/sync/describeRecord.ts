@@ -34,14 +34,14 @@ const SETTING_ROUTES: Record<SettingKey, string> = {
   weightUnit: '/settings',
   locale: '/settings',
   analyticsOn: '/settings',
-  heightCm: '/weights',
-  goalWeightKg: '/weights',
+  heightCm: '/height-and-goal',
+  goalWeightKg: '/height-and-goal',
   reminderDetailsOn: '/reminders',
   reminderFollowUpOn: '/reminders',
-  coachConsentedAt: '/coach',
-  coachWindowDays: '/coach',
-  coachNotesOn: '/coach',
-  coachContextChangedAt: '/coach',
+  coachConsentedAt: '/settings',
+  coachWindowDays: '/coach-context',
+  coachNotesOn: '/coach-context',
+  coachContextChangedAt: '/coach-context',
 };
 
 const RECORD_DESCRIBERS: { [E in Entity]: RecordDescriber<E> } = {
@@ -85,7 +85,7 @@ const RECORD_DESCRIBERS: { [E in Entity]: RecordDescriber<E> } = {
   }),
   checkIn: ({ date }, { formatDay }) => ({
     detail: formatDay(date),
-    openEditor: () => router.dismissTo(`/check-in?date=${date}`),
+    openEditor: () => router.push(`/check-ins/${date}`),
   }),
   workout: (workout, { getWorkoutTypeLabel, formatDayAndTime }) => ({
     name: getWorkoutTypeLabel(workout.type),

@@ -1,9 +1,11 @@
 import type { Change } from '@halflight/core/records';
 import { convertToLocalDateTime } from '@halflight/core/time';
 import { useTranslation } from 'react-i18next';
-import { readPlanRecords, SCHEDULE_TABLE_NAMES } from '../../db/scheduleRepository';
-import { useDatabaseQuery, useFormatters, useRegionalSettings } from '../../runtime';
+import { readPlanRecords } from '../../db/scheduleRepository';
+import { useFormatters, useRegionalSettings } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
+import { useScheduleQuery } from '../schedule/scheduleQueries';
+import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useWorkoutTypeLabel } from '../workouts/useWorkoutTypeLabel';
 import { describeRecord } from './describeRecord';
 
@@ -20,25 +22,17 @@ export function useChangeDescription({ entity, id, updatedAt, data }: Change): C
   const { timeZone } = useRegionalSettings();
   const { getCompound } = useCompounds();
   const getWorkoutTypeLabel = useWorkoutTypeLabel();
-  const plan = useDatabaseQuery({
-    queryKey: ['planRecords'],
-    tableNames: SCHEDULE_TABLE_NAMES,
-    read: readPlanRecords,
-  });
+  const plan = useScheduleQuery(['planRecords'], readPlanRecords);
   const entityLabel = t(`entities.${entity}`);
 
   if (data === null) {
     const deletionTime = formatters.formatDayAndTime(convertToLocalDateTime(updatedAt, timeZone));
-    return { name: entityLabel, details: joinDetails([t('failed.deleted'), deletionTime]) };
+    return { name: entityLabel, details: joinLabels([t('failed.deleted'), deletionTime]) };
   }
 
   const context = { ...formatters, t, plan, timeZone, getCompound, getWorkoutTypeLabel };
-  const { name, detail, openEditor } = describeRecord(entity, { id, ...data }, context);
+  const { name, detail = '', openEditor } = describeRecord(entity, { id, ...data }, context);
   return name === undefined
-    ? { name: entityLabel, details: joinDetails([detail]), openEditor }
-    : { name, details: joinDetails([entityLabel, detail]), openEditor };
-}
-
-function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+    ? { name: entityLabel, details: detail, openEditor }
+    : { name, details: joinLabels([entityLabel, detail]), openEditor };
 }

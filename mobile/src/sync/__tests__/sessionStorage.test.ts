@@ -2,9 +2,10 @@ import { PULL_ROUTE } from '@halflight/dev/testing/interceptedTransport';
 import { createTestStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
 import type { TestDevice } from '@halflight/dev/testing/testDevice';
+import { TEST_SESSION } from '@halflight/dev/testing/testServices';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createAccountClient } from '../accountClient';
-import { createStubbedDevice, SIGN_IN_RESPONSE } from './stubbedDevice';
+import { createStubbedDevice } from './stubbedDevice';
 
 const KEYCHAIN_ERROR = new Error('The keychain is locked');
 
@@ -22,7 +23,7 @@ describe('at launch', () => {
   it('restores the session without a request', async () => {
     const { session, httpTransport } = await device.restartApp();
 
-    expect(session.state.getState()).toEqual({ status: 'signedIn', user: SIGN_IN_RESPONSE.user });
+    expect(session.state.getState()).toEqual({ status: 'signedIn', user: TEST_SESSION.user });
     expect(httpTransport.listRequests(PULL_ROUTE)).toEqual([]);
   });
 
