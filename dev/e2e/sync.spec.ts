@@ -1,3 +1,4 @@
+import { sessions } from '@halflight/server/db/tables';
 import { test as baseTest, expect } from '../testing/browser/fixtures';
 import { logUnscheduledDose } from '../testing/browser/logUnscheduledDose';
 import { PreviewApp } from '../testing/browser/PreviewApp';
@@ -10,6 +11,14 @@ const test = baseTest.extend<{ secondApp: PreviewApp }>({
     await context.close();
   },
 });
+
+async function signInAndPull(app: PreviewApp): Promise<void> {
+  await app.launch();
+  const pullResponse = app.page.waitForResponse('**/sync/pull');
+  await app.signIn();
+  await pullResponse;
+  await app.page.getByRole('heading', { name: 'Today' }).waitFor();
+}
 
 async function resumeApp({ page }: PreviewApp): Promise<void> {
   await page.evaluate(() => {
@@ -24,7 +33,8 @@ test('acceptance check 8: a dose logged offline reaches a second device', async 
   context,
 }) => {
   await app.open();
-  await secondApp.open({ path: '/history' });
+  await signInAndPull(secondApp);
+  await secondApp.navigateTo('/history');
   await context.setOffline(true);
   await logUnscheduledDose(app, '0.25');
   await expect(secondApp.page.getByText('No doses logged')).toBeVisible();
@@ -39,7 +49,7 @@ test('acceptance check 8: a dose logged offline reaches a second device', async 
 
 test('deleting the account signs out a second device', async ({ app, secondApp }) => {
   await app.open({ records: buildPlan(), path: '/delete-account' });
-  await secondApp.open();
+  await signInAndPull(secondApp);
 
   await app.enterText('Type DELETE to confirm', 'DELETE');
   await app.pressButton('Delete my account');
@@ -47,4 +57,14 @@ test('deleting the account signs out a second device', async ({ app, secondApp }
   await resumeApp(secondApp);
 
   await expect(secondApp.page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+});
+
+test('an expired session is not mistaken for a deleted account', async ({ app, server }) => {
+  await app.open({ path: '/delete-account' });
+  await app.enterText('Type DELETE to confirm', 'DELETE');
+  await server.app.database.delete(sessions);
+
+  await app.pressButton('Delete my account');
+
+  await expect(app.page.getByText(/Your account was not deleted/)).toBeVisible();
 });

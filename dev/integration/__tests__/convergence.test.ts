@@ -10,7 +10,7 @@ import { MS_PER_DAY } from '@halflight/core/time';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import * as z from 'zod';
-import { buildCheckIn, buildDoseLog } from '../../testing/recordBuilders';
+import { buildCheckIn, buildDoseLog, buildSupply } from '../../testing/recordBuilders';
 import type { TestServer } from '../../testing/server';
 import { createSignedInDevice } from '../../testing/signInDevice';
 import { createDeviceDriver } from './deviceDriver';
@@ -40,11 +40,18 @@ type Operation = { deviceIndex: number } & (
 const ratingArbitrary = fc.integer({ min: 1, max: 5 });
 const upsertArbitrary: fc.Arbitrary<RecordWrite> = fc.oneof(
   fc
-    .record({ id: fc.constantFrom('log-a', 'log-b'), amount: fc.integer({ min: 1, max: 1000 }) })
+    .record({
+      id: fc.constantFrom('log-a', 'log-b'),
+      amount: fc.integer({ min: 1, max: 1000 }),
+      supplyId: fc.constantFrom(null, 'supply'),
+    })
     .map((fields) => createUpsert('doseLog', buildDoseLog(fields))),
   fc
     .record({ mood: ratingArbitrary, energy: ratingArbitrary })
     .map((fields) => createUpsert('checkIn', buildCheckIn(fields))),
+  fc
+    .record({ id: fc.constant('supply'), totalAmount: fc.integer({ min: 1, max: 10 }) })
+    .map((fields) => createUpsert('supply', buildSupply(fields))),
   fc.integer({ min: 100, max: 250 }).map((heightCm) => createSettingWrite('heightCm', heightCm)),
 );
 const deletionArbitrary = upsertArbitrary.map(({ entity, id }) => createDeletion(entity, id));

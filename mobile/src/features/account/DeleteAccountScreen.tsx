@@ -30,6 +30,11 @@ export function DeleteAccountScreen(): ReactNode {
   const deletion = useMutation({
     mutationFn: session.deleteAccount,
     onSuccess: () => showToast({ message: t('deletion.done') }),
+    onError() {
+      // An expired session closes this screen, which would otherwise look like a success.
+      const isExpired = session.state.getState().status === 'expired';
+      if (isExpired) showToast({ message: t('deletion.sessionExpired') });
+    },
   });
   const isConfirmed = confirmationText.trim() === CONFIRMATION_WORD;
   const hasFieldError = submitCount > 0 && !isConfirmed;

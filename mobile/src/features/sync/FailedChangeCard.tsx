@@ -1,7 +1,17 @@
 import type { Change } from '@halflight/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconTile, Row, Text, useConfirmation } from '../../design';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useConfirmation,
+  type Action,
+} from '../../design';
 import { useAttemptWrite, useRuntime } from '../../runtime';
 import { discardFailedChange, retryFailedChange } from '../../sync/failedChanges';
 import { ENTITY_ICONS } from './entityIcons';
@@ -37,24 +47,19 @@ export function FailedChangeCard({ change }: { change: Change }): ReactNode {
       </Row>
       <Row wrap gap="sm">
         {openEditor && (
-          <Button
-            variant="tinted"
-            size="small"
+          <ChangeActionButton
             label={t('common:edit')}
             accessibilityLabel={t('failed.editLabel', { name })}
             onPress={openEditor}
           />
         )}
-        <Button
-          variant="tinted"
-          size="small"
+        <ChangeActionButton
           label={t('failed.retry')}
           accessibilityLabel={t('failed.retryLabel', { name })}
           onPress={() => attemptWrite(() => retryFailedChange(store, change))}
         />
-        <Button
-          variant="destructive"
-          size="small"
+        <ChangeActionButton
+          isDestructive
           label={t('failed.discard')}
           accessibilityLabel={t('failed.discardLabel', { name })}
           onPress={() => void confirmAndDiscard()}
@@ -63,3 +68,17 @@ export function FailedChangeCard({ change }: { change: Change }): ReactNode {
     </Card>
   );
 }
+
+/** Grows to fill its row, and wraps to the next row when the labels do not fit. */
+function ChangeActionButton({
+  isDestructive,
+  ...action
+}: Action & { isDestructive?: boolean }): ReactNode {
+  return (
+    <Column style={styles.action}>
+      <Button {...action} size="small" variant={isDestructive ? 'destructive' : 'tinted'} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

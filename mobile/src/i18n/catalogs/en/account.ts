@@ -23,14 +23,15 @@ export const account = {
       'Your protocols, doses and all other entries are erased from your account and from this phone. Your other devices erase theirs when they next sync.',
     exportTitle: 'Export a copy first',
     exportDescription: 'All your records, as CSV or JSON',
-    subscriptionTitle: 'A subscription continues',
+    subscriptionTitle: 'If you have a subscription',
     subscriptionMessage:
-      'Deleting your account does not cancel Halflight Pro. If you subscribe, cancel it in the store where you bought it.',
+      'Deleting your account does not cancel Halflight Pro. It continues until you cancel it in the store where you bought it.',
     fieldLabel: 'Type {{word}} to confirm',
     fieldError: 'Type {{word}} in capital letters.',
     submit: 'Delete my account',
     failureTitle: 'The server did not confirm the deletion',
     failureMessage: 'Nothing was erased on this phone. Check your connection and try again.',
+    sessionExpired: 'Your account was not deleted. Sign in and try again.',
     done: 'Your account was deleted',
   },
 } as const;
