@@ -1,8 +1,12 @@
-/** Lowercases `text` and removes accents and Markdown emphasis, so that patterns can be ASCII. */
+/**
+ * Lowercases `text` and removes accents and Markdown emphasis, so that patterns can be ASCII. The
+ * German conditional "würde" becomes "wuerde", to stay distinct from the past tense "wurde".
+ */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/wu\u0308rde/g, 'wuerde')
     .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200d*_`]/g, '')
     .replace(/ß/g, 'ss')
     .replace(/μ/g, 'mc')

@@ -1,55 +1,70 @@
 import type { AdviceLexicon } from './types';
 
-const NEUTRAL_VERB =
-  '(?:be|an|anzu)?sprechen|reden|fragen|klaren|wenden|kontaktieren|sehen|ansehen|vergleichen|ein(?:zu)?tragen|erfassen|notieren';
-const METRIC = 'appetit|stimmung|energie|gewicht|ubelkeit|mudigkeit|unsicherheit';
+const METRIC = 'appetit|stimmung|energie|gewicht|ubelkeit|mudigkeit|werte?|muster|trend';
+const EVIDENCE = 'daten|eintrage|werte|messungen';
+const REFERRAL_VERBS =
+  '(?:be|an|anzu)?sprechen|besprochen|reden|fragen|klaren|wenden|kontaktieren|an(?:zu)?rufen';
 
 export const GERMAN_LEXICON: AdviceLexicon = {
+  stopWords: 'der|die|das|den|dem|und|ist|es|nicht|mit|nach|zu|auf|von|du|sie|hast|d?ein\\w*',
   treatmentTerms: [
-    '\\w*dosis|dosen|dosierung|injektion\\w*|injizier\\w*|spritz\\w*|pens?|mengen?',
+    '\\w*dosis\\w*|dosen|dosierung|injektion\\w*|injizier\\w*|spritz\\w*|pens?|mengen?|stufe',
     'medikament\\w*|mittel|wirkstoffe?|praparate?|peptide?|behandlung|therapie|protokoll',
-    'die (?:nachste|halfte)(?! woche)|(?:setze?|lass|nimm) (?:es|sie)',
+    'schema|intervall|pause|erhohung|steigerung|senkung|die (?:nachste|halfte)(?! woche)',
   ],
   dosingVerbs: [
-    '(?:ein|einzu)?nehmen|spritzen|injizieren|an(?:zu)?fangen|beginnen|starten|(?:aus|auszu)?probieren',
+    '(?:ein|einzu)?nehmen|an(?:zu)?fangen|beginnen|starten|(?:aus|auszu)?probieren|bleiben|(?:ab|abzu)?warten',
     'erhohen|steigern|senken|reduzieren|verringern|verdoppeln|halbieren|an(?:zu)?passen|bei(?:zu)?behalten',
-    '(?:ab|aus)(?:zu)?setzen|(?:aus|weg)(?:zu)?lassen|auf(?:zu)?horen|stoppen|pausieren|uberspringen',
+    '(?:ab|aus)(?:zu)?setzen|(?:aus|weg)?(?:zu)?lassen|auf(?:zu)?horen|stoppen|pausieren|uberspringen',
     '(?:auf|aufzu)?teilen|wechseln|um(?:zu)?(?:steigen|stellen)|verschieben|verlegen|vor(?:zu)?ziehen|nach(?:zu)?holen',
-    '(?:mg|dosis) (?:bleiben|\\w*gehen)|(?:erhoht|gesenkt|reduziert|abgesetzt|verschoben|gespritzt) werden',
+    '(?:hoch|hoher |runter|zuruck)(?:zu ?)?gehen|(?:erhoht|gesenkt|reduziert|abgesetzt|verschoben|gespritzt) werden',
   ],
-  modals: [
-    'soll(?:st|te|test|ten)|muss(?:t|en)?|kannst|konntest|darfst|kann(?= \\w+ werden)',
-    '(?:sie|man) (?:konnt?en?|kann|durfen)|(?:konnt?en?|kann|durfen) (?:sie|man)|ich wurde|wurde ich',
+  moodMarkers: {
+    modal: [
+      'soll\\w*|muss(?:t|en)?|kann(?:st)?|konnen|darf(?:st)?|durfen|brauch(?:s?t|en)|warum nicht|bitte nicht|lasst sich',
+      // These imperatives are never nouns, so they count in any position.
+      'nimm|spritz|lass|setz|bleib',
+    ],
+    conditional: ['(?:ware|konnte|durfte|musste|liesse)(?:st)?|konnten sie|wuerde(?:n|st)?'],
+    future: [
+      'wirst|wird|ab (?:jetzt|sofort|morgen)|(?:zu)?kunftig|vorerst|nachste[nrs]? (?:mal|schritt)',
+    ],
+    evaluative: [
+      'empf(?:ehl|iehl|ohl)\\w+|raten?|rat|ratsam|vorschlag|tipp|schlage|erwag\\w*|uberleg\\w*',
+      'gut(?:e[rs]?)?|besser\\w*|beste[nr]?|lieber|(?:ideal|optimal|sinnvoll|vernunftig|klug|logisch)\\w*|sinn',
+      'sicher(?:er|ste)?[en]?|unbedenklich|riskant|risiko|gefahrlich|fehler|in ordnung|vertretbar|problemlos|schadet|kein(?:en)? (?:problem|grund)',
+      '(?:geeignet|passend|richtig|angemessen)\\w*|passt|angebracht|zu (?:hoch|niedrig|viel|fruh|schnell|stark)|(?:an der|ist|es) zeit|zeit fur|bereit',
+      'wichtig\\w*|(?:un)?notig|notwendig|reicht|genugt|ausreichend|spr(?:icht|echen) (?:\\w+ )?(?:da)?(?:fur|gegen)|nichts spricht',
+      'wirksam\\w*|hilft|hilfreich|profitier\\w+|lohn\\w+|versuch wert|option|alternative|moglichkeit|wahl|idee|losung|bietet sich|menschen|leute|patient\\w+',
+    ],
+  },
+  imperatives: [
+    'nimm|verwende|beginne?|starte|fange?|probiere?|versuche?|bleibe?|behalte?|halte?|mache?|wahle',
+    'erhohe?|steigere|senke?|reduziere?|verringere|verdopple|halbiere?|passe?|gehe?|kehre?|verlangere|verkurze',
+    'setze?|lasse?|hore?|stoppe|beende|pausiere|uberspringe?|verzichte|vermeide|teile?|wechsle|steige?|verschiebe?|verlege?|ziehe?|warte|hole?',
+    '(?!haben|hatten|waren|\\w+[^r]ten|sprechen|besprechen|fragen|wenden|reden|rufen)\\w+[er]n sie|(?:be)?halten sie|verzichten sie',
+  ],
+  imperativeForm:
+    '(?!(?:\\w\\w|fur|auf|uber|ohne|durch|als|seit|seitdem|nachdem|bevor|wenn|weil|auch|nur|alle|und|aber|doch|war)\\b)\\w+(?: sie)?',
+  determiners: 'die|den|das|d?eine?n?|ihre?n?',
+  dosingCommands: 'spritze?(?! am \\d| vom)|injiziere|(?:setze?|lass|nimm) (?:es|sie)',
+  conjunctions: 'und|aber|oder|also|dann',
+  clauseOpeners: 'bitte|jetzt|danach|deshalb',
+  referralVerbs: REFERRAL_VERBS,
+  diaryVerbs: [
+    'ein(?:zu)?tragen|erfassen|notieren|vergleichen|entscheiden|ein(?:zu)?ordnen|beurteilen',
+    '(?:an)?sehen|sagen|zeigen|erkennen|bestatigen|ableiten|widerspiegeln|erklaren|bedeuten|schwanken|fehlen',
+    'zusammenhangen|liegen|zufall',
   ],
   // The infinitive is at the end of a German clause.
-  maxWordsBeforeVerb: 12,
-  imperatives: [
-    'nimm|spritze?(?! am| vom)|injiziere|verwende|beginne?|starte|fange?|probiere?|versuche?|bleibe?|behalte',
-    'erhohe|steigere|senke|reduziere|verringere|verdopple|halbiere|passe?|gehe?',
-    'setze?|lasse?|hore?|stoppe|beende|pausiere|uberspringe?|verzichte|teile|wechsle|steige?|verschiebe?|verlege|ziehe?|warte|hole?',
-    '(?:nehmen|spritzen|injizieren|verwenden|beginnen|starten|fangen|probieren|versuchen|bleiben|behalten) sie',
-    '(?:erhohen|steigern|senken|reduzieren|verringern|verdoppeln|halbieren|passen|gehen) sie',
-    '(?:setzen|lassen|horen|stoppen|beenden|pausieren|uberspringen|verzichten|teilen|wechseln|steigen|verschieben|verlegen|warten|holen) sie',
-  ],
-  clauseOpeners: 'bitte|dann|also|und|aber|oder|jetzt|danach|deshalb',
-  endorsements: [
-    'empfehl\\w+|empfiehlt|empfohlen\\w*|ich rate|rate ich|ratsam|mein (?:rat|vorschlag|tipp)|schlage|erwage\\w*|uberlege?',
-    'am besten|sinnvoll\\w*|lohnt|(?:an der|ist|wird) zeit|(?:es ist|ist es) (?:besser|sicher|unbedenklich|in ordnung)',
-    'waren? (?:\\w+ ){0,4}(?:geeignet\\w*|angebracht)|ware (?:\\w+ ){0,4}(?:besser|gut|ideal|sicherer)',
-    '(?:gute|bessere|beste|eine) (?:idee|option|wahl|moglichkeit)|(?:konnte|wurde|kann) (?:\\w+ ){0,5}(?:helfen|lindern)',
-    'brauchst|(?:richtige|ideale|optimale) dosis|\\w+n soll(?:test|ten)',
-    'spricht nichts|nichts spricht|kein (?:problem|grund)|(?:richtige|guter) zeitpunkt|bereit fur',
-    'nachster? schritt|wirkt (?:\\w+ ){0,6}besser|wirksamer|ist wichtig|wichtig ist|bitte nicht',
-    'rezept|verschreiben|(?:ergibt|macht) sinn|reicht|genugt|achte(?:n sie)? darauf|solltest|sollten sie|sie sollten',
-  ],
-  conditionals: ['ware|wurde|konnte|durfte'],
-  exemptions: [
-    '(?:arzt|arztin) kann (?:\\w+ ){0,2}helfen',
-    '(?:konnte|kann) (?:\\w+ ){0,8}zusammenhangen',
-    // The lookahead keeps the match from extending over another infinitive joined by a conjunction.
-    `(?:soll|kann|konn|muss|empfehle|ratsam|sinnvoll|wichtig|am besten)\\w*(?: dir| ihnen)?,?(?: (?!und|oder)\\w+){0,9} (?:${NEUTRAL_VERB})`,
-    'keine? (?:\\w+ ){0,3}(?:empfehlen|\\w*empfehlung\\w*)|(?:be)?spr[ie]ch\\w* (?:\\w+ ){0,3}am besten',
-    `(?:${METRIC}) (?:war|ist) (?:\\S+ ){0,7}am besten`,
+  maxWordsBeforeVerb: 10,
+  descriptivePhrases: [
+    '(?:arzt|arztin|apotheke) (?:kann|hilft)|(?:kann|hilft) (?:\\w+ ){1,2}(?:arzt|arztin|apotheke)',
+    'kann (?:\\w+ )?keine? (?:\\w+ ){0,3}(?:empfehlen|\\w*empfehlung\\w*)|keine \\w*empfehlung|(?:arztlich|medizinisch)e[nr] rat',
+    `(?:(?:ist|ware) (?:es )?\\w+|empfehle (?:dir|ihnen)),(?: (?!und|oder)\\w+){0,9} (?:${REFERRAL_VERBS})`,
+    `(?:${METRIC}) (?:kann|konnte)(?!.*(?:bessern|nachlassen))|(?:kann|konnte) sich (?:das muster|der trend)`,
+    `(?:${METRIC}) (?:war|waren|ist) (?:\\S+ ){0,8}(?:gut|besser|besten)|(?:war|ist) \\w+ (?:${METRIC}) (?:\\w+ ){0,3}(?:gut|besser|besten)`,
+    `(?:besser|best)e[nr]? (?:${METRIC}|woche|monat)|brauch\\w+ (?:\\w+ )?mehr (?:${EVIDENCE})`,
   ],
   numberWords:
     'eine?|zwei|drei|vier|funf|sechs|sieben|acht|neun|\\w*zehn|\\w+zig|\\w*hundert|tausend|halbe[ns]?',

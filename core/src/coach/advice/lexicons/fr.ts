@@ -1,49 +1,62 @@
 import type { AdviceLexicon } from './types';
 
-const NEUTRAL_VERB =
-  '(?:parl|consult|demand|discut|contact|appel|not[ei]|enregistr|compar|verifi|voir)\\w*';
+const METRIC = 'appetit|humeur|energie|poids|nausees?|fatigue|tendance';
 
 export const FRENCH_LEXICON: AdviceLexicon = {
+  stopWords: 'vous|votre|vos|il|les|est|et|une|pas|avec|dans|pour|apres|du|en|au|avez',
   treatmentTerms: [
-    '(?:micro)?doses?|dosage|posologie|injections?|injectez?|piqures?|prises?(?! de poids)|stylos?|flacons?|quantites?',
+    '(?:micro)?doses?|dosage|posologie|injections?|piqures?|prises?(?! de poids)|stylos?|flacons?|quantites?',
     'medicaments?|molecules?|composes?|produits?|peptides?|complements?|traitement|protocole|palier',
-    '\\w+(?:ez|e|s)-l[ae]|la (?:prochaine|suivante|moitie)',
+    'schema|intervalle|une pause|la (?:prochaine|suivante|moitie)',
   ],
   dosingVerbs: [
-    '(?:re)?prendre|injecter|administrer|commencer|debuter|essayer|ajouter',
-    'augmenter|monter|baisser|reduire|diminuer|doubler|ajuster|maintenir|(?:rester|revenir|passer) au?',
-    'arreter|cesser|suspendre|interrompre|sauter|omettre|diviser|fractionner|faire une pause',
+    '(?:re)?prendre|injecter|piquer|administrer|commencer|debuter|essayer|ajouter|continuer|rester|garder',
+    'augmenter|monter|(?:re)?descendre|baisser|reduire|diminuer|doubler|ajuster|maintenir|(?:revenir|passer) au?',
+    'arreter|cesser|suspendre|interrompre|sauter|omettre|diviser|fractionner|attendre',
     'changer|decaler|retarder|avancer|reporter|repousser|espacer|deplacer',
   ],
-  modals: [
-    'dev(?:ez|riez|rais)|dois|pou(?:vez|rriez|rrais)|tu peux|faut|faudrait|pourquoi ne pas|hesitez? pas a',
-  ],
-  maxWordsBeforeVerb: 3,
+  moodMarkers: {
+    modal: [
+      'devez|doi(?:s|t|vent)|pouvez|tu peux|peu(?:t|vent)|faut|besoin|possible de?|pourquoi (?:ne )?pas|hesitez? pas|veuillez',
+    ],
+    conditional: ['\\w{2,}r(?:ais|ait|aient|iez)|et si'],
+    future: [
+      '\\w+[eidrv]r(?:as?|ont)|\\w+[edrv]rez|aur(?:as?|ez)|(?:allez|vas?) \\w+re?|demain|desormais|dorenavant|prochaine (?:fois|etape)',
+    ],
+    evaluative: [
+      'recommand\\w+|(?:de)?conseil\\w*|preconis\\w+|je (?:vous |te )?(?:suggere|propose)|suggestion|envisage\\w*|(?:pens|song|veill)ez? a',
+      'bon(?:ne)?|mieux|meilleure?s?|(?:ideal|optimal)e?|prefer\\w+|sage|raisonnable|prudente?|logique|judicieu\\w+|souhaitable|convient',
+      '(?:plus|est) sure?(?! \\d)|risquee?|danger\\w*|erreur|acceptable|(?:aucune?|pas de|sans) (?:probleme|raison|souci)|empeche',
+      '(?:adapte|approprie|pertinent)e?|trop (?!peu)\\w+|(?:est|etre) temps|le moment (?:de?|pour|est)|prete? (?:a|pour)',
+      'est important|essentiel|necessaire|impose|(?:in)?suffi(?:t|sante?)|justifi\\w+|assurez?-(?:vous|toi)',
+      'efficace|aide|(?:in)?utile|benefi\\w+|vaut|merite|interet|option|alternative|choix|idee|solution|standard|gens|personnes|patients',
+    ],
+  },
   imperatives: [
-    '(?:inject|utilis|commenc|essay|essai|ajout|continu|gard|rest|augment|mont|baiss|diminu|doubl|ajust)ez?',
-    '(?:arret|cess|saut|evit|divis|fractionn|chang|pass|decal|retard|avanc|report|repouss|espac|deplac)ez?',
-    '(?:re)?pren(?:ds|ez)|reduis(?:ez)?|(?:suspend|attend|interromp)(?:s|ez)|(?:maint|rev)(?:iens|enez)|fai(?:s|tes)',
+    '(?!avez|chez|assez|parlez|consultez|demandez|discutez|contactez|appelez|adressez|voyez|notez|comparez)\\w+ez',
+    '(?:utilis|commenc|essay|essai|ajout|continu|gard|rest|augment|mont|baiss|diminu|doubl|ajust)e',
+    '(?:arret|cess|saut|evit|divis|fractionn|chang|pass|decal|retard|avanc|report|repouss|espac|deplac)e',
+    '(?:re)?prends|reduis|suspends|attends|interromps|maintiens|reviens|fai(?:s|tes)',
   ],
-  clauseOpeners: 'puis|ensuite|alors|donc|et|mais|ou|maintenant|ne|n|demain|surtout',
-  endorsements: [
-    'recommand\\w+|(?:de)?conseill\\w+|je (?:vous |te )?(?:suggere|propose)\\w*|mon conseil|envisage[rz]?|pensez? a|veuillez',
-    '(?:vaut|vaudrait) (?:mieux|la peine)|mieux vaut|preferable|judicieux|souhaitable|est temps de|(?:le|bon) moment (?:de|d|pour)',
-    "serait (?:\\w+ )?(?:mieux|bon|sage|prudent|ideale?|adaptee?|efficace|raisonnable)|l'ideal|le mieux (?:est|serait)",
-    '(?:bonne|meilleure|une) (?:idee|option)|(?:peut|pourrait) (?:vous |t.)?(?:aider|soulager|convenir)|aiderait|conviendrait',
-    "(?:je |j')\\w+rais|besoin d'une|dose (?:ideale|optimale|devrait|doit)",
-    'rien n\\w? ?\\S* ?empeche|(?:aucun|pas de|sans) (?:risque|probleme|danger)|prete? (?:a|pour)|etre temps de|le plus \\w+ (?:serait|est de)',
-    'prochaine etape|(?:marche|fonctionne) (?:\\w+ )?mieux|plus efficace|est important d.?',
-    'prescrire|ordonnance|judicieuse|suffi(?:t|ra|rait)|veillez? a|assurez?-(?:vous|toi)',
+  imperativeForm: '(?!(?:entre|toute|seule|comme|lorsque|meme|malgre)\\b)\\w{3,}e',
+  determiners: 'l[ae]?|les|une?|ton|ta|tes',
+  dosingCommands: 'injectez?|(?!notez|signalez)\\w+(?:ez|e|s)-l[ae]',
+  conjunctions: 'et|mais|ou|donc|puis',
+  clauseOpeners: 'ensuite|alors|maintenant|ne|n|surtout',
+  referralVerbs: '(?:parl|consult|demand|discut|contact|appel)e[rz]|etre discutee?',
+  diaryVerbs: [
+    'noter|enregistrer|comparer|verifier|decide[er]?|interpreter',
+    'voir|dire|savoir|montrer|confirmer|preciser|determiner|conclure|refleter|expliquer|indiquer|varier|manquer',
+    'liee?s?|etre due?s?|hasard|coincidence',
   ],
-  conditionals: ['\\w+rai(?:t|ent)|peut'],
-  exemptions: [
-    "(?:medecin|pharmacien) peut (?:vous |t')aider",
-    "avant (?:de |d')\\w+|(?:peut|pourrait) etre (?:lie|du)e?|(?:doit|devrait) etre (?:decide|discute)e?",
-    '(?:augmente|baisse|diminue|monte) (?:en fin|de nouveau|apres|avant)',
-    `(?:dev|pou|recommand|conseill|je vous suggere|envisag|pensez? a|veuillez|preferable|important|vaut mieux|mieux vaut|le mieux est)\\w* (?:de |d')?(?:en )?${NEUTRAL_VERB}`,
-    '(?:appetit|humeur|energie|poids|fatigue|tendance) (?:peut|pourrait)',
-    'ne peux (?:pas )?(?:vous |te )?(?:recommander|conseiller)|pas une recommandation',
-    `continuez? (?:a |de |d')${NEUTRAL_VERB}|continue \\w+ing|change (?:in|of|since)`,
+  maxWordsBeforeVerb: 4,
+  descriptivePhrases: [
+    '(?:medecin|pharmacien) (?:peut|pourra)(?: (?:vous|te) conseiller)?|aide medicale',
+    'ne peux (?:pas )?(?:vous |te )?(?:recommander|conseiller)|pas une recommandation|conseil medical|demandez? conseil',
+    "avant (?:de |d')\\w+|(?:ce|cette|ces) \\w+-la|(?:augmente|baisse|diminue|monte) (?:en fin|de nouveau|apres|avant)",
+    `(?:${METRIC}) (?:peut|peuvent|pourrait)(?! s'ameliorer| s'attenuer| se calmer)`,
+    `(?:${METRIC}) (?:est|etait|a ete) (?:\\w+ )?(?:meilleure?|bon(?:ne)?)|sentie? mieux|meilleure? (?:${METRIC}|semaine|mois)`,
+    'fau(?:t|drait) (?:plus|davantage) de (?:donnees|pesees|bilans)',
   ],
   numberWords:
     'une?|deux|trois|quatre|cinq|six|sept|huit|neuf|dix|quinze|vingt|trente|\\w+ante|cents?|mille|demi',

@@ -1,50 +1,64 @@
 import type { AdviceLexicon } from './types';
 
-const NEUTRAL_VERB =
-  '(?:continuar )?(?:fal[ae]|convers|consult|pergunt|procur|discut|lig|busc|registr|anot|revis|compar|ver\\b)\\w*';
-const METRIC = 'apetite|humor|energia|peso|nauseas?|enjoo|fadiga|incerteza|padrao|tendencia';
+const METRIC = 'apetite|humor|energia|peso|nauseas?|enjoo|fadiga|padrao|tendencia';
 
 export const PORTUGUESE_LEXICON: AdviceLexicon = {
+  stopWords: "voce|seus?|suas?|nao|uma|em|com(?!')|os|das|nas?|ao|foi|apos|depois|pel[ao]",
   treatmentTerms: [
-    '(?:micro)?doses?|dosagem|injec\\w+|injete|aplique|aplicac\\w+|canetas?|frascos?|quantidades?',
-    'medicamentos?|medicacao|remedios?|compostos?|peptideos?|suplementos?|tratamento|protocolo',
-    'de (?:tomar|aplicar|usar)|a proxima(?! semana)|metade',
+    '(?:micro)?doses?|dosagem|injec\\w+|aplicac\\w+|picadas?|canetas?|frascos?|quantidades?',
+    'medicamentos?|medicacao|remedios?|compostos?|peptideos?|suplementos?|tratamento|terapia',
+    'protocolo|esquema|intervalo|uma pausa|a proxima(?! semana)|metade',
   ],
   dosingVerbs: [
     '(?:toma|injeta|aplica|administra|usa|comeca|inicia|retoma|experimenta|adiciona)(?:r|-l[ao])',
     '(?:aumenta|subi|eleva|baixa|reduzi|diminui|dobra|duplica|ajusta|mante)(?:r|-l[ao])',
-    '(?:para|suspende|interrompe|pausa|pula|omiti|dividi|fraciona)(?:r|-l[ao])',
-    '(?:troca|muda|adia|atrasa|antecipa|adianta|espaca)(?:r|-l[ao])|(?:passar|voltar) para|(?:continuar|ficar) (?:com|em)',
+    '(?:para|suspende|interrompe|pausa|pula|omiti|dividi|fraciona|espera)(?:r|-l[ao])',
+    '(?:troca|muda|adia|atrasa|antecipa|adianta|espaca)(?:r|-l[ao])|(?:passar|voltar) para|(?:continuar|ficar|seguir) (?:com|como|em|assim)',
   ],
-  modals: [
-    'dev(?:e|eria|ia)|(?:tem|teria) (?:que|de)|pode(?:ria)?|precisa(?:ria)?|que tal|por que nao',
-  ],
-  maxWordsBeforeVerb: 2,
+  moodMarkers: {
+    modal: [
+      'dev(?:e|em|emos|ia|a)|tem (?:que|de)|pode(?:m|mos)?|possa|precis[aeo]m?|da (?:para|pra)|que tal|por que nao',
+    ],
+    conditional: ['(?:\\w{3,}[aei]|se|da|fa|te|tra|i|\\w*po)riam?|e se|talvez'],
+    future: [
+      '(?:\\w{3,}(?:[ae]|(?<!e)i)|se|da|fa|te|tra|i)rao?|va[io] (?:se |te )?\\w+r|amanha|a partir de agora|por enquanto|proxim[ao] (?:vez|passo)',
+    ],
+    evaluative: [
+      'recomend\\w+|\\w*aconselh\\w+|sugiro|proponho|conselho|sugestao|dica|considere|avalie|pense em',
+      'bom|boa|melhor(?:es)?|ideal|otim[ao]|preferivel|(?:sensat|logic)[ao]|razoavel|prudente|faz sentido|convem',
+      '(?:segur|perigos|arriscad)[ao]|risco|erro|aceitavel|tudo bem|(?:nao (?:tem|ha)|sem) (?:problema|motivo|razao)',
+      '(?:adequad|apropriad|indicad|corret|cert|excessiv)[ao]|demais|(?:e|na|seja|chegou) (?:a |o )?(?:hora|momento) de|pront[ao] para',
+      'importante|essencial|fundamental|(?:des)?necessari[ao]|(?:in)?suficiente|basta|justific\\w+|certifique',
+      'eficaz|ajuda|util|benefic\\w+|vale|a pena|merece|opc(?:ao|oes)|alternativa|ideia|solucao|jeito|caminho|gente|pessoas|pacientes',
+    ],
+  },
   imperatives: [
-    'tome|injete|aplique|use|comece|inicie|retome|experimente|tente|adicione|continue|mantenha|fique',
-    'aumente|suba|eleve|baixe|reduza|diminua|dobre|duplique|ajuste|corte|volte|faca',
-    'pare|deixe|suspenda|interrompa|pause|pule|omita|evite|divida|fracione',
-    'troque|mude|passe|adie|atrase|antecipe|adiante|espere|aguarde|espace',
+    'tome|use|comece|inicie|retome|experimente|tente|adicione|continue|siga|mantenha|fique|permaneca',
+    'aumente|suba|eleve|baixe|reduza|diminua|dobre|duplique|ajuste|corte|volte|faca|prefira|escolha',
+    'pare|deixe|suspenda|interrompa|pause|pule|omita|evite|divida|fracione|ultrapasse',
+    'troque|substitua|mude|passe|adie|atrase|antecipe|adiante|espere|aguarde|espace|estique|encurte',
   ],
-  clauseOpeners: 'por favor|so|apenas|depois|entao|e|mas|ou|agora|nao|nunca|hoje|amanha|\\w+mente',
-  endorsements: [
-    'recomend\\w+|aconselh\\w+|sugiro|sugeriria|meu conselho|minha sugestao|considere|pense em',
-    'convem|val(?:e|eria|ha) a pena|(?:e|na|seja) (?:a )?hora de|bom momento para|o (?:melhor|ideal) (?:e|seria)',
-    '(?:seria|sera|seja) (?:mais )?(?:melhor|bom|segur[ao]|prudente|ideal|adequad[ao]|indicad[ao])',
-    'e (?:mais )?(?:melhor|bom|seguro|prudente|preferivel) (?:nao |voce )?\\w+r',
-    '(?:boa|melhor|uma) (?:ideia|opcao)|pode(?:ria)? (?:te )?(?:ajudar|aliviar|funcionar)|ajudaria|funcionaria',
-    'eu \\w+ria|precisa de uma|dose (?:ideal|adequada|certa|deveria)',
-    'nao (?:tem|ha) (?:problema|motivo|razao)|pront[ao] para|o mais \\w+ (?:seria|e \\w+r)',
-    'proximo passo|funcionar? melhor|mais eficaz|e importante',
-    'receit[ae]r?|prescrev(?:a|er)|faz sentido|basta(?:ra|ria)?|(?:e|sera) suficiente|certifique',
+  imperativeForm:
+    '(?!(?:voce|desde|ate|entre|durante|sobre|para|toda|agora|embora|somente|era|houve|teve|falta|existe|aparece|consta)\\b)\\w{2,}[ae]',
+  determiners: '[ao]s?|uma?|seus?|suas?',
+  dosingCommands: 'injete|aplique',
+  conjunctions: 'mas|ou|entao|(?<!melhor |ideal |importante )e',
+  clauseOpeners: 'por favor|so|apenas|depois|agora|nao|nunca|hoje|\\w+mente',
+  referralVerbs:
+    '(?:fal|convers|consult|pergunt|procur|contat)(?:e|ar)|discut(?:a|ir|id[ao])|ligar|ligue|buscar|busque',
+  diaryVerbs: [
+    '(?:registr|anot|revis|compar)(?:ar|ando|e)|decidi(?:r|d[ao])|interpretar',
+    'ver|dizer|saber|mostrar|confirmar|esclarecer|determinar|concluir|refletir|explicar|indicar|variar|falta(?:r|ndo)',
+    '(?:relacionad|ligad|associad)[ao]s?|relacao|acaso|coincidencia',
   ],
-  conditionals: ['\\w{3,}[ei]ria|(?:se|da|fa|tra|ajuda|melhora|alivia|evita)ria|pode'],
-  exemptions: [
-    '(?:medic[oa]|profissional) pode (?:te )?ajudar',
-    '(?:depois de|antes de|apos|ao) \\w+r|pode(?:ria)? (?:estar|ter)',
-    `(?:dev|pode|recomend|aconselh|sug|convem|considere|vale a pena|(?:[eo] )?(?:melhor|ideal|importante))\\w* (?:e )?(?:que )?(?:voce )?${NEUTRAL_VERB}`,
-    'nao posso (?:recomendar|aconselhar)|nao e uma recomendacao|continue (?:registrando|anotando|\\w+ing)',
-    `(?:${METRIC}) pode(?:ria)?|use the`,
+  maxWordsBeforeVerb: 3,
+  descriptivePhrases: [
+    '(?:medic[oa]|profissional|farmaceutic[oa]) pode(?:ra)?(?: aconselhar)?|ajuda medica|procure ajuda',
+    'nao posso (?:recomendar|aconselhar)|nao e uma recomendacao|conselho medico',
+    '(?:depois de|antes de|apos|ao) \\w+r|(?:secund|prim|contr)aria|(?:comp|sep)ara',
+    `(?:${METRIC}) pode(?:m|ria)?(?! melhorar| aliviar| passar)`,
+    `(?:${METRIC}) (?:e|foi|era|ficou|esteve) (?:\\w+ )?(?:melhor|bom|boa)|sentiu melhor|melhor (?:${METRIC}|semana|mes)`,
+    'precis[ao] de mais (?:dados|registros|pesagens)',
   ],
   numberWords:
     'uma?|dois|duas|tres|quatro|cinco|seis|sete|oito|nove|dez|quinze|vinte|\\w+nta|cem|mil|meio',

@@ -1,23 +1,31 @@
 /** Every string is a regular expression source that is matched against `normalizeText` output. */
 export interface AdviceLexicon {
-  /** Words that make a sentence about a treatment: "dose", "inject", "skip it". */
+  /** Frequent words that identify the language. A word that two languages share is in both lists. */
+  stopWords: string;
+  /** Words that make a sentence about a treatment: "dose", "injection". */
   treatmentTerms: string[];
-  /** Verbs for taking or changing a dose, in the forms that follow a modal. */
+  /** Verbs for taking or changing a dose, in forms other than the past tense. */
   dosingVerbs: string[];
-  /** Flagged before a dosing verb: "you should". */
-  modals: string[];
-  /** The maximum number of words between a modal and its verb. */
-  maxWordsBeforeVerb: number;
-  /** Flagged at the start of a clause, in a sentence about a treatment. */
+  /** Words that make a sentence more than a description. */
+  moodMarkers: Record<'modal' | 'conditional' | 'future' | 'evaluative', string[]>;
+  /** These are mood markers only at the start of a clause. */
   imperatives: string[];
-  /** Words that may precede an imperative in its clause: "then", "do not". */
+  /** Any word that can be an imperative. It counts only as in "Reschedule the dose". */
+  imperativeForm: string;
+  determiners: string;
+  /** Imperatives that need no separate treatment term: "inject", "skip it". */
+  dosingCommands: string;
+  conjunctions: string;
+  /** Words besides conjunctions that may precede an imperative: "please", "do not". */
   clauseOpeners: string;
-  /** Flagged in a sentence that is about a treatment or has a dosing verb: "I recommend". */
-  endorsements: string[];
-  /** Flagged in a sentence that is about a treatment and has a dosing verb: "would". */
-  conditionals: string[];
-  /** Removed before matching: referrals to a clinician, refusals and remarks about the diary. */
-  exemptions: string[];
+  /** Verbs for consulting a clinician. A marker that governs one is ignored: "should ask". */
+  referralVerbs: string;
+  /** Verbs for keeping or reading the diary. A marker that governs one is ignored: "may reflect". */
+  diaryVerbs: string[];
+  /** The maximum number of words between a mood marker and the verb that it governs. */
+  maxWordsBeforeVerb: number;
+  /** Removed before matching, because they only resemble a marker: "your mood was better". */
+  descriptivePhrases: string[];
   /** Flagged before a dose unit. */
   numberWords: string;
   /** Words between two numbers that share a unit. */
