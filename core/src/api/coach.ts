@@ -5,7 +5,6 @@ import {
   doseLogSchema,
   idSchema,
   instantSchema,
-  LANGUAGES,
   localDateSchema,
   MAX_COACH_RECORD_COUNT,
   nameSchema,
@@ -21,6 +20,8 @@ import { WEIGHT_UNITS } from '../units';
 export const MAX_COACH_QUESTION_LENGTH = 2000;
 export const MAX_COACH_HISTORY_COUNT = 10;
 export const COACH_DAILY_QUOTA = 50;
+
+const LANGUAGE_TAG_PATTERN = /^[a-z]{1,8}(?:-[a-z\d]{1,8})*$/i;
 
 /** Returns the next UTC midnight. */
 export function getCoachQuotaResetAt(now: Instant): Instant {
@@ -44,7 +45,7 @@ export const COACH_ERROR_CODES = {
   timeout: 'coach_timeout',
 } as const;
 
-export const COACH_RECORD_KINDS = ['dose', 'untakenDose', 'weight', 'checkIn', 'workout'] as const;
+const COACH_RECORD_KINDS = ['dose', 'untakenDose', 'weight', 'checkIn', 'workout'] as const;
 export type CoachRecordKind = (typeof COACH_RECORD_KINDS)[number];
 
 const commonFields = { id: idSchema, date: localDateSchema };
@@ -96,8 +97,8 @@ export const coachRequestSchema = z.strictObject({
   messages: z
     .array(coachMessageSchema.pick({ role: true, text: true }))
     .max(MAX_COACH_HISTORY_COUNT),
-  locale: z.enum(LANGUAGES),
-  window: coachWindowSchema,
+  locale: z.string().regex(LANGUAGE_TAG_PATTERN, 'must be a BCP 47 language tag'),
+  window: coachWindowSchema.optional(),
   records: z.array(coachRecordSchema).max(MAX_COACH_RECORD_COUNT),
   /** Optional here so that its absence is reported as 403 rather than 400. */
   consentedAt: instantSchema.nullish(),

@@ -2,8 +2,7 @@ import { instantSchema, parseRecordWrite, type Change } from '../records';
 import type { ChangeEnvelope } from './sync';
 
 /** `message` names the invalid fields and never contains their values, which are health data. */
-export type ChangeParseResult =
-  { success: true; change: Change } | { success: false; message: string };
+type ChangeParseResult = { success: true; change: Change } | { success: false; message: string };
 
 /** Validates and sanitizes the content of a pushed or pulled change. A tombstone's data is dropped. */
 export function parseChange(envelope: ChangeEnvelope): ChangeParseResult {

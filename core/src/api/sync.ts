@@ -10,7 +10,7 @@ export const RECORD_LIMIT_MESSAGE = `account: the limit of ${MAX_ACCOUNT_RECORD_
  * Only the envelope of a change. Its content is validated per change with `parseChange`, so
  * that an invalid change is reported by id instead of failing the whole request.
  */
-export const changeEnvelopeSchema = z.object({
+const changeEnvelopeSchema = z.object({
   entity: z.string(),
   id: z.string(),
   updatedAt: z.number(),

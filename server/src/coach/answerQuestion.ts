@@ -1,5 +1,6 @@
 import { coachResponseSchema, type CoachRequest, type CoachResponse } from '@halflight/core/api';
 import { containsDoseAdvice } from '@halflight/core/coach/advice';
+import { selectLanguage } from '@halflight/core/locale';
 import type { Language } from '@halflight/core/records';
 import { CoachProviderError, type CoachProvider } from './coachProvider';
 import { assignReferences, removeInlineReferences, resolveReferences } from './recordReferences';
@@ -10,9 +11,12 @@ const replySchema = coachResponseSchema.shape.text.trim().min(1);
 /** Model text is returned only after both `containsDoseAdvice` and the review have passed it. */
 export async function answerQuestion(
   provider: CoachProvider,
-  { question, messages, locale, window, records }: CoachRequest,
+  request: CoachRequest,
   signal: AbortSignal,
 ): Promise<CoachResponse> {
+  const { question, messages, window, records } = request;
+  // `containsDoseAdvice` and the refusal notes cover only the app's languages.
+  const locale = selectLanguage([request.locale]);
   const prompt = { locale, window, records: assignReferences(records), messages, question };
   const draft = await provider.generateDraft(prompt, signal);
   if (draft.isAdviceRequest) return createRefusal(locale);

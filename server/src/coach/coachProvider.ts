@@ -1,9 +1,11 @@
 import type { CoachRequest } from '@halflight/core/api';
-import { UNCERTAINTY_LEVELS } from '@halflight/core/records';
+import { UNCERTAINTY_LEVELS, type Language } from '@halflight/core/records';
 import * as z from 'zod';
 
 /** All that a provider receives. The `id` of each record is a per-request reference. */
-export type CoachPrompt = Omit<CoachRequest, 'consentedAt'>;
+export interface CoachPrompt extends Omit<CoachRequest, 'consentedAt'> {
+  locale: Language;
+}
 
 export const draftSchema = z.object({
   isAdviceRequest: z.boolean(),
@@ -15,7 +17,7 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 
 /** The conversation is included because a reply such as "Yes" is advice only in context. */
-export interface ReviewRequest extends Pick<CoachPrompt, 'messages' | 'question'> {
+interface ReviewRequest extends Pick<CoachPrompt, 'messages' | 'question'> {
   reply: string;
 }
 

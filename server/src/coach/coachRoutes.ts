@@ -6,6 +6,7 @@ import {
   getCoachQuotaResetAt,
 } from '@halflight/core/api';
 import { convertToLocalDateAtOffset, MS_PER_SECOND } from '@halflight/core/time';
+import type { FastifyRequest } from 'fastify';
 import { requireSession } from '../auth/authentication';
 import { getEntitlement } from '../entitlement/entitlementRepository';
 import { ApiError } from '../http/apiError';
@@ -26,21 +27,25 @@ const PROVIDER_ERROR_RESPONSES: Record<ProviderErrorCode, { statusCode: number; 
 };
 
 export function registerCoachRoutes(app: App, provider: CoachProvider | null): void {
+  async function requirePro(request: FastifyRequest): Promise<void> {
+    const { userId } = requireSession(request);
+    const { isPro } = await getEntitlement(app.database, userId, app.getNow());
+    if (!isPro) {
+      throw new ApiError(403, COACH_ERROR_CODES.proRequired, 'The account has no Pro entitlement');
+    }
+  }
+
   app.post(
     '/coach',
-    { schema: { body: coachRequestSchema, response: { 200: coachResponseSchema } } },
+    {
+      // Runs before the body is read, so an account without Pro gets 403 whatever it sends.
+      preParsing: requirePro,
+      schema: { body: coachRequestSchema, response: { 200: coachResponseSchema } },
+    },
     async (request, reply) => {
       const { userId } = requireSession(request);
       const now = app.getNow();
 
-      const { isPro } = await getEntitlement(app.database, userId, now);
-      if (!isPro) {
-        throw new ApiError(
-          403,
-          COACH_ERROR_CODES.proRequired,
-          'The account has no Pro entitlement',
-        );
-      }
       if (!request.body.consentedAt) {
         throw new ApiError(403, COACH_ERROR_CODES.consentRequired, 'consentedAt is required');
       }
