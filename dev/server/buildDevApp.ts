@@ -10,7 +10,7 @@ import { DEV_GOOGLE_CONFIG } from './idTokenIssuer';
 const DEV_RATE_LIMITS = { perUser: 1_000_000, perAddress: 1_000_000 };
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-export type DevAppOptions = Pick<AppDependencies, 'databaseUrl'> & Partial<AppDependencies>;
+type DevAppOptions = Pick<AppDependencies, 'databaseUrl'> & Partial<AppDependencies>;
 
 /** Builds the production app with a local ID token issuer, the /dev routes and CORS for the preview. */
 export async function buildDevApp(options: DevAppOptions): Promise<App> {

@@ -6,7 +6,7 @@ import { createLocalJWKSet, SignJWT, type JSONWebKeySet, type JWTPayload } from 
 const CLIENT_ID = 'halflight-dev';
 const TOKEN_LIFETIME_SECONDS = 3600;
 
-export interface SigningKey {
+interface SigningKey {
   id: string;
   privateKey: KeyObject;
   publicKeySet: JSONWebKeySet;

@@ -18,7 +18,7 @@ import { registerEntitlementRoutes } from './entitlement/entitlementRoutes';
 import type { App } from './http/app';
 import { handleError, handleNotFound } from './http/errorHandlers';
 import { registerHealthRoutes } from './http/healthRoutes';
-import { createLoggerOptions, type LogOptions } from './http/logging';
+import { createLoggerOptions, SingleLineLogController, type LogOptions } from './http/logging';
 import { registerRateLimits, type RateLimits } from './http/rateLimits';
 import { registerResponseHeaders } from './http/responseHeaders';
 import { registerSyncRoutes } from './sync/syncRoutes';
@@ -42,6 +42,7 @@ export interface AppDependencies {
 export async function buildApp(dependencies: AppDependencies): Promise<App> {
   const app = Fastify({
     logger: createLoggerOptions(dependencies.log),
+    logController: new SingleLineLogController(),
     trustProxy: dependencies.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,

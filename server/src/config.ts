@@ -11,7 +11,7 @@ export interface CoachConfig {
   apiKey: string;
 }
 
-export interface ServerConfig {
+interface ServerConfig {
   databaseUrl: string;
   googleClientIds: string[];
   host: string;

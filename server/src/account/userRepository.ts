@@ -1,7 +1,7 @@
 import type { User } from '@halflight/core/api';
 import { eq, or, sql } from 'drizzle-orm';
 import { runTransaction, type Database, type QueryExecutor } from '../db/database';
-import { deletedAccountTokens, sessions, users } from '../db/tables';
+import { deletedAccountTokens, records, sessions, users } from '../db/tables';
 
 /** Creates the user, or records the new disclaimer acceptance of an existing one. Locks the row. */
 export async function upsertUser(database: QueryExecutor, fields: Omit<User, 'id'>): Promise<User> {
@@ -35,16 +35,17 @@ export async function lockUser(transaction: QueryExecutor, userId: string): Prom
   return rows.length > 0;
 }
 
-/** Deletes the user and, by cascade, every row that references it. Keeps its session token hashes. */
+/** Deletes the user, its records and, by cascade, its other rows. Keeps its session token hashes. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await runTransaction(database, async (transaction) => {
-    // The lock keeps a concurrent sign-in from adding a session after the hashes are copied.
+    // The lock keeps a concurrent sign-in or push from adding a row that the statements below miss.
     await lockUser(transaction, userId);
     const tokenHashes = transaction
       .select({ tokenHash: sessions.tokenHash })
       .from(sessions)
       .where(eq(sessions.userId, userId));
     await transaction.insert(deletedAccountTokens).select(tokenHashes);
+    await transaction.delete(records).where(eq(records.userId, userId));
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

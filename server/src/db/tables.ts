@@ -62,7 +62,11 @@ export const usedIdTokens = pgTable(
 export const records = pgTable(
   'records',
   {
-    ...userReference,
+    /**
+     * Not a foreign key, whose per-row check is a fifth of a push's database time. `storeChanges`
+     * writes only while it locks the user's row, and `deleteUser` deletes the records.
+     */
+    userId: uuid('user_id').notNull(),
     entity: text('entity').$type<Entity>().notNull(),
     id: text('id').notNull(),
     version: bigint('version', { mode: 'number' }).notNull(),

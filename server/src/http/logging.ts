@@ -1,4 +1,10 @@
-import type { FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  type LogLevel,
+} from 'fastify';
 
 export interface LogOptions {
   level: LogLevel;
@@ -17,6 +23,23 @@ type SerializedError = {
 /** Logs hold no header, body, query string, client address or error message. */
 export function createLoggerOptions(options: LogOptions): FastifyServerOptions['logger'] {
   return { ...options, serializers: { req: serializeRequest, err: serializeError } };
+}
+
+/** Logs one line per request. Fastify's default is two, and each line is a synchronous write. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(): void {
+    // `requestCompleted` logs the request.
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const entry = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) request.log.error({ ...entry, err: error }, 'Response failed');
+    else request.log.info(entry, 'Request completed');
+  }
 }
 
 function serializeRequest(request: FastifyRequest): { method: string; route?: string } {

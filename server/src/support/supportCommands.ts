@@ -7,7 +7,7 @@ import { grantEntitlement, revokeEntitlement } from '../entitlement/entitlementR
 import { rotateSyncEpochs } from '../sync/rotateSyncEpochs';
 
 /** Performs a parsed command and returns the line to print. */
-export type SupportCommand = (database: Database) => Promise<string>;
+type SupportCommand = (database: Database) => Promise<string>;
 
 const USAGE = `Commands:
   grant-entitlement <user> <${PAID_PLANS.join('|')}> <YYYY-MM-DD|never>

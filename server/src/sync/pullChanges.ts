@@ -9,36 +9,29 @@ import { formatCursor, type Cursor } from './cursor';
 
 const PAGE_SIZE = 500;
 
-const prepareLatestCursorQuery = memoize((database: QueryExecutor) =>
-  database
-    .select({ epoch: users.syncEpoch, version: users.lastVersion })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('select_latest_cursor'),
-);
+type PageRow = Omit<typeof records.$inferSelect, 'userId'>;
 
 /**
- * The limit is a subquery so that the planner reads the version index in order. Given a constant,
- * it assumes an account of average size and sorts all remaining records for every page.
+ * Reads the user's latest cursor and the page in one round trip. The limit is a subquery so that the
+ * planner reads the version index in order. Given a constant, it assumes an account of average size
+ * and sorts all remaining records for every page.
  */
 const preparePageQuery = memoize((database: QueryExecutor) =>
   database
     .select({
-      entity: sql<string>`entity`,
-      id: sql<string>`id`,
-      version: sql`version`.mapWith(Number),
-      updatedAt: sql`updated_at`.mapWith(Number),
-      data: sql`data`,
+      epoch: users.syncEpoch,
+      lastVersion: users.lastVersion,
+      rows: sql<PageRow[]>`(
+        select coalesce(json_agg(page order by version), '[]') from (
+          select entity, id, version, updated_at as "updatedAt", data from ${records}
+          where user_id = ${sql.placeholder('userId')} and version > ${sql.placeholder('version')}
+          order by version
+          limit (select ${PAGE_SIZE + 1}::integer)
+        ) as page
+      )`,
     })
-    .from(
-      sql`(
-        select * from ${records}
-        where user_id = ${sql.placeholder('userId')} and version > ${sql.placeholder('version')}
-        order by version
-        limit (select ${PAGE_SIZE + 1}::integer)
-      ) as page`,
-    )
-    .orderBy(sql`version`)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
     .prepare('select_record_page'),
 );
 
@@ -48,16 +41,16 @@ export async function pullChanges(
   userId: string,
   since: Cursor | null,
 ): Promise<PullResponse> {
-  const [latest] = await prepareLatestCursorQuery(database).execute({ userId });
-  if (!latest) throw createAccountDeletedError();
+  const version = since?.version ?? 0;
+  const [result] = await preparePageQuery(database).execute({ userId, version });
+  if (!result) throw createAccountDeletedError();
 
-  const { epoch, version } = since ?? { epoch: latest.epoch, version: 0 };
+  const { epoch, lastVersion, rows } = result;
   // A version that was never allocated reveals a restored backup whose epoch was not rotated.
-  if (epoch !== latest.epoch || version > latest.version) {
+  if (since && (since.epoch !== epoch || version > lastVersion)) {
     throw new ApiError(409, ERROR_CODES.staleEpoch, 'since predates a restore of the database');
   }
 
-  const rows = await preparePageQuery(database).execute({ userId, version });
   const page = rows.slice(0, PAGE_SIZE);
   return {
     changes: page.map(({ entity, id, updatedAt, data }) => ({

@@ -6,7 +6,7 @@ import { records, users } from '../db/tables';
 
 /**
  * The update locks the user's row until the commit, so versions become visible in ascending order
- * and a pull cannot skip one. The batch is one JSON parameter, so one statement serves every size.
+ * and a pull cannot skip one. Each column is one array parameter, so one statement serves every size.
  */
 const prepareStoreStatement = memoize((database: QueryExecutor) => {
   const changeCount = sql.placeholder('changeCount');
@@ -25,11 +25,13 @@ const prepareStoreStatement = memoize((database: QueryExecutor) => {
       sql`
         select allocation.id, change.entity, change.id,
           allocation.last_version - ${changeCount} + change.ordinality,
-          change."updatedAt", change.data
+          change.updated_at, nullif(change.data, 'null')
         from allocation, rows from (
-          jsonb_to_recordset(${sql.placeholder('changesJson')})
-            as (entity text, id text, "updatedAt" bigint, data jsonb)
-        ) with ordinality as change
+          unnest(${sql.placeholder('entities')}::text[]),
+          unnest(${sql.placeholder('ids')}::text[]),
+          unnest(${sql.placeholder('updatedAts')}::bigint[]),
+          jsonb_array_elements(${sql.placeholder('dataJson')})
+        ) with ordinality as change (entity, id, updated_at, data)
       `,
     )
     .onConflictDoUpdate({
@@ -66,7 +68,10 @@ export async function storeChanges(
     userId,
     maxVersion,
     changeCount: changes.length,
-    changesJson: JSON.stringify(changes),
+    entities: changes.map((change) => change.entity),
+    ids: changes.map((change) => change.id),
+    updatedAts: changes.map((change) => change.updatedAt),
+    dataJson: JSON.stringify(changes.map((change) => change.data)),
   });
   return allocations.length > 0;
 }

@@ -6,6 +6,10 @@ import {
   setUpTestApi,
   type TestDevice,
 } from '../../__tests__/testApi';
+import {
+  runDuringUncommittedPush,
+  waitForBlockedConnection,
+} from '../../__tests__/uncommittedPush';
 import { hashToken } from '../../auth/hashToken';
 import { coachUsage } from '../../db/tables';
 import { grantEntitlement } from '../../entitlement/entitlementRepository';
@@ -78,6 +82,21 @@ describe('DELETE /account', () => {
     const push = pushChanges(database, device.user.id, [buildLogChange()]);
 
     await expect(push).rejects.toMatchObject({ statusCode: 401, code: 'account_deleted' });
+  });
+
+  it('deletes the records of a push that commits during the deletion', async () => {
+    const device = await createDevice();
+    const push = { userId: device.user.id, changes: [buildLogChange()] };
+    const databaseUrl = server.testDatabase.url;
+
+    const { deletion } = await runDuringUncommittedPush(databaseUrl, push, async () => {
+      const pendingDeletion = deleteAccount(device);
+      await waitForBlockedConnection(databaseUrl);
+      return { deletion: pendingDeletion };
+    });
+    await deletion;
+
+    expect((await listAllRows()).filter((row) => row.includes(push.userId))).toEqual([]);
   });
 
   it('gives the same subject an empty account at the next sign-in', async () => {

@@ -48,7 +48,15 @@ describe('a response', () => {
 });
 
 describe('the request log', () => {
-  it('has the route but no token, cursor or client address', async () => {
+  it('has one line with the route and the status', async () => {
+    await server.app.inject('/entitlement');
+
+    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
+      { req: { method: 'GET', route: '/entitlement' }, res: { statusCode: 401 } },
+    ]);
+  });
+
+  it('has no token, cursor or client address', async () => {
     const device = await createDevice();
     const { cursor } = await device.pullPage();
 
