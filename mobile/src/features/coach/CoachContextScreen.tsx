@@ -1,15 +1,14 @@
 import { selectCoachHistory } from '@halflight/core/coach';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Banner,
   CardSegment,
   Column,
   ListCard,
   ListRow,
+  ScreenList,
   SectionHeader,
   spacing,
   StackScreen,
@@ -21,13 +20,12 @@ import { ContextOptionsCard } from './ContextOptionsCard';
 /** Sets and previews what the next question sends. */
 export function CoachContextScreen(): ReactNode {
   const { t } = useTranslation('coach');
-  const insets = useSafeAreaInsets();
   const context = useCoachContextQuery();
   const { records } = context;
 
   return (
     <StackScreen title={t('context.title')} isScrollable={false}>
-      <FlashList
+      <ScreenList
         data={records}
         keyExtractor={(record) => record.id}
         ListHeaderComponent={<ContextHeader context={context} />}
@@ -36,9 +34,6 @@ export function CoachContextScreen(): ReactNode {
             <CoachRecordRow record={item} />
           </CardSegment>
         )}
-        // Holding the first row in place would move the options when the header changes height.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.xl }}
       />
     </StackScreen>
   );
@@ -76,7 +71,4 @@ function ContextHeader({ context }: { context: CoachContext }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg },
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -2,11 +2,10 @@ import type { CoachRecord } from '@halflight/core/api';
 import { convertToKg, getEffectiveQuantity } from '@halflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../runtime';
+import { RATING_SCALES } from '../checkIn/useCheckInForm';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import { useWorkoutTypeLabel } from '../workouts/useWorkoutTypeLabel';
-
-const RATING_SCALES = ['mood', 'energy', 'appetite'] as const;
 
 interface RecordLabels {
   name: string;
@@ -16,7 +15,7 @@ interface RecordLabels {
 
 /** Covers every field besides the id and the date, because the preview promises to be exact. */
 export function useRecordLabels(record: CoachRecord): RecordLabels {
-  const { t } = useTranslation('coach');
+  const { t } = useTranslation(['coach', 'workouts']);
   const { formatAmount, formatDuration, formatTime, formatWeight } = useFormatters();
   const getSideEffectLabel = useSideEffectLabel();
   const getSiteLabel = useSiteLabel();
@@ -63,7 +62,7 @@ export function useRecordLabels(record: CoachRecord): RecordLabels {
       return { name: t('records.checkIn'), lines: [details, ratings, [formatNote(record.note)]] };
     }
     case 'workout': {
-      const sets = record.sets === null ? null : t('records.sets', { count: record.sets });
+      const sets = record.sets === null ? null : t('workouts:setCount', { count: record.sets });
       return {
         name: getWorkoutTypeLabel(record.type),
         lines: [[formatDuration(record.minutes, 'minutes'), sets]],

@@ -1,10 +1,16 @@
+import type { CoachMessage } from '@halflight/core/records';
+import { buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import {
   EXPIRED_ENTITLEMENT,
   PRO_ENTITLEMENT,
   setServerEntitlement,
 } from '@halflight/dev/testing/entitlements';
 import { dropRequest } from '@halflight/dev/testing/interceptedTransport';
-import { buildCheckIn, buildCoachMessage } from '@halflight/dev/testing/recordBuilders';
+import {
+  buildCheckIn,
+  buildCoachMessage,
+  buildWorkout,
+} from '@halflight/dev/testing/recordBuilders';
 import {
   advanceTime,
   enterText,
@@ -31,6 +37,11 @@ function delayAnswer(services: TestServices, delayMs: number): void {
   );
 }
 
+function buildAnswerMessage(citedIds: string[]): CoachMessage {
+  const createdAt = Date.parse('2027-01-20T12:00Z');
+  return buildCoachMessage({ ...ANSWER, role: 'assistant', citedIds, createdAt });
+}
+
 describe('an answer', () => {
   it('shows its text, cited record, uncertainty and disclaimer', async () => {
     await renderCoach();
@@ -52,18 +63,38 @@ describe('an answer', () => {
     expect(screen.getByLabelText(QUESTION_LABEL)).toHaveDisplayValue('');
   });
 
-  it('opens a cited record', async () => {
-    await renderCoach();
-    await sendQuestion();
+  it.each([
+    ['dose', 'recent-log', /^Semaglutide, Jan 7/, 'Edit dose'],
+    ['weight', 'older-weight', /^Weight, Dec 1/, 'Edit weight'],
+    ['check-in', '2027-01-05', /^Check-in, Jan 5/, /^Check-in, .*Jan 5/],
+    ['workout', 'cited-workout', /^Walk.*, Jan/, 'Edit workout'],
+  ])('opens a cited %s', async (_kind, citedId, buttonName, expectedHeading) => {
+    await renderCoach({
+      records: {
+        coachMessage: [buildAnswerMessage([citedId])],
+        checkIn: [buildCheckIn({ date: '2027-01-05' })],
+        workout: [buildWorkout({ id: 'cited-workout' })],
+      },
+    });
 
-    await pressButton(/^Semaglutide, Jan 7/);
+    await pressButton(buttonName);
 
-    expect(screen.getByRole('heading', { name: 'Edit dose' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it('opens the log form of a cited missed dose', async () => {
+    const plan = buildPlan();
+    const doseId = `${plan.protocolCompound[0].id}:2027-01-11:0`;
+    await renderCoach({ records: { ...plan, coachMessage: [buildAnswerMessage([doseId])] } });
+
+    await pressButton(/^Missed dose, Jan 11/);
+
+    expect(screen.getByText(/^Counts as the dose of .*Jan 11/)).toBeOnTheScreen();
   });
 
   it('shows citations beyond the first three on request', async () => {
     const citedIds = ['2027-01-01', '2027-01-02', '2027-01-03', '2027-01-04'];
-    const answer = buildCoachMessage({ ...ANSWER, role: 'assistant', citedIds });
+    const answer = buildAnswerMessage(citedIds);
     await renderCoach({
       records: { coachMessage: [answer], checkIn: citedIds.map((date) => buildCheckIn({ date })) },
     });
@@ -75,7 +106,7 @@ describe('an answer', () => {
   });
 
   it('says when a cited record has been deleted', async () => {
-    const answer = buildCoachMessage({ ...ANSWER, role: 'assistant', citedIds: ['deleted-log'] });
+    const answer = buildAnswerMessage(['deleted-log']);
 
     await renderCoach({ records: { coachMessage: [answer] } });
 

@@ -134,8 +134,6 @@ export const coach = {
     doseDay: 'Day of a dose',
     daysSinceDose_one: '{{count}} day after a dose',
     daysSinceDose_other: '{{count}} days after a dose',
-    sets_one: '{{count}} set',
-    sets_other: '{{count}} sets',
     note: '“{{note}}”',
   },
 } as const;
