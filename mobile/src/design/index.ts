@@ -5,6 +5,7 @@ export { Button, type Action } from './components/Button';
 export { Card, DividedList, Divider, ListCard, TouchableCard } from './components/Card';
 export { CardSegment } from './components/CardSegment';
 export { Chip, ChipScroller } from './components/Chip';
+export { ChipSelector } from './components/ChipSelector';
 export { Entrance } from './components/Entrance';
 export { Figure } from './components/Figure';
 export { IconButton } from './components/IconButton';
@@ -46,7 +47,7 @@ export {
   spacing,
   typography,
 } from './tokens';
-export { AnnouncementsMutedContext, useAnnouncement } from './useAnnouncement';
+export { announceMessage, AnnouncementsMutedContext, useAnnouncement } from './useAnnouncement';
 export { useAppFonts } from './useAppFonts';
 export { useHardwareBack } from './useHardwareBack';
 export { useHasLargeText } from './useHasLargeText';

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles, useTheme } from '../themeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
@@ -46,11 +46,17 @@ export function Chip({
   );
 }
 
+interface ChipScrollerProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** One line of chips that scrolls through the page margins. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+export function ChipScroller({ ref, children }: ChipScrollerProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -19,6 +19,11 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** The background that the control is drawn on. */
   background?: 'card' | 'page';
+  /**
+   * Sizes the control to its labels. Required inside a row: unlike CSS, Yoga gives a row whose
+   * children grow all the available width, which leaves none for its siblings.
+   */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -27,6 +32,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   background = 'card',
+  isCompact = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -44,7 +50,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isCompact && styles.growingSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text variant="label" color={isSelected ? 'text' : 'secondary'} align="center">
@@ -67,13 +73,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   trackOnPage: { backgroundColor: colors.border },
-  segment: {
-    flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
-    padding: 3,
-  },
+  segment: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', padding: 3 },
+  growingSegment: { flexGrow: 1 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

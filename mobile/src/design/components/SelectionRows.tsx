@@ -16,55 +16,29 @@ interface ToggleRowProps extends RowContentProps {
   accessibilityLabel?: string;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  accessibilityLabel,
-  ...content
-}: ToggleRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...rowProps }: ToggleRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? SWITCH_THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
   return (
-    <Touchable
-      role="switch"
-      aria-label={accessibilityLabel ?? content.title}
-      accessibilityHint={content.description}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={rowStyles.row}
-    >
-      <RowContent {...content} />
+    <SelectionRow role="switch" isChecked={value} onPress={() => onChange(!value)} {...rowProps}>
       <View style={[styles.switchTrack, value && styles.filled]}>
         <Animated.View style={[styles.switchThumb, thumbStyle]} />
       </View>
-    </Touchable>
+    </SelectionRow>
   );
 }
 
-export function CheckboxRow({
-  value,
-  onChange,
-  accessibilityLabel,
-  ...content
-}: ToggleRowProps): ReactNode {
+export function CheckboxRow({ value, onChange, ...rowProps }: ToggleRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={accessibilityLabel ?? content.title}
-      accessibilityHint={content.description}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={rowStyles.row}
-    >
+    <SelectionRow role="checkbox" isChecked={value} onPress={() => onChange(!value)} {...rowProps}>
       <View style={[styles.checkbox, value && styles.filled]}>
         {value && <Check size={16} strokeWidth={3} color={colors.onAccent} />}
       </View>
-      <RowContent {...content} />
-    </Touchable>
+    </SelectionRow>
   );
 }
 
@@ -75,16 +49,41 @@ interface RadioRowProps extends RowContentProps {
 
 export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps): ReactNode {
   return (
+    <SelectionRow role="radio" isChecked={isSelected} onPress={onSelect} {...content}>
+      <RadioIndicator isSelected={isSelected} />
+    </SelectionRow>
+  );
+}
+
+interface SelectionRowProps extends RowContentProps {
+  role: 'switch' | 'checkbox' | 'radio';
+  isChecked: boolean;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  /** The indicator, which follows the text of a switch and precedes that of the other roles. */
+  children: ReactNode;
+}
+
+function SelectionRow({
+  role,
+  isChecked,
+  onPress,
+  accessibilityLabel,
+  children,
+  ...content
+}: SelectionRowProps): ReactNode {
+  return (
     <Touchable
-      role="radio"
-      aria-label={content.title}
+      role={role}
+      aria-label={accessibilityLabel ?? content.title}
       accessibilityHint={content.description}
-      aria-checked={isSelected}
-      onPress={onSelect}
+      aria-checked={isChecked}
+      onPress={onPress}
       style={rowStyles.row}
     >
-      <RadioIndicator isSelected={isSelected} />
+      {role !== 'switch' && children}
       <RowContent {...content} />
+      {role === 'switch' && children}
     </Touchable>
   );
 }

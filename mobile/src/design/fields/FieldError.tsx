@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
-import { ErrorViewsContext } from './errorViewsContext';
+import { ErrorViewsContext, SubmitCountContext } from './validationContexts';
 
-/** A validation message. It is announced, and its screen scrolls to it after a failed submit. */
+/** A validation message. After each failed submit it is announced, and its screen scrolls to it. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const errorViews = use(ErrorViewsContext);
   const viewRef = useRef<View>(null);
-  useAnnouncement(message ?? null);
+  useAnnouncement(message ?? null, use(SubmitCountContext));
 
   useEffect(() => {
     errorViews?.add(viewRef);

@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
+import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -31,8 +32,12 @@ interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactNode {
   const store = useOverlayStore();
+  const navigation = use(NavigationContext);
   useHardwareBack(props.onClose);
   useAnnouncement(props.title);
+
+  // A notification or a link can open another screen, which the sheet must not cover.
+  useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -56,7 +61,8 @@ function SheetPanel({ title, onClose, children, footer, isFullHeight }: SheetPro
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      // View ignores aria-modal. Without this prop it is flattened and gets no escape gesture.
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,32 +9,37 @@ import { createThemedStyles } from '../themeContext';
 import { THEMES } from '../themes';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
-import { useOverlayStore } from './overlayStore';
+import { useOverlayStore, type Toast } from './overlayStore';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 8000;
+/** A screen reader needs time to speak the message and to move its focus to the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 20_000;
 
-/** Clears the tab bar and a form's pinned button. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar. */
+const MIN_BOTTOM_OFFSET = 88;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = useOverlayStore();
   const toast = useStore(store, (state) => state.toast);
-  useAnnouncement(toast?.message ?? null);
+  const footerHeight = useStore(store, (state) => state.footerHeight);
+  useAnnouncement(toast?.message ?? null, toast);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timer);
+    if (!toast) return;
+    function dismissToast(): void {
+      if (store.getState().toast === toast) store.setState({ toast: null });
+    }
+    void getDurationMs(toast).then((durationMs) => setTimeout(dismissToast, durationMs));
   }, [store, toast]);
 
   if (!toast) return null;
   const { message, action } = toast;
+  const bottom = Math.max(insets.bottom + MIN_BOTTOM_OFFSET, footerHeight + spacing.md);
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom }]}>
       <Animated.View role="status" entering={FadeInDown.duration(200)} style={styles.toast}>
         <Text variant="label" color="page" style={styles.message}>
           {message}
@@ -56,6 +61,12 @@ export function ToastHost(): ReactNode {
       </Animated.View>
     </View>
   );
+}
+
+async function getDurationMs({ action }: Toast): Promise<number> {
+  if (!action) return MESSAGE_DURATION_MS;
+  const isScreenReaderEnabled = await AccessibilityInfo.isScreenReaderEnabled();
+  return isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION_MS : ACTION_DURATION_MS;
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({

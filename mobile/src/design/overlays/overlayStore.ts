@@ -20,12 +20,19 @@ interface OverlayState {
   toast: Toast | null;
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
   openSheetCount: number;
+  /** The height of the focused screen's footer, which a toast must not cover. */
+  footerHeight: number;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({ toast: null, confirmation: null, openSheetCount: 0 }));
+  return createStore<OverlayState>(() => ({
+    toast: null,
+    confirmation: null,
+    openSheetCount: 0,
+    footerHeight: 0,
+  }));
 }
 
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);

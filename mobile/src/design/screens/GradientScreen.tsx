@@ -57,7 +57,11 @@ export function GradientScreen({
       >
         {children}
       </ScreenScrollView>
-      {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
     </View>
   );
 }

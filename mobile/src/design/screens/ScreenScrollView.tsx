@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { ErrorViewsContext, type ErrorViews } from '../fields/errorViewsContext';
+import {
+  ErrorViewsContext,
+  SubmitCountContext,
+  type ErrorViews,
+} from '../fields/validationContexts';
 import { useTheme } from '../themeContext';
 import type { ColorName } from '../themes';
 import { spacing } from '../tokens';
@@ -15,6 +19,8 @@ export interface ScrollOptions {
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
   /** The form's submit count. Each increase scrolls to the first FieldError, if there is one. */
   submitCount?: number;
+  /** The height below the caret that stays visible above the keyboard and the footer. */
+  caretMargin?: number;
 }
 
 interface ScreenScrollViewProps extends ScrollOptions {
@@ -29,6 +35,7 @@ interface ScreenScrollViewProps extends ScrollOptions {
 export function ScreenScrollView({
   refresh,
   submitCount = 0,
+  caretMargin = spacing.xxl,
   header,
   bottomInset = 0,
   footerHeight = 0,
@@ -55,7 +62,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + spacing.xxl}
+      bottomOffset={footerHeight + caretMargin}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={
@@ -64,6 +71,7 @@ export function ScreenScrollView({
             refreshing={refresh.isRefreshing}
             onRefresh={refresh.onRefresh}
             tintColor={colors[refreshColor]}
+            style={Platform.OS === 'ios' && styles.refreshControl}
           />
         )
       }
@@ -71,7 +79,9 @@ export function ScreenScrollView({
       <View ref={contentRef} collapsable={false}>
         {header}
         <View style={[contentColumn, styles.content, { paddingBottom: bottomInset + spacing.xl }]}>
-          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+          <ErrorViewsContext value={errorViews}>
+            <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
+          </ErrorViewsContext>
         </View>
       </View>
     </KeyboardAwareScrollView>
@@ -82,4 +92,8 @@ function measureTop(view: View, ancestor: View): Promise<number> {
   return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  // iOS draws the spinner behind the content, where GradientScreen's overscroll would cover it.
+  refreshControl: { zIndex: 1 },
+});

@@ -76,7 +76,11 @@ export function StackScreen({
           {children}
         </Column>
       )}
-      {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import type { DateRange, LocalDate } from '@halflight/core/time';
+import type { LocalDate } from '@halflight/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Divider, IconButton, Row, spacing, Text } from '../../design';
-import { useFormatters, useToday } from '../../runtime';
+import { useToday } from '../../runtime';
 import { DOSE_STATUSES, type CalendarDay } from './calendarDays';
 import { CalendarGrid } from './CalendarGrid';
 import type { CalendarView } from './calendarPeriods';
@@ -14,7 +14,7 @@ import { SwipeArea } from './SwipeArea';
 
 interface CalendarCardProps {
   view: CalendarView;
-  range: DateRange;
+  title: string;
   days: readonly CalendarDay[];
   selectedDate: LocalDate;
   onSelectDate: (date: LocalDate) => void;
@@ -23,22 +23,21 @@ interface CalendarCardProps {
 
 export function CalendarCard({
   view,
-  range,
+  title,
   days,
   selectedDate,
   onSelectDate,
   onChangePeriod,
 }: CalendarCardProps): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
-  const { formatDate, formatDateRange } = useFormatters();
   const today = useToday();
 
   return (
     <Card>
       <Row style={styles.header}>
         <Column fill>
-          <Text role="heading" aria-live="polite" variant="cardTitle">
-            {view === 'week' ? formatDateRange(range) : formatDate(range.startDate, 'monthYear')}
+          <Text role="heading" variant="cardTitle">
+            {title}
           </Text>
         </Column>
         {selectedDate !== today && (

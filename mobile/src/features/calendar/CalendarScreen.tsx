@@ -1,10 +1,10 @@
 import { localDateSchema } from '@halflight/core/records';
-import { isDateInRange, type LocalDate } from '@halflight/core/time';
+import { isDateInRange, type DateRange, type LocalDate } from '@halflight/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Entrance, SegmentedControl, TabScreen } from '../../design';
-import { useRegionalSettings, useToday } from '../../runtime';
+import { announceMessage, Entrance, SegmentedControl, TabScreen } from '../../design';
+import { useFormatters, useRegionalSettings, useToday } from '../../runtime';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { FirstPullCard } from '../sync/FirstPullCard';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
@@ -20,6 +20,7 @@ const dateParamSchema = localDateSchema.refine((date) => isDateInRange(date, SUP
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation('calendar');
   const { firstWeekday } = useRegionalSettings();
+  const { formatDate, formatDateRange } = useFormatters();
   const today = useToday();
   const isFirstPullPending = useIsFirstPullPending();
   const [view, setView] = useState<CalendarView>('month');
@@ -29,6 +30,10 @@ export function CalendarScreen(): ReactNode {
     readCalendarDays(database, range, clock),
   );
 
+  function formatPeriod(period: DateRange): string {
+    return view === 'week' ? formatDateRange(period) : formatDate(period.startDate, 'monthYear');
+  }
+
   function selectDate(date: LocalDate): void {
     // Without the parameter, the selection follows today across midnight.
     router.setParams({ date: date === today ? undefined : date });
@@ -36,7 +41,9 @@ export function CalendarScreen(): ReactNode {
 
   function changePeriod(periodCount: number): void {
     const date = addPeriods(view, selectedDate, periodCount);
-    selectDate(isDateInRange(today, getViewRange(view, date, firstWeekday)) ? today : date);
+    const nextRange = getViewRange(view, date, firstWeekday);
+    selectDate(isDateInRange(today, nextRange) ? today : date);
+    announceMessage(formatPeriod(nextRange));
   }
 
   // Until its log arrives, a taken dose would appear as missed.
@@ -53,6 +60,7 @@ export function CalendarScreen(): ReactNode {
       title={t('title')}
       headerAction={
         <SegmentedControl
+          isCompact
           label={t('view')}
           background="page"
           options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`${value}.name`) }))}
@@ -64,7 +72,7 @@ export function CalendarScreen(): ReactNode {
       <Entrance>
         <CalendarCard
           view={view}
-          range={range}
+          title={formatPeriod(range)}
           days={days}
           selectedDate={selectedDate}
           onSelectDate={selectDate}

@@ -71,7 +71,7 @@ export function buildCalendarDays(
   );
 
   return listDates(range).map((date) => {
-    const entries = sortBy(entriesByDate.get(date) ?? [], ({ dateTime }) => dateTime);
+    const entries = sortBy(entriesByDate.get(date) ?? [], getDisplayedDateTime);
     const statuses = entries
       .filter(({ dose }) => dose === null || dose.date === date)
       .map(({ dose }) => dose?.status ?? 'taken');
@@ -81,6 +81,11 @@ export function buildCalendarDays(
 
 export function createDoseEntry(dose: ScheduledDose): CalendarEntry {
   return { id: dose.id, dateTime: joinDateTime(dose.date, dose.time), dose, log: dose.log };
+}
+
+/** A taken dose is listed under its due date, but shows the time of its log. */
+function getDisplayedDateTime({ dateTime, log }: CalendarEntry): LocalDateTime {
+  return log ? convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes) : dateTime;
 }
 
 /** Returns the dose that `log` names, unless another log has taken it. */

@@ -8,6 +8,9 @@ import { DayButton } from './DayButton';
 import { RecordLinks } from './RecordLinks';
 import { useCheckInDate } from './useCheckInDate';
 
+/** Keeps the save button, which follows the note, above the keyboard. */
+const CARET_MARGIN = 112;
+
 export function CheckInScreen(): ReactNode {
   const { t } = useTranslation('checkIn');
   const { date, selectDate, setDraftDate } = useCheckInDate();
@@ -18,6 +21,7 @@ export function CheckInScreen(): ReactNode {
       title={t('title')}
       headerAction={<DayButton date={date} onChange={selectDate} />}
       submitCount={invalidSubmitCount}
+      caretMargin={CARET_MARGIN}
     >
       <CheckInCard
         key={date}

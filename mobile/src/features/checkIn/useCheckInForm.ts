@@ -9,6 +9,7 @@ import type { LocalDate } from '@halflight/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as z from 'zod';
 import { listCustomSideEffects } from '../../db/checkInRepository';
 import { useDatabaseQuery, useSaveRecords } from '../../runtime';
@@ -95,6 +96,8 @@ export function useCheckInForm(date: LocalDate, checkIn: CheckIn | null): CheckI
       return isSaved;
     },
     deleteCheckIn() {
+      // The keyboard would cover the toast's Undo.
+      Keyboard.dismiss();
       const feedback = { message: t('deleted'), isUndoable: true };
       const isDeleted = saveRecords([createDeletion('checkIn', date)], feedback);
       if (isDeleted) form.reset(createValues(null), { keepDirtyValues: false });

@@ -9,6 +9,7 @@ import {
   StackScreen,
   type Action,
 } from '../../design';
+import { FirstPullGate } from '../sync/FirstPullGate';
 
 interface EntryListScreenProps<Entry> {
   title: string;
@@ -29,7 +30,13 @@ export function EntryListScreen<Entry extends { id: string }>({
   header,
   addAction,
 }: EntryListScreenProps<Entry>): ReactNode {
-  if (entries.length === 0) return <StackScreen title={title}>{emptyState}</StackScreen>;
+  if (entries.length === 0) {
+    return (
+      <StackScreen title={title}>
+        <FirstPullGate>{emptyState}</FirstPullGate>
+      </StackScreen>
+    );
+  }
 
   return (
     <StackScreen

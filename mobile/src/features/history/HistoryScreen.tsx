@@ -21,6 +21,7 @@ import {
 } from '../../design';
 import { useFormatters } from '../../runtime';
 import { DoseLogRow } from '../doseLog/DoseLogRow';
+import { FirstPullGate } from '../sync/FirstPullGate';
 import { HistoryFilters } from './HistoryFilters';
 import type { HistoryItem } from './historyItems';
 import type { HistoryFilter } from './historyPage';
@@ -40,12 +41,14 @@ export function HistoryScreen(): ReactNode {
   if (items.length === 0 && !isFiltered) {
     return (
       <StackScreen title={t('title')}>
-        <StatusCard
-          icon={Syringe}
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-          action={logDoseAction}
-        />
+        <FirstPullGate>
+          <StatusCard
+            icon={Syringe}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={logDoseAction}
+          />
+        </FirstPullGate>
       </StackScreen>
     );
   }

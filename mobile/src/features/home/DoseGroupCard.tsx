@@ -8,7 +8,9 @@ import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openLogForm } from '../doseActions/doseNavigation';
 import { useDoseTitle } from '../doseActions/useDoseTitle';
-import { DoseMenuButton, DueBadge, LastTakenCaption } from './DoseCardParts';
+import { DoseMenuButton } from './DoseMenuButton';
+import { DueBadge } from './DueBadge';
+import { LastTakenCaption } from './LastTakenCaption';
 import { SingleDoseCard } from './SingleDoseCard';
 
 /** Below more rows than this, the button would be out of view on a small phone. */

@@ -3,23 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  Row,
-  spacing,
-  Text,
-  useHasLargeText,
-  type Action,
-} from '../../design';
+import { Button, Card, Column, Row, spacing, Text, useHasLargeText } from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openCompoundLogForm, openLogForm, openMoveForm } from '../doseActions/doseNavigation';
 import { useDoseSkipping } from '../doseActions/useDoseSkipping';
 import { useDoseTitle } from '../doseActions/useDoseTitle';
 import { useMovableDoseIdsQuery } from '../schedule/scheduleQueries';
-import { DoseMenuButton, DueBadge, LastTakenCaption } from './DoseCardParts';
+import { DoseMenuButton } from './DoseMenuButton';
+import { DueBadge } from './DueBadge';
+import { LastTakenCaption } from './LastTakenCaption';
 
 export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
   const getDoseTitle = useDoseTitle();
@@ -38,8 +31,11 @@ export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
         </Column>
         {!hasLargeText && <CompoundTile compoundId={dose.compoundId} size="large" />}
       </Row>
-      <Row wrap gap="sm">
-        {isDue ? <DueDoseButtons dose={dose} /> : <NextDoseButtons dose={dose} />}
+      <Row gap="sm">
+        <Row fill wrap gap="sm">
+          {isDue ? <DueDoseButtons dose={dose} /> : <NextDoseButtons dose={dose} />}
+        </Row>
+        <DoseMenuButton dose={dose} />
       </Row>
     </Card>
   );
@@ -53,10 +49,9 @@ function DueDoseButtons({ dose }: { dose: ScheduledDose }): ReactNode {
       <View style={styles.mainAction}>
         <Button icon={Plus} label={t('dose.log')} onPress={() => openLogForm([dose])} />
       </View>
-      <SecondaryActions
-        dose={dose}
-        action={{ label: t('dose.skip'), onPress: () => skipDose(dose) }}
-      />
+      <View style={styles.secondaryAction}>
+        <Button variant="tinted" label={t('dose.skip')} onPress={() => skipDose(dose)} />
+      </View>
     </>
   );
 }
@@ -75,33 +70,17 @@ function NextDoseButtons({ dose }: { dose: ScheduledDose }): ReactNode {
           onPress={() => openCompoundLogForm(dose.compoundId)}
         />
       </View>
-      {isMovable ? (
-        <SecondaryActions
-          dose={dose}
-          action={{ label: t('dose.move'), onPress: () => openMoveForm(dose) }}
-        />
-      ) : (
-        <DoseMenuButton dose={dose} />
+      {isMovable && (
+        <View style={styles.secondaryAction}>
+          <Button variant="tinted" label={t('dose.move')} onPress={() => openMoveForm(dose)} />
+        </View>
       )}
     </>
-  );
-}
-
-/** Wraps below the main action as one unit when the labels are long. */
-function SecondaryActions({ dose, action }: { dose: ScheduledDose; action: Action }): ReactNode {
-  return (
-    <Row gap="sm" style={styles.secondaryActions}>
-      <View style={styles.secondaryAction}>
-        <Button {...action} variant="tinted" />
-      </View>
-      <DoseMenuButton dose={dose} />
-    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing.sm, marginBottom: 2 },
   mainAction: { flexGrow: 5, maxWidth: '100%' },
-  secondaryActions: { flexGrow: 1, maxWidth: '100%' },
-  secondaryAction: { flexGrow: 1, flexShrink: 1, minWidth: 68 },
+  secondaryAction: { flexGrow: 1, minWidth: 68, maxWidth: '100%' },
 });

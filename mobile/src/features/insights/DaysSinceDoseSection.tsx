@@ -7,15 +7,7 @@ import { LIMITS } from '@halflight/core/records';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  Chip,
-  ChipScroller,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from '../../design';
+import { Button, Card, ChipSelector, SectionHeader, SegmentedControl, Text } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { DaysSinceDoseChart } from './DaysSinceDoseChart';
@@ -91,17 +83,14 @@ function SideEffectChart({ groups, sideEffects }: DaysSinceDoseSectionProps): Re
   return (
     <>
       {sideEffects.length > 0 && (
-        <ChipScroller>
-          {[null, ...sideEffects].map((tag) => (
-            <Chip
-              key={tag ?? ''}
-              role="radio"
-              label={tag === null ? t('daysSinceDose.anySideEffect') : getSideEffectLabel(tag)}
-              isSelected={tag === sideEffect}
-              onPress={() => setSelectedTag(tag)}
-            />
-          ))}
-        </ChipScroller>
+        <ChipSelector
+          options={[
+            { value: null, label: t('daysSinceDose.anySideEffect') },
+            ...sideEffects.map((tag) => ({ value: tag, label: getSideEffectLabel(tag) })),
+          ]}
+          value={sideEffect}
+          onChange={setSelectedTag}
+        />
       )}
       <DaysSinceDoseChart
         caption={

@@ -1,6 +1,6 @@
 import type { SubjectOption } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
-import { Chip, ChipScroller } from '../../design';
+import { ChipSelector } from '../../design';
 import { useCompounds } from '../compounds/useCompounds';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 
@@ -24,16 +24,10 @@ export function SubjectChips({ subjects, selectedId, onSelect }: SubjectChipsPro
   }
 
   return (
-    <ChipScroller>
-      {subjects.map((subject) => (
-        <Chip
-          key={subject.id}
-          role="radio"
-          label={getLabel(subject)}
-          isSelected={subject.id === selectedId}
-          onPress={() => onSelect(subject.id)}
-        />
-      ))}
-    </ChipScroller>
+    <ChipSelector
+      options={subjects.map((subject) => ({ value: subject.id, label: getLabel(subject) }))}
+      value={selectedId}
+      onChange={onSelect}
+    />
   );
 }

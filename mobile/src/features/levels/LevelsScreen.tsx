@@ -2,21 +2,21 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listCompoundsByRelevance } from '../../db/levelRepository';
-import { Chip, ChipScroller, StatusCard, TabScreen } from '../../design';
+import { ChipSelector, StatusCard, TabScreen } from '../../design';
 import { useCompounds } from '../compounds/useCompounds';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
-import { FirstPullCard } from '../sync/FirstPullCard';
-import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
+import { FirstPullGate } from '../sync/FirstPullGate';
+import { LevelCharts } from './LevelCharts';
 import { LevelIllustration } from './LevelIllustration';
-import { LevelCharts, LevelSourcesCard } from './LevelSections';
+import { LevelSourcesCard } from './LevelSourcesCard';
 
 export function LevelsScreen(): ReactNode {
   const { t } = useTranslation('levels');
-  // An estimate from part of the logs would be too low.
-  const isFirstPullPending = useIsFirstPullPending();
   return (
     <TabScreen title={t('title')}>
-      {isFirstPullPending ? <FirstPullCard /> : <LevelsContent />}
+      <FirstPullGate>
+        <LevelsContent />
+      </FirstPullGate>
     </TabScreen>
   );
 }
@@ -49,17 +49,11 @@ function LevelsContent(): ReactNode {
   return (
     <>
       {compounds.length > 1 && (
-        <ChipScroller>
-          {compounds.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={id === compound.id}
-              onPress={() => router.setParams({ compoundId: id })}
-            />
-          ))}
-        </ChipScroller>
+        <ChipSelector
+          options={compounds.map(({ id, name }) => ({ value: id, label: name }))}
+          value={compound.id}
+          onChange={(id) => router.setParams({ compoundId: id })}
+        />
       )}
       <LevelCharts key={compound.id} compound={compound} />
       <LevelSourcesCard compound={compound} />

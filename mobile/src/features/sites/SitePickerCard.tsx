@@ -83,6 +83,7 @@ export function SitePickerCard({
           {title}
         </Text>
         <SegmentedControl
+          isCompact
           label={t('views.label')}
           options={PICKER_VIEWS.map((option) => ({ value: option, label: t(`views.${option}`) }))}
           value={view}

@@ -99,6 +99,7 @@ export function WeightFormScreen({ entry }: { entry?: WeightEntry }): ReactNode 
           hint={isConverted ? t('shownAs', { weight: formatWeight(enteredKg) }) : undefined}
           accessory={
             <SegmentedControl
+              isCompact
               label={t('common:unit')}
               options={WEIGHT_UNITS.map((value) => ({ value, label: formatUnit(value) }))}
               value={unit}

@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@halflight/core/time';
+import { recordAnnouncements } from '@halflight/dev/testing/announcements';
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
 import { renderApp } from '@halflight/dev/testing/renderApp';
@@ -31,6 +32,27 @@ describe('Calendar', () => {
     expect(
       screen.getByRole('button', { name: 'Semaglutide 0.375 mg, 9:00 AM · Left abdomen, Taken' }),
     ).toBeOnTheScreen();
+  });
+
+  it('announces the period after a change', async () => {
+    await renderApp({ url });
+    const announcements = recordAnnouncements();
+
+    await pressButton('Next month');
+
+    expect(announcements).toEqual(['February 2027']);
+  });
+
+  it("orders a day's doses by the times that they show", async () => {
+    const records = buildDiary(
+      plan,
+      buildLogs(['2027-01-21T08:00']),
+      buildLogs(['2027-01-21T09:00'], { compoundId: 'tirzepatide' }),
+    );
+
+    await renderApp({ url, records });
+
+    expect(screen.getAllByRole('button', { name: /Taken$/ })[0]).toHaveAccessibleName(/8:00/);
   });
 
   it('opens an unscheduled log', async () => {

@@ -72,14 +72,21 @@ describe('check-in form', () => {
     expect(listRecords('checkIn')).toMatchObject([{ sideEffects: ['nausea', 'stomachPain'] }]);
   });
 
-  it('restores a deleted check-in with Undo', async () => {
+  it('deletes the check-in and clears the form', async () => {
     const { listRecords } = await renderApp({ url, records });
 
     await pressButton('Delete check-in');
+
     expect(listRecords('checkIn')).toEqual([]);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('restores a deleted check-in with Undo', async () => {
+    await renderApp({ url, records });
+    await pressButton('Delete check-in');
 
     await pressButton('Undo');
+
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept badly');
   });
 

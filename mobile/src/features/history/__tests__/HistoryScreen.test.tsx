@@ -1,5 +1,6 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildLinkedLog } from '@halflight/dev/testing/doseBuilders';
+import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import {
@@ -36,6 +37,13 @@ describe('History', () => {
     await renderApp({ url: '/history' });
 
     expect(screen.getByText('No doses logged')).toBeOnTheScreen();
+  });
+
+  it('shows progress instead of the empty state during the first pull', async () => {
+    await renderApp({ url: '/history', prepare: blockFirstPull });
+
+    expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
+    expect(screen.queryByText('No doses logged')).toBeNull();
   });
 
   it('lists exact amounts, newest first, under their months', async () => {

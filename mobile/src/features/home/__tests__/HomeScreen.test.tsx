@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@halflight/core/time';
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { addConflict, buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
+import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import {
@@ -11,7 +12,6 @@ import {
 } from '@halflight/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
 
 const DAY_BEFORE = '2027-01-20T09:00';
 const plan = buildThursdayPlan();
@@ -25,12 +25,7 @@ describe('Home', () => {
   });
 
   it('shows progress instead of the empty state during the first pull', async () => {
-    await renderApp({
-      prepare({ services, store }) {
-        updateSyncCheckpoint(store.database, { hasCompletedFirstPull: false });
-        services.httpTransport.intercept('GET /sync/pull', () => new Promise(() => undefined));
-      },
-    });
+    await renderApp({ prepare: blockFirstPull });
 
     expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
     expect(screen.queryByText('No protocols yet')).toBeNull();

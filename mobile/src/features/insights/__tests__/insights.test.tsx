@@ -1,4 +1,5 @@
 import { buildDiary, buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
+import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import {
   buildCheckIn,
   buildDoseLog,
@@ -13,6 +14,7 @@ import {
   pressControl,
   runAction,
 } from '@halflight/dev/testing/screenActions';
+import type { TestServices } from '@halflight/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
 
 function getMorningInstant(date: string): number {
@@ -49,14 +51,13 @@ const diary = buildDiary(
   },
 );
 
-function renderInsights(records: DiaryRecords = diary): Promise<RenderedApp> {
+function grantPro({ services }: { services: TestServices }): void {
   const data = { isPro: true, plan: 'annual', expiresAt: null };
-  return renderApp({
-    url: '/insights',
-    records,
-    prepare: ({ services }) =>
-      services.httpTransport.intercept('GET /entitlement', () => ({ status: 200, data })),
-  });
+  services.httpTransport.intercept('GET /entitlement', () => ({ status: 200, data }));
+}
+
+function renderInsights(records: DiaryRecords = diary): Promise<RenderedApp> {
+  return renderApp({ url: '/insights', records, prepare: grantPro });
 }
 
 describe('Insights', () => {
@@ -77,6 +78,20 @@ describe('Insights', () => {
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   });
 
+  it('shows no adherence from part of a diary during the first pull', async () => {
+    await renderApp({
+      url: '/insights',
+      records: diary,
+      prepare(device) {
+        grantPro(device);
+        blockFirstPull(device);
+      },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
+    expect(screen.queryByText('Adherence')).toBeNull();
+  });
+
   it('shows the figures of a stage with the entries behind each', async () => {
     await renderInsights();
 
@@ -93,9 +108,14 @@ describe('Insights', () => {
     expect(screen.getByLabelText('Weight / week, Too few entries, 1 weight')).toBeOnTheScreen();
   });
 
+  it('shows adherence as a percentage', async () => {
+    await renderInsights();
+
+    expect(screen.getByText('83%')).toBeOnTheScreen();
+  });
+
   it('calculates adherence over the chosen period', async () => {
     await renderInsights();
-    expect(screen.getByText('83%')).toBeOnTheScreen();
 
     await pressControl('radio', '4 weeks');
 

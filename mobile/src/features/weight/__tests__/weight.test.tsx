@@ -27,6 +27,11 @@ async function addWeight(text: string): Promise<void> {
   await pressButton('Save weight');
 }
 
+async function deleteEntry(): Promise<void> {
+  await pressButton(/^180\slb/);
+  await pressButton('Delete weight');
+}
+
 function setWeightUnit({ store }: Runtime, unit: WeightUnit): Promise<void> {
   return runAction(() => writeRecords(store, [createSettingWrite('weightUnit', unit)], Date.now()));
 }
@@ -100,14 +105,20 @@ describe('weight', () => {
     expect(screen.getByRole('adjustable', { name })).toBeOnTheScreen();
   });
 
+  it('shows the empty state after the only entry is deleted', async () => {
+    await renderApp({ url, records });
+
+    await deleteEntry();
+
+    expect(screen.getByText('No weights yet')).toBeOnTheScreen();
+  });
+
   it('restores a deleted entry with Undo', async () => {
     const { listRecords } = await renderApp({ url, records });
-
-    await pressButton(/^180\slb/);
-    await pressButton('Delete weight');
-    expect(screen.getByText('No weights yet')).toBeOnTheScreen();
+    await deleteEntry();
 
     await pressButton('Undo');
+
     expect(listRecords('weightEntry')).toMatchObject([entry]);
   });
 });

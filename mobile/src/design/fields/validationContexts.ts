@@ -5,3 +5,5 @@ import type { View } from 'react-native';
 export type ErrorViews = Set<RefObject<View | null>>;
 
 export const ErrorViewsContext = createContext<ErrorViews | null>(null);
+
+export const SubmitCountContext = createContext(0);

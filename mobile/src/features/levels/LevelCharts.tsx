@@ -1,21 +1,18 @@
-import { findBundledCompound } from '@halflight/core/compounds';
 import { isShortHalfLife, type LevelSpan } from '@halflight/core/levels';
 import type { Compound } from '@halflight/core/records';
-import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Sigma from 'lucide-react-native/icons/sigma';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCompoundLevels } from '../../db/levelRepository';
-import { Banner, Button, ListCard, ListRow, SegmentedControl, StatusCard } from '../../design';
+import { Banner, SegmentedControl, StatusCard } from '../../design';
 import { useFormatters } from '../../runtime';
-import { formatHalfLife } from '../compounds/formatHalfLife';
 import { useCompounds } from '../compounds/useCompounds';
 import { openCompoundLogForm } from '../doseActions/doseNavigation';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 import { LevelChartCard } from './LevelChartCard';
+import { openHalfLifeForm } from './openHalfLifeForm';
 
 const SPANS: readonly LevelSpan[] = ['full', 'week'];
 
@@ -83,42 +80,4 @@ export function LevelCharts({ compound }: { compound: Compound }): ReactNode {
       )}
     </>
   );
-}
-
-export function LevelSourcesCard({ compound }: { compound: Compound }): ReactNode {
-  const { t } = useTranslation(['levels', 'common']);
-  const formatters = useFormatters();
-  const { halfLifeHours, halfLifeSource: source } = compound;
-  const isBundledSource = source === findBundledCompound(compound.id)?.halfLifeSource;
-
-  return (
-    <ListCard>
-      {halfLifeHours !== null && source !== null && (
-        <ListRow
-          icon={BookOpen}
-          title={t('halfLife.value', { duration: formatHalfLife(halfLifeHours, formatters) })}
-          description={isBundledSource ? source : t('halfLife.userSource', { source })}
-          trailing={
-            <Button
-              variant="text"
-              size="small"
-              label={t('common:edit')}
-              accessibilityLabel={t('halfLife.edit')}
-              onPress={() => openHalfLifeForm(compound)}
-            />
-          }
-        />
-      )}
-      <ListRow
-        icon={Sigma}
-        title={t('method.title')}
-        description={t('method.description')}
-        onPress={() => router.push('/level-method')}
-      />
-    </ListCard>
-  );
-}
-
-function openHalfLifeForm({ id: compoundId }: Compound): void {
-  router.push({ pathname: '/half-life', params: { compoundId } });
 }

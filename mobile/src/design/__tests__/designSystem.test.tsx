@@ -1,0 +1,120 @@
+import { recordAnnouncements } from '@halflight/dev/testing/announcements';
+import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
+import { buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
+import { buildCheckIn } from '@halflight/dev/testing/recordBuilders';
+import { renderApp } from '@halflight/dev/testing/renderApp';
+import { advanceTime, pressButton, runAction } from '@halflight/dev/testing/screenActions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ToastHost } from '../overlays/ToastHost';
+import { countStretchedRows } from './stretchedRows';
+
+const plan = buildThursdayPlan();
+
+describe('layout in Yoga', () => {
+  it.each(['/', '/calendar', '/weights/new', '/log-dose?compoundId=semaglutide'])(
+    'has no row that takes the width of its siblings on %s',
+    async (url) => {
+      await renderApp({ url, records: plan });
+
+      expect(countStretchedRows()).toBe(0);
+    },
+  );
+});
+
+describe('toast', () => {
+  it('announces each of two identical messages', async () => {
+    await renderApp({
+      url: '/check-in',
+      records: { checkIn: [buildCheckIn({ date: '2027-01-21' })] },
+    });
+    const announcements = recordAnnouncements();
+
+    await pressButton('Saved');
+    await pressButton('Saved');
+
+    expect(announcements).toEqual(['Check-in saved', 'Check-in saved']);
+  });
+
+  it('stays above a tall footer', async () => {
+    await renderApp({ records: plan });
+    await pressButton('Skip');
+    await runAction(() => router.push('/weights/new'));
+    const button = screen.getByRole('button', { name: 'Save weight' });
+
+    await runAction(() =>
+      fireEvent(button, 'layout', { nativeEvent: { layout: { height: 150 } } }),
+    );
+
+    expect(screen.UNSAFE_getByType(ToastHost).findByType(View).children[0]).toHaveStyle({
+      bottom: 162,
+    });
+  });
+
+  it('removes Undo after 8 seconds', async () => {
+    await renderApp({ records: plan });
+    await pressButton('Skip');
+
+    await advanceTime(8000);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('keeps Undo longer under a screen reader', async () => {
+    await renderApp({ records: plan });
+    jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
+    await pressButton('Skip');
+
+    await advanceTime(19_000);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+});
+
+describe('FieldError', () => {
+  it('is announced again after each failed submit', async () => {
+    await renderApp({ url: '/weights/new' });
+    const announcements = recordAnnouncements();
+
+    await pressButton('Save weight');
+    await pressButton('Save weight');
+
+    expect(announcements).toEqual(['Enter your weight.', 'Enter your weight.']);
+  });
+});
+
+describe('Sheet', () => {
+  it('is modal for VoiceOver', async () => {
+    await renderApp({ records: plan });
+
+    await pressButton(/^More actions/);
+
+    expect(screen.getByLabelText(/^Semaglutide\sToday/)).toHaveProp(
+      'accessibilityViewIsModal',
+      true,
+    );
+  });
+
+  it('closes when a link opens another screen', async () => {
+    await renderApp({ records: plan });
+    await pressButton(/^More actions/);
+
+    await runAction(() => router.push('/history'));
+
+    expect(screen.queryByRole('button', { name: 'Skip dose' })).toBeNull();
+  });
+});
+
+describe('ChipSelector', () => {
+  it('scrolls to the selected chip', async () => {
+    const records = buildDiary(plan, buildThursdayPlan({ compoundId: 'tirzepatide' }));
+    await renderApp({ url: '/levels?compoundId=tirzepatide', records });
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    const chip = screen.getByRole('radio', { name: 'Tirzepatide' });
+
+    await runAction(() => fireEvent(chip, 'layout', { nativeEvent: { layout: { x: 500 } } }));
+
+    expect(scrollTo).toHaveBeenLastCalledWith({ x: 452 });
+  });
+});
