@@ -37,7 +37,7 @@ export function listPlanEndedNotices(
   );
 }
 
-function getNoticeInstant(date: LocalDate, timeZone: string): Instant {
+export function getNoticeInstant(date: LocalDate, timeZone: string): Instant {
   return convertToInstant(joinDateTime(date, NOTICE_TIME), timeZone);
 }
 

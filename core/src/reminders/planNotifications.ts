@@ -5,6 +5,7 @@ import { listUpcomingDoses } from '../schedule/currentDoses';
 import type { Clock } from '../time';
 import { listDoseNotifications } from './doseNotifications';
 import { listPlanEndedNotices } from './notices';
+import { listSupplyNotifications } from './supplyNotifications';
 import type { PlannedNotification, ReminderContext } from './types';
 
 /** Notifee's limit on Android. iOS allows 64. */
@@ -28,6 +29,7 @@ export function planNotifications(
   const notices = listPlanEndedNotices(schedules, clock.timeZone);
   const notifications = [
     ...listDoseNotifications(openDoses, records.protocolCompound, context, clock.now),
+    ...listSupplyNotifications(context, clock),
     // A delivered notice keeps its time in the past, so each id is sent once.
     ...notices.map((notice) => ({
       ...notice,

@@ -1,3 +1,4 @@
+import type { SupplyNotice } from '../supplies';
 import type { Instant, TimeOfDay } from '../time';
 import type { Quantity } from '../units';
 
@@ -26,19 +27,25 @@ export interface PlanEndedNotification extends BaseNotification {
   protocolId: string;
 }
 
+export interface SupplyNotification extends BaseNotification {
+  kind: 'supplyLow' | 'supplyDiscard';
+}
+
 /** Asks the user to open the app, so that the notifications beyond the limit can be scheduled. */
 interface LimitNotification extends BaseNotification {
   kind: 'limit';
 }
 
-export type PlannedNotification = DoseNotification | PlanEndedNotification | LimitNotification;
+export type PlannedNotification =
+  DoseNotification | PlanEndedNotification | SupplyNotification | LimitNotification;
 
 export type InstantsByNotificationId = Record<string, Instant>;
 
-/** The user's preferences, and what has happened to the notifications of one device. */
+/** The user's preferences and supplies, and what has happened to the notifications of one device. */
 export interface ReminderContext {
   areDetailsOn: boolean;
   isFollowUpOn: boolean;
+  supplyNotices: readonly SupplyNotice[];
   deliveryTimes: InstantsByNotificationId;
   /** When the user pressed Snooze. */
   snoozeTimes: InstantsByNotificationId;

@@ -1,3 +1,4 @@
+import type { ScheduleRecords } from '@halflight/core/schedule';
 import { forecastSupplies, sortByDrawOrder, type Inventory } from '@halflight/core/supplies';
 import {
   convertToLocalDateAtOffset,
@@ -21,12 +22,19 @@ interface SuppliedCompound {
   lastFinishedDate: LocalDate | null;
 }
 
-/** Returns the inventory of each compound whose supplies the user tracks, oldest first. */
-export function listInventories(database: Database, clock: Clock): Inventory[] {
+/**
+ * Returns the inventory of each compound whose supplies the user tracks, oldest first. A caller that
+ * has the result of `readCurrentScheduleRecords` passes it as `currentRecords`.
+ */
+export function listInventories(
+  database: Database,
+  clock: Clock,
+  currentRecords?: ScheduleRecords,
+): Inventory[] {
   const compounds = listSuppliedCompounds(database);
   if (compounds.length === 0) return [];
   const activeStates = listActiveSupplies(database);
-  const records = readCurrentScheduleRecords(database, clock);
+  const records = currentRecords ?? readCurrentScheduleRecords(database, clock);
 
   return compounds.flatMap((compound) => {
     const { compoundId, lastAddedAt } = compound;

@@ -9,6 +9,7 @@ import type { InstantsByNotificationId, PlannedNotification, ReminderContext } f
 const DEFAULT_CONTEXT: ReminderContext = {
   areDetailsOn: false,
   isFollowUpOn: false,
+  supplyNotices: [],
   deliveryTimes: {},
   snoozeTimes: {},
   pendingIds: new Set(),

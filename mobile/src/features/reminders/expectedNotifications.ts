@@ -1,5 +1,7 @@
 import { planNotifications, type ReminderContext } from '@halflight/core/reminders';
+import { listSupplyNotices } from '@halflight/core/supplies';
 import { readDeviceValue } from '../../db/deviceValueRepository';
+import { listInventories } from '../../db/inventoryRepository';
 import { readCurrentScheduleRecords } from '../../db/scheduleRepository';
 import { findSetting } from '../../db/settingRepository';
 import type { LocalNotification } from '../../services/notifications';
@@ -13,13 +15,14 @@ export function readExpectedNotifications(
 ): LocalNotification[] {
   const { database, regionalSettings, now } = environment;
   const clock = { now, timeZone: regionalSettings.timeZone };
+  const records = readCurrentScheduleRecords(database, clock);
   const context = {
     ...deviceState,
     areDetailsOn: findSetting(database, 'reminderDetailsOn') ?? false,
     isFollowUpOn: findSetting(database, 'reminderFollowUpOn') ?? false,
+    supplyNotices: listSupplyNotices(listInventories(database, clock, records)),
     snoozeTimes: readDeviceValue(database, SNOOZE_TIMES),
   };
   const { formatNotification } = createNotificationFormatter(environment);
-  const records = readCurrentScheduleRecords(database, clock);
   return planNotifications(records, context, clock).map(formatNotification);
 }

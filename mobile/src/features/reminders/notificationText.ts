@@ -3,6 +3,7 @@ import {
   type DoseNotification,
   type NotificationDetail,
   type PlannedNotification,
+  type SupplyNotification,
 } from '@halflight/core/reminders';
 import { getToday, type Instant } from '@halflight/core/time';
 import type { i18n } from 'i18next';
@@ -24,6 +25,8 @@ export interface NotificationEnvironment {
 
 type NotificationText = Pick<LocalNotification, 'title' | 'body'>;
 
+type NoticeKey = 'notification.planEnded' | `supplies:notification.${SupplyNotification['kind']}`;
+
 interface NotificationFormatter {
   labels: NotificationLabels;
   formatNotification: (notification: PlannedNotification) => LocalNotification;
@@ -37,7 +40,7 @@ export function createNotificationFormatter({
   now,
 }: NotificationEnvironment): NotificationFormatter {
   const preferences = readLocalePreferences(database, regionalSettings);
-  const t = i18nInstance.getFixedT(preferences.language, ['reminders', 'compounds']);
+  const t = i18nInstance.getFixedT(preferences.language, ['reminders', 'compounds', 'supplies']);
   const { formatAmount, formatList, formatTime } = createFormatters(i18nInstance, {
     ...regionalSettings,
     ...preferences,
@@ -69,6 +72,15 @@ export function createNotificationFormatter({
     return text;
   }
 
+  function formatNoticeText(
+    key: NoticeKey,
+    details: readonly NotificationDetail[],
+  ): NotificationText {
+    const compounds = formatDetails(details);
+    const body = compounds ? t(`${key}.detailedBody`, { compounds }) : t(`${key}.body`);
+    return { title: t(`${key}.title`), body };
+  }
+
   function formatNotification(notification: PlannedNotification): LocalNotification {
     const { id, fireAt, details } = notification;
     switch (notification.kind) {
@@ -79,13 +91,14 @@ export function createNotificationFormatter({
         return { id, fireAt, ...formatDoseText(notification), path: '/log-dose', doseIds };
       }
       case 'planEnded': {
-        const compounds = formatDetails(details);
-        const title = t('notification.planEnded.title');
-        const body = compounds
-          ? t('notification.planEnded.detailedBody', { compounds })
-          : t('notification.planEnded.body');
+        const text = formatNoticeText('notification.planEnded', details);
         const path = `/protocols/${notification.protocolId}`;
-        return { id, fireAt, title, body, path, doseIds: [] };
+        return { id, fireAt, ...text, path, doseIds: [] };
+      }
+      case 'supplyLow':
+      case 'supplyDiscard': {
+        const text = formatNoticeText(`supplies:notification.${notification.kind}`, details);
+        return { id, fireAt, ...text, path: '/supplies', doseIds: [] };
       }
       case 'limit': {
         const title = t('notification.limit.title');
