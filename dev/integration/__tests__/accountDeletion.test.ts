@@ -1,6 +1,6 @@
 import { NetworkError } from '@halflight/mobile/src/api/apiErrors';
 import { describe, expect } from 'vitest';
-import { dropRequest, dropResponse } from '../../testing/interceptedTransport';
+import { dropRequest, dropResponse, PULL_ROUTE } from '../../testing/interceptedTransport';
 import { buildDoseLog } from '../../testing/recordBuilders';
 import { signInDevice } from '../../testing/signInDevice';
 import { syncDevices, type TestDevice } from '../../testing/testDevice';
@@ -43,6 +43,21 @@ describe('deleting the account', () => {
 
     expect(phone.syncEngine.state.getState().hasCompletedFirstPull).toBe(true);
     expect(phone.listRecords('doseLog')).toEqual([]);
+  });
+
+  it('erases a device with an expired session when it signs in again', async ({
+    server,
+    subject,
+    phone,
+    tablet,
+  }) => {
+    tablet.httpTransport.interceptOnce(PULL_ROUTE, () => ({ status: 401 }));
+    await syncDevices(tablet);
+    await phone.session.deleteAccount();
+
+    await signInDevice(tablet, server, subject);
+
+    expect(tablet.listRecords('doseLog')).toEqual([]);
   });
 
   it('erases nothing when the request fails', async ({ phone }) => {

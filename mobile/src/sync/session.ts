@@ -1,7 +1,8 @@
-import { signInResponseSchema, type SignInRequest } from '@halflight/core/api';
+import { ERROR_CODES, signInResponseSchema, type SignInRequest } from '@halflight/core/api';
 import * as z from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/apiClient';
+import { HttpError } from '../api/apiErrors';
 import type { LocalStore } from '../db/localStore';
 import { countOutboxEntries } from '../db/outboxRepository';
 import type { SessionState, SessionStorage } from './sessionStorage';
@@ -54,10 +55,31 @@ export function createSession(
       };
     }
 
-    // The same person has a new user id after the server restores a backup older than the account.
-    if (diaryOwner.id !== response.user.id) resetReplication(store);
+    // The same person gets a new user id after a deletion, or after a restore of an older backup.
+    if (diaryOwner.id !== response.user.id) {
+      if (await wasAccountDeleted()) await eraseDevice();
+      else resetReplication(store);
+    }
     await saveSession(response);
     return { status: 'signedIn' };
+  }
+
+  /** Sends the previous session's token. Rejects if the server gives no answer about it. */
+  async function wasAccountDeleted(): Promise<boolean> {
+    const sessionToken = await credentials.readSessionToken();
+    if (sessionToken === null) return false;
+    try {
+      await apiClient.sendRequest({
+        method: 'GET',
+        path: '/entitlement',
+        responseSchema: z.unknown(),
+        sessionToken,
+      });
+      return false;
+    } catch (error) {
+      if (!(error instanceof HttpError && error.status === 401)) throw error;
+      return error.code === ERROR_CODES.accountDeleted;
+    }
   }
 
   async function signOut(): Promise<void> {

@@ -54,8 +54,9 @@ export async function openSessionStorage(
     saveState({ status: 'signedIn', user });
   }
 
+  /** An expired token is kept, because the server's response to it reveals a deleted account. */
   async function readSessionToken(): Promise<string | null> {
-    return state.getState().status === 'signedIn' ? secureStore.getItem(SESSION_TOKEN_KEY) : null;
+    return state.getState().status === 'signedOut' ? null : secureStore.getItem(SESSION_TOKEN_KEY);
   }
 
   /** A token that remains after a failure is never sent, and the next launch deletes it. */
