@@ -4,7 +4,7 @@ import type { DateOrder } from './cells/dateCell';
 import type { DecimalSeparator } from './cells/quantityCell';
 import type { ColumnRole } from './vocabulary/headers';
 
-export type ColumnProblem = 'noDate' | 'noValues' | 'noAmount' | 'repeatedRole';
+type ColumnProblem = 'noDate' | 'noValues' | 'noAmount' | 'repeatedRole';
 
 /** Something that changes a value and cannot be determined from the file. */
 export type ImportQuestion =

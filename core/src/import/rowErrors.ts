@@ -1,7 +1,8 @@
-export type RowErrorCode =
+type RowErrorCode =
   | 'unclosedQuote'
   | 'otherTable'
   | 'extraCells'
+  | 'splitNumber'
   | 'missingDate'
   | 'invalidDate'
   | 'futureDate'

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createNumberSchema, nameSchema, textSchema, type RecordOf } from './fields';
 import { LIMITS } from './limits';
 
-export const halfLifeSourceSchema = textSchema.trim().min(1).max(LIMITS.sourceLength.max);
+const halfLifeSourceSchema = textSchema.trim().min(1).max(LIMITS.sourceLength.max);
 
 /** A user-defined compound, or a half-life override when the id is a catalog slug. */
 export const compoundSchema = z

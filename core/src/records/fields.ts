@@ -7,7 +7,7 @@ const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const SURROGATE_PAIR_OR_INVALID_CODE_UNIT = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
 
 /** Replaces NUL and lone surrogates, which PostgreSQL cannot store, with U+FFFD. */
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replace(SURROGATE_PAIR_OR_INVALID_CODE_UNIT, (match) =>
     match.length === 2 ? match : '\uFFFD',
   );

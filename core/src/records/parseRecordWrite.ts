@@ -4,15 +4,14 @@ import { ID_PATTERN } from './fields';
 import type { RecordWrite } from './recordWrite';
 import { isSettingKey, SETTING_VALUE_SCHEMAS } from './setting';
 
-export interface UnvalidatedWrite {
+interface UnvalidatedWrite {
   entity: string;
   id: string;
   data: unknown;
 }
 
 /** `message` names the invalid fields and never contains their values, which are health data. */
-export type WriteParseResult =
-  { success: true; write: RecordWrite } | { success: false; message: string };
+type WriteParseResult = { success: true; write: RecordWrite } | { success: false; message: string };
 
 const compiledSchemas: Partial<Record<Entity, (typeof ENTITY_SCHEMAS)[Entity]>> = {};
 

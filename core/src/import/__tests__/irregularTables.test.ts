@@ -85,6 +85,21 @@ describe('the amount', () => {
     expect(result).toMatchObject({ doses: [], rowErrors: [{ line: 2, code: 'invalidAmount' }] });
   });
 
+  it.each(['7,5', '7,5 mg'])('is a row error when the unquoted %s runs into the note', (value) => {
+    const result = parseLines(['Date,Drug,Dose (mg),Notes', `2026-03-16,Mounjaro,${value}`]);
+
+    expect(result).toMatchObject({
+      doses: [],
+      rowErrors: [{ line: 2, code: 'splitNumber', value }],
+    });
+  });
+
+  it('is read beside a note of syringe units', () => {
+    const result = parseLines(['Date,Drug,Dose (mg),Notes', '2026-03-16,Mounjaro,5,25 units']);
+
+    expect(result.doses).toMatchObject([{ amount: 5, note: '25 units' }]);
+  });
+
   it('is two doses when each has its own time', () => {
     const result = parseLines([
       'Date,Time,Drug,Dose',

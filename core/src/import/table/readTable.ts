@@ -7,6 +7,7 @@ import { assertRowCount, MAX_IMPORT_ROW_COUNT, RefusalError } from '../refusals'
 import type { RowError } from '../rowErrors';
 import { findHeaderRole } from '../vocabulary/headers';
 import { findWeightUnit } from '../vocabulary/units';
+import { readBody, reportOtherTable } from './readBody';
 import { splitRows, type TableRow } from './splitRows';
 import { findTableLayout, isUnitRow, LAYOUT_ROW_COUNT } from './tableLayout';
 
@@ -50,70 +51,8 @@ export function readTable(fileText: string): Table {
   };
 }
 
-function readBody(
-  allRows: TableRow[],
-  headers: string[],
-  delimiter: string,
-): Pick<Table, 'rows' | 'rowErrors'> {
-  const dateIndex = headers.findIndex(isDateHeader);
-  const rows: TableRow[] = [];
-  const rowErrors: RowError[] = [];
-  for (const [index, row] of allRows.entries()) {
-    const { line, lastLine, cells } = row;
-    if (row.hasUnclosedQuote || containsOtherRow(row, delimiter, dateIndex)) {
-      rowErrors.push({ line, code: 'unclosedQuote', value: String(lastLine) });
-    } else if (isDateHeader(cells[dateIndex] ?? '')) {
-      const isRepeatedHeader = cells.every((cell, column) => cell.trim() === headers[column]);
-      if (isRepeatedHeader) continue;
-      rowErrors.push(...reportOtherTable(allRows.slice(index)));
-      break;
-    } else if (headers.length > 0 && hasShiftedCells(cells, headers.length)) {
-      rowErrors.push({ line, code: 'extraCells', value: '' });
-    } else {
-      rows.push(row);
-    }
-  }
-  return { rows, rowErrors };
-}
-
-/** A later quote, as in `needle 5/16"`, closes an unclosed one without a syntax error. */
-function containsOtherRow(
-  { line, lastLine, cells }: TableRow,
-  delimiter: string,
-  dateIndex: number,
-): boolean {
-  if (line === lastLine) return false;
-  return cells
-    .flatMap((cell) => cell.split('\n').slice(1))
-    .map((text) => text.split(delimiter))
-    .some(
-      (parts) => parts.length >= cells.length && parseDateCell(parts[dateIndex] ?? '') !== null,
-    );
-}
-
-function isDateHeader(cell: string): boolean {
-  return !/\d/.test(cell) && findHeaderRole(cell) === 'date';
-}
-
 function isDatedRow({ cells: [firstCell = '', ...otherCells] }: TableRow): boolean {
   return !otherCells.every(isBlank) && parseDateCell(firstCell) !== null;
-}
-
-/** Surplus empty cells are harmless unless an unquoted decimal comma may have produced them. */
-function hasShiftedCells(cells: readonly string[], columnCount: number): boolean {
-  if (cells.length <= columnCount) return false;
-  const hasSplitNumber = cells.some(
-    (cell, index) =>
-      /(^| )\d{1,3}$/.test(cell) && /^\d+( ?[a-zµ]+)?$/i.test(cells[index + 1] ?? ''),
-  );
-  return hasSplitNumber || !cells.slice(columnCount).every(isBlank);
-}
-
-function reportOtherTable(rows: readonly TableRow[]): RowError[] {
-  const [firstRow] = rows;
-  const lastRow = rows.at(-1);
-  if (!firstRow || !lastRow) return [];
-  return [{ line: firstRow.line, code: 'otherTable', value: String(lastRow.lastLine) }];
 }
 
 function appendUnit(header: string, unitText: string): string {

@@ -5,7 +5,7 @@ import { isBlank } from '../cells/text';
 import { findHeaderRole } from '../vocabulary/headers';
 import { splitRows, type TableRow } from './splitRows';
 
-export interface TableLayout {
+interface TableLayout {
   delimiter: string;
   /** Index among the rows that are not empty, or -1 when the table has no header. */
   headerIndex: number;

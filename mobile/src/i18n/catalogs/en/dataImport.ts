@@ -203,6 +203,7 @@ export const dataImport = {
     otherTable:
       'Another table runs from here through line {{value}}. Import it as a file of its own.',
     extraCells: 'It has more cells than the header. Look for a stray comma.',
+    splitNumber: '“{{value}}” is split across two columns. Look for a stray comma.',
     missingDate: 'The date is missing.',
     invalidDate: '“{{value}}” is not a valid, complete date.',
     futureDate: 'Its date and time are in the future.',
