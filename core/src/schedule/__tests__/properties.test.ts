@@ -97,11 +97,15 @@ describe('random edits, pauses, resumes and moves', { timeout: PARAMETERS.numRun
   });
 
   it('change no earlier dose, except by a correction', () => {
-    assertEveryTransition(({ diary, action, wasCorrectable, before, after }) => {
+    assertEveryTransition(({ diary, action, wasCorrectable, movableDoseId, before, after }) => {
       if (wasCorrectable) return;
-      const isAppliedToOpenDose = action.type === 'move' || action.type === 'changeAmount';
-      const lastFixedIndex = before.findLastIndex(({ dueAt, status }) =>
-        status === 'upcoming' && isAppliedToOpenDose ? false : dueAt <= diary.clock.now,
+      // A move or an amount change can start at an overdue dose that the user selected.
+      const movedDose = before.find(({ id }) => action.type === 'move' && id === movableDoseId);
+      const lastFixedIndex = before.findLastIndex(
+        ({ dueAt, status }) =>
+          dueAt <= diary.clock.now &&
+          dueAt < (movedDose?.dueAt ?? Infinity) &&
+          !(action.type === 'changeAmount' && status === 'upcoming'),
       );
       const formatEarlierDoses = (doses: ScheduledDose[]) =>
         formatDoses(doses.slice(0, lastFixedIndex + 1), 'time', 'amount');
@@ -119,10 +123,10 @@ describe('random edits, pauses, resumes and moves', { timeout: PARAMETERS.numRun
     });
   });
 
-  it('keep every taken dose taken, at its time and amount', () => {
+  it('keep the time and amount of every dose that a log names', () => {
     const formatTakenDoses = (doses: ScheduledDose[]) =>
       formatDoses(
-        doses.filter(({ log }) => log),
+        doses.filter(({ id, log }) => log?.scheduledDoseId === id),
         'time',
         'amount',
       );

@@ -1,20 +1,16 @@
 import {
+  buildDoseAgenda,
+  findMovableDoseIds,
   listScheduleConflicts,
+  summarizeProtocols,
   type DoseAgenda,
   type ProtocolSummary,
   type ScheduleConflict,
   type ScheduleRecords,
 } from '@halflight/core/schedule';
-import type { Clock, LocalDate } from '@halflight/core/time';
+import type { Clock } from '@halflight/core/time';
 import type { Database } from '../../db/database';
-import {
-  getDoseAgenda,
-  listMovableDoseIds,
-  listProtocolSummaries,
-  readCurrentScheduleRecords,
-  readPlanRecords,
-  SCHEDULE_TABLE_NAMES,
-} from '../../db/scheduleRepository';
+import { readCurrentScheduleRecords, SCHEDULE_TABLE_NAMES } from '../../db/scheduleRepository';
 import { useClock, useDatabaseQuery } from '../../runtime';
 
 /** Runs `read` again when the clock advances or a schedule record, log or skip changes. */
@@ -30,28 +26,23 @@ export function useScheduleQuery<Result>(
   });
 }
 
+/** The hooks below derive from this query, so the components of a screen share one read. */
+export function useCurrentScheduleRecordsQuery(): ScheduleRecords {
+  return useScheduleQuery(['currentScheduleRecords'], readCurrentScheduleRecords);
+}
+
 export function useDoseAgendaQuery(): DoseAgenda {
-  return useScheduleQuery(['doseAgenda'], getDoseAgenda);
+  return buildDoseAgenda(useCurrentScheduleRecordsQuery(), useClock());
 }
 
 export function useProtocolSummariesQuery(): ProtocolSummary[] {
-  return useScheduleQuery(['protocolSummaries'], listProtocolSummaries);
+  return summarizeProtocols(useCurrentScheduleRecordsQuery(), useClock());
 }
 
 export function useMovableDoseIdsQuery(): string[] {
-  return useScheduleQuery(['movableDoseIds'], listMovableDoseIds);
-}
-
-export function useCurrentScheduleRecordsQuery(startDate?: LocalDate): ScheduleRecords {
-  return useScheduleQuery(['currentScheduleRecords', startDate], (database, clock) =>
-    readCurrentScheduleRecords(database, clock, startDate),
-  );
+  return findMovableDoseIds(useCurrentScheduleRecordsQuery(), useClock());
 }
 
 export function useScheduleConflictsQuery(): ScheduleConflict[] {
-  return useDatabaseQuery({
-    queryKey: ['scheduleConflicts'],
-    tableNames: SCHEDULE_TABLE_NAMES,
-    read: (database) => listScheduleConflicts(readPlanRecords(database)),
-  });
+  return listScheduleConflicts(useCurrentScheduleRecordsQuery());
 }
