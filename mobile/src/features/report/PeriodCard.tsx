@@ -1,7 +1,7 @@
 import { PERIODS, type Period } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EqualColumns, FieldError, SegmentedControl } from '../../design';
+import { Card, Column, SegmentedControl } from '../../design';
 import { useToday } from '../../runtime';
 import { DateField } from '../forms';
 import type { ReportPeriod } from './useReportPeriod';
@@ -18,7 +18,7 @@ export function PeriodCard({ preset, range, isValid, selectPeriod }: ReportPerio
         value={preset}
         onChange={(value) => selectPeriod(value ?? range)}
       />
-      <EqualColumns>
+      <Column gap="sm">
         <DateField
           label={t('startDate')}
           value={range.startDate}
@@ -28,11 +28,11 @@ export function PeriodCard({ preset, range, isValid, selectPeriod }: ReportPerio
         <DateField
           label={t('endDate')}
           value={range.endDate}
+          error={isValid ? undefined : t('reversedDates')}
           maximumDate={today}
           onChange={(endDate) => selectPeriod({ ...range, endDate })}
         />
-      </EqualColumns>
-      <FieldError message={isValid ? undefined : t('reversedDates')} />
+      </Column>
     </Card>
   );
 }

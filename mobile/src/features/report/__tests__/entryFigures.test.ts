@@ -55,7 +55,7 @@ describe('levels in the report', () => {
     const range = { startDate: '2027-01-06', endDate: '2027-01-11' };
 
     expect(await renderReportText({ ...buildPlan(), doseLog }, { range })).toContain(
-      'Estimate (mg) 0.5 mg on Jan 11, 2027, 23:59',
+      'The line ends at 0.5 mg (Jan 11, 2027, 23:59)',
     );
   });
 

@@ -43,7 +43,7 @@ export function createSideEffectSection(
   };
   const columns = [
     { title: t('columns.sideEffect'), flex: 23 },
-    { title: t('columns.share'), flex: 20 },
+    { title: t('columns.checkInShare'), flex: 20 },
     { title: t('columns.checkIns'), flex: 13, isNumeric: true },
     { title: t('columns.firstReported'), flex: 24, isNumeric: true },
     { title: t('columns.lastReported'), flex: 20, isNumeric: true },

@@ -1,6 +1,6 @@
 import { THEMES } from '../../../design/themes';
 import { html } from './html';
-import { CELL_PADDING, RULE_WIDTH } from './metrics';
+import { CELL_PADDING, LANE_TITLE_HEIGHT, RULE_WIDTH } from './metrics';
 
 const { colors } = THEMES.light;
 
@@ -52,6 +52,10 @@ export const TABLE_STYLES = html`<style>
 </style>`;
 
 export const CHART_STYLES = html`<style>
+  h4 {
+    height: ${LANE_TITLE_HEIGHT}pt;
+    padding-top: 4.5pt;
+  }
   figure {
     position: relative;
   }
@@ -83,12 +87,12 @@ export const CHART_STYLES = html`<style>
     stroke-width: 0.6;
   }
   .band {
-    fill: ${colors.inset};
-    stroke: ${colors.card};
+    fill: ${colors.accentTint};
+    stroke: ${colors.outline};
+    stroke-width: 0.6;
   }
   .alternate {
-    fill: ${colors.accent};
-    fill-opacity: 0.2;
+    fill: ${colors.page};
   }
   .band-label {
     fill: ${colors.text};

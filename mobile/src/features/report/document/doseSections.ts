@@ -47,7 +47,7 @@ export function createSiteSection({ doseEntries }: Report, context: DocumentCont
   const { t, formatCount, formatFullDate, formatSite } = context;
   const columns = [
     { title: t('columns.site'), flex: 23 },
-    { title: t('columns.share'), flex: 20 },
+    { title: t('columns.doseShare'), flex: 20 },
     { title: t('columns.doses'), flex: 13, isNumeric: true },
     { title: t('columns.lastUsed'), flex: 44, isNumeric: true },
   ];

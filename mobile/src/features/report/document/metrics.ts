@@ -14,6 +14,7 @@ export const FIGURE = { gap: 6, padding: 7.5, valueHeight: 22.5 };
 /** The column to the left of every chart, which holds its name and its value axis. */
 export const CHART_LABEL_WIDTH = 120;
 export const CHART_TITLE_HEIGHT = 24;
+export const LANE_TITLE_HEIGHT = 18;
 
 /** Advance widths in em, slightly above the means of Helvetica Neue, Roboto and Arial. */
 const CHARACTER_WIDTHS = { regular: 0.56, narrow: 0.3, wide: 0.78, nonLatin: 1.2 };

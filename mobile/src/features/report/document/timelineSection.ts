@@ -8,11 +8,17 @@ import { createChart, createDateAxis, createLane } from './chart';
 import { listSideEffectDates } from './checkInSections';
 import type { DocumentContext } from './context';
 import { html, type Html } from './html';
-import { estimateTextWidth, HEADING_HEIGHT, LINE_HEIGHT, SECTION_GAP } from './metrics';
+import {
+  estimateTextWidth,
+  HEADING_HEIGHT,
+  LANE_TITLE_HEIGHT,
+  LINE_HEIGHT,
+  SECTION_GAP,
+} from './metrics';
 import type { Block, Section } from './pagination';
-import { createCaption, createSection } from './section';
+import { createSection } from './section';
 
-const WEIGHT_CHART_HEIGHT = { min: 105, max: 250 };
+const WEIGHT_CHART_HEIGHT = { min: 100, max: 290 };
 const MAX_SIDE_EFFECT_COUNT = 5;
 const BAND_PADDING = 3;
 const DOT_RADIUS = { sparse: 1.7, dense: 0.9 };
@@ -32,12 +38,15 @@ export function createTimelineSection(
   const { t } = context;
   const heading = { title: t('timeline.title') };
   const series = listNamedBands(report);
+  const hasChart = report.weightEntries.length > 0;
+  // The chart already has the bands of a single series.
+  const laneSeries = hasChart && series.length === 1 ? [] : series;
   const lanes = [
-    ...prependCaption(t('timeline.amounts'), createAmountLanes(series, report, context), context),
-    ...prependCaption(t('timeline.sideEffects'), createSideEffectLanes(report, context), context),
+    ...prependTitle(t('timeline.amounts'), createAmountLanes(laneSeries, report, context)),
+    ...prependTitle(t('timeline.sideEffects'), createSideEffectLanes(report, context)),
   ];
 
-  if (report.weightEntries.length === 0) {
+  if (!hasChart) {
     const axis = createDateAxis(convertToDomain(report.range), 'UTC', context);
     return createSection(heading, lanes.length === 0 ? [] : [...lanes, axis], context);
   }
@@ -66,8 +75,9 @@ function listNamedBands({ compounds, protocolsById }: Report): NamedBands[] {
     .filter(({ bands }) => bands.length > 0);
 }
 
-function prependCaption(caption: string, lanes: Block[], context: DocumentContext): Block[] {
-  return lanes.length === 0 ? [] : [createCaption(caption, context), ...lanes];
+function prependTitle(title: string, lanes: Block[]): Block[] {
+  if (lanes.length === 0) return [];
+  return [{ height: LANE_TITLE_HEIGHT, content: html`<h4>${title}</h4>` }, ...lanes];
 }
 
 function createWeightChart(
