@@ -1,4 +1,5 @@
-import { LANGUAGES, type Language } from '@halflight/core/records';
+import { getLanguageCode } from '@halflight/core/locale';
+import type { Language } from '@halflight/core/records';
 
 /** Each language in its own spelling, so that it is recognizable whatever the current language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -9,14 +10,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   fr: 'Français',
   it: 'Italiano',
 };
-
-/** Returns the first of the device's `languageCodes` that the app supports, or English. */
-export function selectDeviceLanguage(languageCodes: readonly string[]): Language {
-  const supportedLanguages = languageCodes.flatMap((code) =>
-    LANGUAGES.filter((language) => getLanguageCode(language) === code),
-  );
-  return supportedLanguages[0] ?? 'en';
-}
 
 /**
  * Returns the locale for dates: the app's language with the device's region. English falls back to
@@ -32,8 +25,4 @@ function isDayFirst(locale: string): boolean {
   return new Intl.DateTimeFormat(locale, { timeZone: 'UTC' })
     .format(Date.UTC(2000, 0, 31))
     .startsWith('31');
-}
-
-function getLanguageCode(language: Language): string {
-  return language.slice(0, 2);
 }

@@ -1,10 +1,10 @@
+import { selectLanguage } from '@halflight/core/locale';
 import type { Language } from '@halflight/core/records';
 import { getDefaultWeightUnit, type WeightUnit } from '@halflight/core/units';
 import * as z from 'zod';
 import type { Database } from '../db/database';
 import type { DeviceValue } from '../db/deviceValueRepository';
 import { findSetting } from '../db/settingRepository';
-import { selectDeviceLanguage } from '../i18n/languages';
 import type { RegionalSettings } from '../services/deviceSettings';
 
 /** Null follows the system. */
@@ -25,7 +25,7 @@ export function readLocalePreferences(
   { languageCodes, locale }: RegionalSettings,
 ): LocalePreferences {
   return {
-    language: findSetting(database, 'locale') ?? selectDeviceLanguage(languageCodes),
+    language: findSetting(database, 'locale') ?? selectLanguage(languageCodes),
     weightUnit: findSetting(database, 'weightUnit') ?? getDefaultWeightUnit(locale),
   };
 }

@@ -1,7 +1,7 @@
+import { selectLanguage } from '@halflight/core/locale';
 import { useState, type ReactNode } from 'react';
 import { isStorageFullError } from '../../db/storageErrors';
 import { createI18n } from '../../i18n/createI18n';
-import { selectDeviceLanguage } from '../../i18n/languages';
 import type { DeviceSettings } from '../../services/deviceSettings';
 import { FailureScreen } from './FailureScreen';
 import { ThemeProvider } from './ThemeProviders';
@@ -19,7 +19,7 @@ export function StartupFailureScreen({
   onRetry,
 }: StartupFailureScreenProps): ReactNode {
   const [{ t }] = useState(() =>
-    createI18n(selectDeviceLanguage(deviceSettings.getRegionalSettings().languageCodes)),
+    createI18n(selectLanguage(deviceSettings.getRegionalSettings().languageCodes)),
   );
   const isStorageFull = isStorageFullError(error);
   return (

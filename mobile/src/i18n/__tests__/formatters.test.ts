@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createI18n } from '../createI18n';
 import { createFormatters } from '../formatters';
-import { selectDeviceLanguage } from '../languages';
 
 const i18n = createI18n('en');
 
@@ -89,15 +88,5 @@ describe('date formatters', () => {
     ['2027-01-18', '3 days ago'],
   ])('formats %s as "%s"', (date, expected) => {
     expect(buildFormatters().formatRelativeDay(date)).toBe(expected);
-  });
-});
-
-describe('selectDeviceLanguage', () => {
-  it.each([
-    [['ja', 'de', 'en'], 'de'],
-    [['pt'], 'pt-BR'],
-    [['ja'], 'en'],
-  ])('maps %j to %s', (languageCodes, expected) => {
-    expect(selectDeviceLanguage(languageCodes)).toBe(expected);
   });
 });
