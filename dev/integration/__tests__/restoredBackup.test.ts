@@ -21,7 +21,7 @@ async function createBackup({ app: { database } }: TestServer): Promise<() => Pr
   `);
   return async () => {
     await database.execute(sql`
-      delete from users;
+      truncate users, sessions, records cascade;
       insert into users table users_backup;
       insert into sessions table sessions_backup;
       insert into records table records_backup;
