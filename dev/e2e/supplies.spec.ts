@@ -6,7 +6,7 @@ test('a logged dose runs a pen low, and a new pen clears the notice', async ({ a
   await app.open({ records: buildDuePlan(), path: '/supplies' });
 
   await app.pressButton('Add a pen or vial');
-  await app.enterText('Total amount in one', '1.5');
+  await app.enterText('Total per pen or vial', '1.5');
   await app.pressButton('Save supply');
   await expect(page.getByLabel('Runs out, Feb 11')).toBeVisible();
   await app.pressButton('Back');
@@ -23,7 +23,7 @@ test('a logged dose runs a pen low, and a new pen clears the notice', async ({ a
   ).toBeVisible();
 
   await app.pressButton('Add a pen or vial');
-  await app.enterText('Total amount in one', '2');
+  await app.enterText('Total per pen or vial', '2');
   await app.pressButton('Save supply');
   await expect(page.getByText('5 doses left · Runs out Mar 4')).toBeVisible();
   await expect(lowNotice).toBeHidden();

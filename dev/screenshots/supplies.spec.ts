@@ -33,7 +33,7 @@ test('supplies of the sample diary', async ({ app, captureScreen }) => {
   await captureScreen('supplies');
   await app.pressButton(/^Finished/);
   await captureScreen('supplies-finished');
-  await app.pressButton(/2\smg pen · Finished/);
+  await app.pressButton(/2\smg total · Finished/);
   await captureScreen('supply-finished');
 });
 
@@ -45,7 +45,7 @@ test('add a supply', async ({ app, captureScreen }) => {
   await app.enterText('How many', '0');
   await app.pressButton('Save supply');
   await captureScreen('supply-new-errors');
-  await app.enterText('Total amount in one', '2');
+  await app.enterText('Total per pen or vial', '2');
   await app.enterText('How many', '3');
   await app.pressButton(/^Opened/);
   await app.pickDateTime('2027-01-04');
@@ -67,6 +67,13 @@ test('low and expired supplies', async ({ app, captureScreen }) => {
   await captureScreen('supply-unopened');
   await app.pressButton('Mark as opened');
   await captureScreen('supply-label-check');
+});
+
+test('a compound that has run out', async ({ app, captureScreen }) => {
+  await app.open({ records: buildDiary(penPlan, { supply: [{ ...pen, finishedDate: TODAY }] }) });
+  await captureScreen('home-supply-out');
+  await app.pressButton('View supplies');
+  await captureScreen('supplies-out');
 });
 
 test('the supply field of Log Dose', async ({ app, captureScreen }) => {

@@ -3,8 +3,8 @@ import type { SiteSelection } from '@halflight/core/sites';
 import type { DoseQuantity } from '@halflight/core/supplies';
 import type { Database } from '../../db/database';
 import type { EntryTime } from '../forms/entryTime';
-import { readSupplyOptions, resolveSupplyId } from '../supplies/supplyChoice';
-import { getEntryDate, type EntryValues, type LinkValues } from './doseFormValues';
+import { assignAutomaticSupplies } from '../supplies/supplyChoice';
+import type { EntryValues, LinkValues } from './doseFormValues';
 import type { Linked } from './entryLinks';
 
 export interface ValidEntry
@@ -25,13 +25,7 @@ export function createDoseLogWrites(
   { entries, time, note }: ValidDoseForm<Linked<ValidEntry>>,
   timeZone: string,
 ): RecordWrite[] {
-  function readSupplyId(entry: ValidEntry): string | null {
-    const { states } = readSupplyOptions(database, entry);
-    const dose = { ...entry, date: getEntryDate(time) };
-    return resolveSupplyId(entry.supplyChoice, states, dose, timeZone);
-  }
-
-  const logs = entries.map((entry): DoseLog => ({
+  const createLog = (entry: Linked<ValidEntry>): DoseLog => ({
     ...entry.link.fields,
     ...entry.siteSelection,
     id: entry.logId,
@@ -41,9 +35,14 @@ export function createDoseLogWrites(
     equivalentMg: entry.equivalentMg,
     takenAt: time.instant,
     utcOffsetMinutes: time.utcOffsetMinutes,
-    supplyId: readSupplyId(entry),
+    supplyId: entry.supplyChoice === 'automatic' ? null : entry.supplyChoice.supplyId,
     note,
-  }));
+  });
+  const automaticLogs = entries
+    .filter((entry) => entry.supplyChoice === 'automatic')
+    .map(createLog);
+  const otherLogs = entries.filter((entry) => entry.supplyChoice !== 'automatic').map(createLog);
+  const logs = [...assignAutomaticSupplies(database, automaticLogs, timeZone), ...otherLogs];
   const compounds = entries.flatMap(({ newCompound }) => newCompound ?? []);
   return [
     ...compounds.map((compound) => createUpsert('compound', compound)),

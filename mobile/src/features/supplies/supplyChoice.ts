@@ -1,4 +1,7 @@
+import { groupBy } from '@halflight/core/collections';
+import type { DoseLog } from '@halflight/core/records';
 import {
+  assignSupplies,
   selectSupply,
   sortByDrawOrder,
   type DatedDose,
@@ -48,4 +51,20 @@ export function resolveSupplyId(
 ): string | null {
   if (choice !== 'automatic') return choice.supplyId;
   return dose && (selectSupply(states, dose, timeZone)?.id ?? null);
+}
+
+/** Assigns the logs of one form together, so that two of them never take the same single-use pen. */
+export function assignAutomaticSupplies(
+  database: Database,
+  logs: readonly DoseLog[],
+  timeZone: string,
+): DoseLog[] {
+  // A form that edits a stored log has no other log.
+  const excludedLogId = logs[0]?.id;
+  return [...groupBy(logs, ({ compoundId }) => compoundId)].flatMap(
+    ([compoundId, compoundLogs]) => {
+      const states = listActiveSupplies(database, { compoundId, excludedLogId });
+      return assignSupplies(states, compoundLogs, timeZone);
+    },
+  );
 }

@@ -93,6 +93,21 @@ describe('the supply of a new log', () => {
     expect(listRecords('doseLog')).toMatchObject([{ supplyId: null }]);
   });
 
+  it('is another single-use pen for a second dose of the compound in one form', async () => {
+    const otherPlan = buildDuePlan({}, { name: 'Second plan' });
+    const supply = [singleUsePen, { ...singleUsePen, id: 'second-pen' }];
+    const { listRecords } = await renderApp({
+      url: getLogDoseUrl(plan, otherPlan),
+      records: buildDiary(plan, otherPlan, { supply }),
+    });
+
+    await saveAtSite();
+
+    expect(new Set(listRecords('doseLog').map((log) => log.supplyId))).toEqual(
+      new Set([singleUsePen.id, 'second-pen']),
+    );
+  });
+
   it('is separate for each compound of one form', async () => {
     const otherPlan = buildDuePlan({}, { compoundId: 'tesamorelin' });
     const otherVial = { ...vial, compoundId: 'tesamorelin' };

@@ -19,7 +19,7 @@ describe('Add supply', () => {
   it('saves every field', async () => {
     const { services, listRecords } = await renderApp({ url, records: plan });
     await pressControl('radio', 'Vial');
-    await enterText('Total amount in one', '5');
+    await enterText('Total per pen or vial', '5');
     await pickDate(services, /^Opened/, '2027-01-20');
     await pickDate(services, /^Discard date/, '2027-02-17');
     await enterText('Lot number', 'A12');
@@ -44,7 +44,7 @@ describe('Add supply', () => {
   it('adds several identical supplies, of which only the first is opened', async () => {
     const { services } = await renderApp({ url: '/supplies', records: plan });
     await pressButton('Add a pen or vial');
-    await enterText('Total amount in one', '2');
+    await enterText('Total per pen or vial', '2');
     await enterText('How many', '4');
     await pickDate(services, /^Opened/, '2027-01-20');
 
@@ -58,7 +58,7 @@ describe('Add supply', () => {
     const { listRecords } = await renderApp({ url });
     await pressButton(/^Compound/);
     await searchCompound('Custom blend');
-    await enterText('Total amount in one', '2');
+    await enterText('Total per pen or vial', '2');
 
     await pressButton('Save supply');
 
@@ -70,7 +70,7 @@ describe('Add supply', () => {
   it('does not pre-fill the amount of an earlier supply', async () => {
     await renderApp({ url: `${url}?compoundId=semaglutide`, records: { supply: [buildSupply()] } });
 
-    expect(screen.getByLabelText('Total amount in one')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Total per pen or vial')).toHaveDisplayValue('');
   });
 
   it('shows an error beside each invalid field', async () => {
@@ -86,7 +86,7 @@ describe('Add supply', () => {
 
   it('rejects a discard date before the opened date', async () => {
     const { services } = await renderApp({ url, records: plan });
-    await enterText('Total amount in one', '2');
+    await enterText('Total per pen or vial', '2');
     await pickDate(services, /^Opened/, '2027-01-20');
     await pickDate(services, /^Discard date/, '2027-01-19');
 
@@ -98,7 +98,7 @@ describe('Add supply', () => {
   it('asks for a label check when the new vial is already open', async () => {
     const { services } = await renderApp({ url, records: buildDuePlan({}, { unit: 'units' }) });
     await pressControl('radio', 'Vial');
-    await enterText('Total amount in one', '5');
+    await enterText('Total per pen or vial', '5');
     await pickDate(services, /^Opened/, '2027-01-21');
 
     await pressButton('Save supply');
@@ -115,7 +115,7 @@ describe('Add a supply that was opened earlier', () => {
   beforeEach(async () => {
     const { services } = await renderApp({ url: '/supplies', records: buildDiary({ doseLog }) });
     await pressButton('Add a pen or vial');
-    await enterText('Total amount in one', '2');
+    await enterText('Total per pen or vial', '2');
     await pickDate(services, /^Opened/, '2027-01-11');
   });
 
@@ -126,7 +126,7 @@ describe('Add a supply that was opened earlier', () => {
   });
 
   it('subtracts none when the user declines', async () => {
-    await pressControl('switch', 'Subtract the 2 doses logged since then');
+    await pressControl('switch', 'Subtract 2 doses logged since then');
     await pressButton('Save supply');
 
     expect(screen.getByText('2 mg left')).toBeOnTheScreen();
@@ -144,7 +144,7 @@ describe('Edit supply', () => {
       url: `/supplies/${supply.id}/edit`,
       records: { supply: [supply] },
     });
-    await enterText('Total amount in one', '4');
+    await enterText('Total per pen or vial', '4');
     await pressButton('Clear the discard date');
 
     await pressButton('Save changes');

@@ -38,17 +38,20 @@ describe('supply notifications', () => {
     expect(listAlarmTimes(services)).toEqual([]);
   });
 
-  it.each([false, true])('name the compound: %s, as reminderDetailsOn is', async (value) => {
-    const setting = [{ id: 'reminderDetailsOn', value }];
-    const { services } = await renderApp({ records: buildDiary(records, { setting }) });
+  it.each([false, true])(
+    'name the compound only with details on (reminderDetailsOn: %s)',
+    async (value) => {
+      const setting = [{ id: 'reminderDetailsOn', value }];
+      const { services } = await renderApp({ records: buildDiary(records, { setting }) });
 
-    const { pending } = services.notifications.state.getState();
+      const { pending } = services.notifications.state.getState();
 
-    expect(pending.map(({ title, body }) => /semaglutide/i.test(title + body))).toEqual([
-      value,
-      value,
-    ]);
-  });
+      expect(pending.map(({ title, body }) => /semaglutide/i.test(title + body))).toEqual([
+        value,
+        value,
+      ]);
+    },
+  );
 
   it('open Supplies when tapped', async () => {
     const { services } = await renderApp({ records });

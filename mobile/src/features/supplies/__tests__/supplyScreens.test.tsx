@@ -113,7 +113,7 @@ describe('Supply detail', () => {
 
   it('restores a deleted supply with its remaining amount', async () => {
     await renderApp({ url: '/supplies', records });
-    await pressButton(/^2\smg pen, In use/);
+    await pressButton(/^Pen, 2\smg total, In use/);
     await pressButton('Delete supply');
 
     await pressButton('Undo');
@@ -172,6 +172,14 @@ describe('Home', () => {
     expect(
       screen.getByText('2 doses left. There is not enough for the dose on Thu, Feb 4.'),
     ).toBeOnTheScreen();
+  });
+
+  it('says so when no supply covers the next dose', async () => {
+    await renderApp({
+      records: buildDiary(plan, { supply: [{ ...pen, finishedDate: '2027-01-20' }] }),
+    });
+
+    expect(screen.getByText('No Semaglutide for your next dose')).toBeOnTheScreen();
   });
 
   it('shows no notice before a discard date', async () => {

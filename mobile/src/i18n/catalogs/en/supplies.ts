@@ -9,7 +9,8 @@ export const supplies = {
     vial: 'Vial',
   },
   names: {
-    pen: '{{amount}} pen',
+    // Pens are commonly named after their dose, so this name must say that it is the total.
+    pen: 'Pen, {{amount}} total',
     singleUsePen: '{{amount}} single-use pen',
     vial: '{{amount}} vial',
   },
@@ -75,7 +76,7 @@ export const supplies = {
   labelCheck: {
     title: 'Check your plan against the label',
     message:
-      'This is a new vial, and your {{compound}} plan is in {{unit}}. If its concentration is not the same as before, the same volume is a different dose. Ask your pharmacist or prescriber if you are not sure.',
+      'This is a new vial, and your {{compound}} plan is in {{unit}}. If the vial’s concentration is not the same as before, the same volume is a different dose. Ask your pharmacist or prescriber if you are not sure.',
     viewPlan: 'View plan',
     dismiss: 'I have checked',
   },
@@ -110,8 +111,8 @@ export const supplies = {
       singleUsePen: 'Holds one dose. It is used when you log a dose of the same amount.',
       vial: 'Holds doses that you draw with a syringe.',
     },
-    totalAmount: 'Total amount in one',
-    totalAmountHint: 'Copy the total from the label, not the amount per mL.',
+    totalAmount: 'Total per pen or vial',
+    totalAmountHint: 'Copy the total from the label, not the amount per dose or per mL.',
     count: 'How many',
     openedDate: 'Opened',
     openedDateHint_one: 'Optional. Otherwise the first dose you log opens it.',
@@ -124,8 +125,8 @@ export const supplies = {
       discardDate: 'Clear the discard date',
     },
     discardBeforeOpened: 'Choose a date on or after the opened date.',
-    earlierLogs_one: 'Subtract the {{count}} dose logged since then',
-    earlierLogs_other: 'Subtract the {{count}} doses logged since then',
+    earlierLogs_one: 'Subtract {{count}} dose logged since then',
+    earlierLogs_other: 'Subtract {{count}} doses logged since then',
     lotNumber: 'Lot number',
     save_one: 'Save supply',
     save_other: 'Save {{count}} supplies',
