@@ -24,7 +24,11 @@ export function formatCsv(tableName: TableName, rows: readonly object[], timeZon
     }),
   );
   const headers = columns.map(({ name }) => name);
-  const csv = Papa.unparse([headers, ...cellRows], { escapeFormulae: FORMULA_PATTERN });
+  // Quoting every cell is faster than searching each one for characters that need quotes.
+  const csv = Papa.unparse([headers, ...cellRows], {
+    quotes: true,
+    escapeFormulae: FORMULA_PATTERN,
+  });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 

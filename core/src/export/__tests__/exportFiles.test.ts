@@ -78,7 +78,7 @@ describe('createCsvExport', () => {
 
   it('writes a byte order mark and the header for an empty table', async () => {
     expect(await exportCsvText(buildDiary(), 'weightEntries')).toBe(
-      '\uFEFFmeasuredAt,valueKg,utcOffsetMinutes,id,updatedAt\r\n',
+      '\uFEFF"measuredAt","valueKg","utcOffsetMinutes","id","updatedAt"\r\n',
     );
   });
 
