@@ -23,7 +23,7 @@ export interface CellReader {
   listColumns: (role: ColumnRole) => readonly Column[];
   /** Joins the cells of `role` that are not blank. The result is not trimmed. */
   readText: (cells: readonly string[], role: ColumnRole, separator?: string) => string;
-  splitByDose: (text: string) => string[];
+  splitByDose: (text: string) => readonly string[];
   parseDate: CellParser<DateCell>;
   parseTime: CellParser<TimeCell>;
   parseCompound: CellParser<CompoundCell>;
@@ -50,7 +50,7 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
         return joinedText + (joinedText === '' ? '' : separator) + unescapeFormula(text);
       }, '');
     },
-    splitByDose: (text) => (isOwnExport ? [text] : splitByDose(text)),
+    splitByDose: memoizeParser((text) => (isOwnExport ? [text] : splitByDose(text))),
     parseDate: createCellParser(parseDateCell),
     parseTime: createCellParser(parseTimeCell),
     parseCompound: createCellParser(isOwnExport ? parseCompoundName : parseCompoundCell),

@@ -2,13 +2,7 @@ import { isBlank, joinNotes } from '../cells/text';
 import { appendMeridiem } from '../cells/timeCell';
 import { createCellReader, type CellReader } from './cellReader';
 import type { Column } from './columns';
-import {
-  RATING_NAMES,
-  type CheckInDraft,
-  type DatedDraft,
-  type RowDrafts,
-  type WeightDraft,
-} from './drafts';
+import type { CheckInDraft, DatedDraft, RowDrafts, WeightDraft } from './drafts';
 import { extractDoses } from './extractDoses';
 import type { Table } from './readTable';
 
@@ -17,7 +11,7 @@ type Row = Table['rows'][number];
 export function extractDrafts(table: Table, columns: readonly Column[]): RowDrafts[] {
   const reader = createCellReader(columns, table.exportTableName !== null);
   return table.rows.map((row) => {
-    const [firstTimeText = ''] = reader.splitByDose(reader.readText(row.cells, 'time'));
+    const firstTimeText = reader.splitByDose(reader.readText(row.cells, 'time'))[0] ?? '';
     const dated: DatedDraft = {
       line: row.line,
       date: reader.parseDate(reader.readText(row.cells, 'date')),
@@ -55,9 +49,9 @@ function extractCheckIn(
   dated: DatedDraft,
   hasDose: boolean,
 ): CheckInDraft | null {
-  const [mood = '', energy = '', appetite = ''] = RATING_NAMES.map((name) =>
-    reader.readText(cells, name).trim(),
-  );
+  const mood = reader.readText(cells, 'mood').trim();
+  const energy = reader.readText(cells, 'energy').trim();
+  const appetite = reader.readText(cells, 'appetite').trim();
   const sideEffectsText = reader.readText(cells, 'sideEffects');
   const symptoms = reader
     .listColumns('symptom')
