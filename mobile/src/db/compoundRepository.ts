@@ -1,6 +1,6 @@
 import { mergeCompounds } from '@halflight/core/compounds';
 import type { Compound } from '@halflight/core/records';
-import { min } from 'drizzle-orm';
+import { eq, min, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { doseLogs, protocolCompounds } from './entityTables';
 import { listRecords } from './recordRepository';
@@ -17,11 +17,19 @@ export function listUsedCompoundIds(database: Database): string[] {
     .from(protocolCompounds)
     .orderBy(protocolCompounds.createdAt, protocolCompounds.id)
     .all();
-  const loggedRows = database
-    .select({ compoundId: doseLogs.compoundId })
+  // DISTINCT and MIN take one index seek per compound, whereas GROUP BY would scan every log.
+  const logged = database
+    .selectDistinct({ compoundId: doseLogs.compoundId })
     .from(doseLogs)
-    .groupBy(doseLogs.compoundId)
-    .orderBy(min(doseLogs.takenAt))
+    .as('logged');
+  const firstTakenAt = database
+    .select({ takenAt: min(doseLogs.takenAt) })
+    .from(doseLogs)
+    .where(eq(doseLogs.compoundId, logged.compoundId));
+  const loggedRows = database
+    .select()
+    .from(logged)
+    .orderBy(sql`${firstTakenAt}`)
     .all();
   return [...new Set([...scheduledRows, ...loggedRows].map(({ compoundId }) => compoundId))];
 }

@@ -25,7 +25,7 @@ export interface SiteUseFilter {
   excludedLogIds: readonly string[];
 }
 
-export interface SiteCount extends SiteSelection {
+interface SiteCount extends SiteSelection {
   doseCount: number;
 }
 
@@ -51,8 +51,23 @@ export function matchCompound(compoundId: string): SQL {
 }
 
 export function findLatestDoseLog(database: Database, compoundId: string): DoseLog | null {
-  const condition = matchCompound(compoundId);
-  return listDoseLogs(database, { condition, cursor: null, limit: 1 })[0] ?? null;
+  return listLatestDoseLogs(database, [compoundId])[0] ?? null;
+}
+
+/** Returns the latest log of each of `compoundIds` that has one, with one index seek each. */
+export function listLatestDoseLogs(database: Database, compoundIds: readonly string[]): DoseLog[] {
+  const latestId = database
+    .select({ id })
+    .from(doseLogs)
+    .where(eq(doseLogs.compoundId, sql`requested.value`))
+    .orderBy(desc(takenAt), desc(id))
+    .limit(1);
+  const latestIds = sql`select ${latestId} from json_each(${JSON.stringify(compoundIds)}) requested`;
+  return database
+    .select()
+    .from(doseLogs)
+    .where(sql`${id} in (${latestIds})`)
+    .all();
 }
 
 /** Returns those of `doseIds` that more than one log names. */

@@ -42,7 +42,7 @@ export const INSIGHTS_TABLE_NAMES = [
   'checkIn',
 ] as const;
 
-export interface InsightsSelection {
+interface InsightsSelection {
   period: Period;
   /** Null, or the id of a subject that no longer exists, selects the first subject. */
   subjectId: string | null;

@@ -17,7 +17,7 @@ import { doseLogs } from './entityTables';
 import { matchIds } from './recordRepository';
 import { listScheduledDoses } from './scheduleRepository';
 
-export interface CompoundLevels {
+interface CompoundLevels {
   /** One per unit. Empty for a compound without a half-life. */
   estimates: LevelEstimate[];
   /** True when a schedule conflict keeps doses out of the projection. */

@@ -26,7 +26,8 @@ export function HomeScreen(): ReactNode {
   const isFirstPullPending = useIsFirstPullPending();
   const refresh = useSyncRefresh();
   const data = useHomeQuery();
-  const hasWeekContent = data.hasProtocols || data.week.some(({ entries }) => entries.length > 0);
+  const hasWeekContent =
+    data.protocolSummaries.length > 0 || data.week.some(({ entries }) => entries.length > 0);
 
   return (
     <GradientScreen
@@ -47,9 +48,10 @@ export function HomeScreen(): ReactNode {
 
 /** Notices follow the dose cards, so that they never push the next dose out of view. */
 function HomeContent({ data }: { data: HomeData }): ReactNode {
+  const hasProtocols = data.protocolSummaries.length > 0;
   return (
     <>
-      {data.hasProtocols ? <DoseCards doseGroups={data.doseGroups} /> : <NoProtocolsCards />}
+      {hasProtocols ? <DoseCards doseGroups={data.doseGroups} /> : <NoProtocolsCards />}
       <ScheduleConflictCards />
       <MissedDosesCard doses={data.missedDoses} recentMissedCount={data.recentMissedCount} />
       <SyncBanner />
@@ -61,8 +63,8 @@ function HomeContent({ data }: { data: HomeData }): ReactNode {
         </Entrance>
       )}
       {data.doseGroups.length > 0 && <UnscheduledDoseButton />}
-      <ProtocolCardList />
-      {data.hasProtocols && <SupplySummaryCard />}
+      <ProtocolCardList summaries={data.protocolSummaries} />
+      {hasProtocols && <SupplySummaryCard />}
     </>
   );
 }

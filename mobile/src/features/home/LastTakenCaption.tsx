@@ -6,9 +6,10 @@ import {
 } from '@halflight/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findLatestDoseLog } from '../../db/doseLogRepository';
+import { listLatestDoseLogs } from '../../db/doseLogRepository';
 import { Text } from '../../design';
 import { useDatabaseQuery, useFormatters, useToday } from '../../runtime';
+import { useCompounds } from '../compounds/useCompounds';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 
@@ -30,11 +31,14 @@ function useLastTakenLabel({ compoundId, hasSite = false }: LastTakenCaptionProp
   const { formatDate, formatTime } = useFormatters();
   const getSiteLabel = useSiteLabel();
   const today = useToday();
-  const log = useDatabaseQuery({
-    queryKey: ['latestDoseLog', compoundId],
+  const { usedCompoundIds } = useCompounds();
+  // Every caption shares this query.
+  const latestLogs = useDatabaseQuery({
+    queryKey: ['latestDoseLogs', usedCompoundIds],
     tableNames: ['doseLog'],
-    read: (database) => findLatestDoseLog(database, compoundId),
+    read: (database) => listLatestDoseLogs(database, usedCompoundIds),
   });
+  const log = latestLogs.find((latestLog) => latestLog.compoundId === compoundId);
   if (!log) return t('dose.neverTaken');
 
   const dateTime = convertToLocalDateTimeAtOffset(log.takenAt, log.utcOffsetMinutes);

@@ -9,6 +9,8 @@ import type { Compound } from '@halflight/core/records';
 import {
   buildDoseAgenda,
   generateScheduledDoses,
+  summarizeProtocols,
+  type ProtocolSummary,
   type ScheduledDose,
 } from '@halflight/core/schedule';
 import { addDays, getToday, getWeekRange, type Clock } from '@halflight/core/time';
@@ -28,7 +30,7 @@ export interface LevelSummary {
 }
 
 export interface HomeData {
-  hasProtocols: boolean;
+  protocolSummaries: ProtocolSummary[];
   week: CalendarDay[];
   /** Every due dose, or else the next. The doses of a group are due at the same instant. */
   doseGroups: ScheduledDose[][];
@@ -64,7 +66,7 @@ export function readHomeData(
   }
 
   return {
-    hasProtocols: records.protocol.length > 0,
+    protocolSummaries: summarizeProtocols(records, clock),
     week: buildCalendarDays(records, getWeekRange(today, firstWeekday), clock),
     doseGroups: dueDoses.length > 0 ? groupByDueAt(dueDoses) : groupByDueAt(nextDoses).slice(0, 1),
     missedDoses,

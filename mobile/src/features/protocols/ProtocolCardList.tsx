@@ -1,16 +1,19 @@
 import { sortBy } from '@halflight/core/collections';
+import type { ProtocolSummary } from '@halflight/core/schedule';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../design';
-import { useProtocolSummariesQuery } from '../schedule/scheduleQueries';
 import { ProtocolCard } from './ProtocolCard';
 
 /** Active protocols, then paused and ended ones. Renders nothing when there are none. */
-export function ProtocolCardList(): ReactNode {
+export function ProtocolCardList({
+  summaries,
+}: {
+  summaries: readonly ProtocolSummary[];
+}): ReactNode {
   const { t } = useTranslation('protocols');
-  const summaries = useProtocolSummariesQuery();
   if (summaries.length === 0) return null;
 
   const activeSummaries = summaries.filter(({ status }) => status === 'active');
