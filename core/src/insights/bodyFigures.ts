@@ -2,23 +2,20 @@ const CM_PER_METER = 100;
 const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 
-/** A smaller remainder would be displayed as 0 kg. */
-const GOAL_TOLERANCE_KG = 0.05;
-
-export interface GoalWeights {
+interface GoalWeights {
   startKg: number;
   currentKg: number;
   goalKg: number;
 }
 
-export interface GoalProgress {
+interface GoalProgress {
   /** The part of the distance from start to goal that is covered, from 0 to 1. */
   ratio: number;
   /** Never negative; 0 once the goal is reached or passed. */
   remainingKg: number;
 }
 
-export interface ImperialHeight {
+interface ImperialHeight {
   feet: number;
   inches: number;
 }
@@ -31,7 +28,7 @@ export function calculateBmi(weightKg: number, heightCm: number): number {
 export function calculateGoalProgress({ startKg, currentKg, goalKg }: GoalWeights): GoalProgress {
   const remainingKg = Math.abs(goalKg - currentKg);
   const isPassed = (goalKg - startKg) * (goalKg - currentKg) < 0;
-  if (isPassed || remainingKg < GOAL_TOLERANCE_KG) return { ratio: 1, remainingKg: 0 };
+  if (isPassed || remainingKg === 0) return { ratio: 1, remainingKg: 0 };
   return { ratio: Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg)), remainingKg };
 }
 

@@ -26,7 +26,7 @@ export interface InsightRecords extends ScheduleRecords {
   checkIn: readonly CheckIn[];
 }
 
-export interface InsightOptions {
+interface InsightOptions {
   subject: InsightSubject;
   range: DateRange;
   /** 0 is Sunday. */

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '../collections';
 import type { CheckIn } from '../records';
 import { calculateAverage, type Average } from './statistics';
 
-export interface SideEffectCount {
+interface SideEffectCount {
   sideEffect: string;
   /** The number of check-ins that list it. */
   count: number;

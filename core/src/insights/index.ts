@@ -24,13 +24,12 @@ export { getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
 export { listRequirements, type Requirement } from './requirements';
 export { listStageBands, type StageBand } from './stageBands';
 export type { Average } from './statistics';
-export { listSubjectOptions, type InsightSubject, type SubjectOption } from './subjects';
+export { listSubjectOptions, type SubjectOption } from './subjects';
 export type { WeeklySummary } from './weeklySummaries';
 export {
-  calculateWeightFigures,
   calculateWeightTrend,
   MIN_RATE_DAY_COUNT,
   MIN_RATE_WEIGHT_COUNT,
   type WeightTrendPoint,
 } from './weightFigures';
-export { calculateWorkoutFigures, type WorkoutTotal } from './workoutFigures';
+export type { WorkoutTotal } from './workoutFigures';

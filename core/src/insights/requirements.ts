@@ -2,7 +2,7 @@ import { countDaysBetween, type LocalDate } from '../time';
 
 const REQUIRED_COUNTS = { days: 14, doseLogs: 4, weights: 3 };
 
-export type RequirementKind = keyof typeof REQUIRED_COUNTS;
+type RequirementKind = keyof typeof REQUIRED_COUNTS;
 
 export interface Requirement {
   kind: RequirementKind;
@@ -12,7 +12,7 @@ export interface Requirement {
   isMet: boolean;
 }
 
-export interface DiaryTotals {
+interface DiaryTotals {
   firstDoseLogDate: LocalDate | null;
   doseLogCount: number;
   weightCount: number;

@@ -4,7 +4,7 @@ export {
   MIN_DISPLAYED_ESTIMATE,
   type LevelEstimate,
 } from './levelEstimates';
-export { buildLevelSeries, estimateLevel, type LevelPoint } from './levelSeries';
+export { buildLevelSeries, type LevelPoint } from './levelSeries';
 export {
   getLevelWindow,
   getLookbackStart,

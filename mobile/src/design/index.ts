@@ -27,7 +27,7 @@ export { PickerField, type PickerFieldProps } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { createHorizontalPan } from './horizontalPan';
-export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
+export { ActionSheet } from './overlays/ActionSheet';
 export { OptionSheet } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { useConfirmation, useDismissOverlaysOnUnmount, useToast } from './overlays/overlayStore';
@@ -35,18 +35,11 @@ export { Sheet } from './overlays/Sheet';
 export { GradientScreen } from './screens/GradientScreen';
 export { navigateBack } from './screens/navigateBack';
 export { ScreenList } from './screens/ScreenList';
-export { StackScreen, type StackScreenProps } from './screens/StackScreen';
+export { StackScreen } from './screens/StackScreen';
 export { TabScreen } from './screens/TabScreen';
 export { createThemedStyles, ThemeContext, useTheme } from './themeContext';
-export { THEMES, type ColorName, type ColorPair, type Theme, type Tone } from './themes';
-export {
-  fontFamilies,
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  typography,
-} from './tokens';
+export { THEMES, type ColorName, type ColorPair, type Tone } from './themes';
+export { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing, typography } from './tokens';
 export { announceMessage, AnnouncementsMutedContext, useAnnouncement } from './useAnnouncement';
 export { useAppFonts } from './useAppFonts';
 export { useHardwareBack } from './useHardwareBack';

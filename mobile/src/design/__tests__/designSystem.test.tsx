@@ -1,12 +1,12 @@
 import { recordAnnouncements } from '@halflight/dev/testing/announcements';
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
-import { buildCheckIn } from '@halflight/dev/testing/recordBuilders';
+import { buildCheckIn, buildWeightEntry } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { advanceTime, pressButton, runAction } from '@halflight/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, ScrollView, View } from 'react-native';
 import { ToastHost } from '../overlays/ToastHost';
 import { countStretchedRows } from './stretchedRows';
 
@@ -21,6 +21,23 @@ describe('layout in Yoga', () => {
       expect(countStretchedRows()).toBe(0);
     },
   );
+});
+
+describe('ListRow at 200% text', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...window, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  it('shows its value below the title', async () => {
+    await renderApp({
+      url: '/weights',
+      records: {
+        weightEntry: [buildWeightEntry({ valueKg: 80 }), buildWeightEntry({ valueKg: 80 })],
+      },
+    });
+
+    expect(screen.getByText('0 lb')).toHaveStyle({ alignSelf: 'flex-start', maxWidth: '100%' });
+  });
 });
 
 describe('toast', () => {

@@ -30,7 +30,7 @@ import { listDateTicks, type DateTick } from './dateTicks';
 const VERTICAL_MARGIN = LABEL_HEIGHT + spacing.sm;
 const MARKER_RADIUS = { min: 1, max: 3 };
 
-export interface BaselineMarker {
+interface BaselineMarker {
   time: Instant;
   isFilled: boolean;
 }

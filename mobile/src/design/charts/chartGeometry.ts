@@ -23,7 +23,7 @@ export interface TimeDomain {
 }
 
 /** Edges in SVG coordinates. */
-export interface PlotArea {
+interface PlotArea {
   left: number;
   top: number;
   right: number;

@@ -1,5 +1,4 @@
 export { BarChart, BarLabels } from './BarChart';
-export type { ChartBand } from './ChartBands';
 export type { ChartPoint, TimeDomain } from './chartGeometry';
 export type { ChartSeries } from './ChartSeriesLayer';
 export { LineSwatch } from './LineSwatch';

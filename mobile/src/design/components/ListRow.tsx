@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../themeContext';
 import type { ColorPair, Tone } from '../themes';
 import { spacing } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,6 +30,7 @@ interface ListRowProps extends RowContentProps {
   accessibilityLabel?: string;
 }
 
+/** At large text sizes, `value` and `trailing` move below the text, which needs the full width. */
 export function ListRow({
   leading,
   value,
@@ -38,16 +40,28 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
-  const content = (
+  const hasLargeText = useHasLargeText();
+  const trailingStyle = hasLargeText ? rowStyles.stackedTrailing : rowStyles.trailing;
+  const accessories = (
     <>
-      {leading}
-      <RowContent {...contentProps} />
       {value !== undefined && (
-        <Text variant="caption" color="secondary" align="right" style={rowStyles.trailing}>
+        <Text
+          variant="caption"
+          color="secondary"
+          align={hasLargeText ? undefined : 'right'}
+          style={trailingStyle}
+        >
           {value}
         </Text>
       )}
-      {trailing ? <View style={rowStyles.trailing}>{trailing}</View> : null}
+      {trailing ? <View style={trailingStyle}>{trailing}</View> : null}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      <RowContent {...contentProps}>{hasLargeText && accessories}</RowContent>
+      {!hasLargeText && accessories}
     </>
   );
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;
@@ -67,7 +81,13 @@ export function ListRow({
   );
 }
 
-export function RowContent({ title, description, icon, tone }: RowContentProps): ReactNode {
+export function RowContent({
+  title,
+  description,
+  icon,
+  tone,
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactNode {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -78,6 +98,7 @@ export function RowContent({ title, description, icon, tone }: RowContentProps):
             {description}
           </Text>
         ) : null}
+        {children}
       </View>
     </>
   );
@@ -93,4 +114,5 @@ export const rowStyles = StyleSheet.create({
   },
   text: { flex: 1 },
   trailing: { maxWidth: '42%' },
+  stackedTrailing: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -64,7 +64,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -82,5 +82,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  selectedThumb: { backgroundColor: colors.card, boxShadow: '0 1px 3px rgba(15, 23, 42, 0.14)' },
+  selectedThumb: {
+    backgroundColor: isDark ? colors.outline : colors.card,
+    boxShadow: '0 1px 3px rgba(15, 23, 42, 0.14)',
+  },
 }));

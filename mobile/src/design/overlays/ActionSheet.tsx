@@ -4,7 +4,7 @@ import { DividedList } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Sheet } from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: LucideIcon;
   onPress: () => void;

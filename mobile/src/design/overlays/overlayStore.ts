@@ -7,7 +7,7 @@ export interface Toast {
   action?: Action;
 }
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -24,7 +24,7 @@ interface OverlayState {
   footerHeight: number;
 }
 
-export type OverlayStore = StoreApi<OverlayState>;
+type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
   return createStore<OverlayState>(() => ({

@@ -13,7 +13,7 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenScrollView, type ScrollOptions } from './ScreenScrollView';
 import { useScreenStyles } from './screenStyles';
 
-export interface StackScreenProps extends ScrollOptions {
+interface StackScreenProps extends ScrollOptions {
   title: string;
   /** "close" is for forms, which slide up. */
   dismissal?: 'back' | 'close';

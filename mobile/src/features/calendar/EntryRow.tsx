@@ -74,6 +74,7 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   const getDoseTitle = useDoseTitle();
   const protocol = useRecordQuery('protocol', dose.protocolId);
   const today = useToday();
+  const hasLargeText = useHasLargeText();
 
   const description = useDescription(
     joinDateTime(dose.date, dose.time),
@@ -101,7 +102,8 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
           onPress={() => setIsMenuOpen(true)}
         />
       </Column>
-      {isDue && (
+      {/* Large text leaves no width for this shortcut. The row's menu has the same action. */}
+      {isDue && !hasLargeText && (
         <Button
           size="small"
           label={t('entry.log')}

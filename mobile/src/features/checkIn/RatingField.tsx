@@ -33,9 +33,9 @@ export function RatingField({ control, scale }: RatingFieldProps): ReactNode {
 
   return (
     <Column gap="sm">
-      <Row justify="space-between" gap="sm">
+      <Row wrap justify="space-between" gap="sm">
         <Text variant="bodyStrong">{label}</Text>
-        <Text variant="caption" color="secondary" align="right">
+        <Text variant="caption" color="secondary">
           {t(selectedRating ? `${scale}.rating${selectedRating}` : `${scale}.range`)}
         </Text>
       </Row>

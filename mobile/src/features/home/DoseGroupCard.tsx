@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Row, Text, useHasLargeText } from '../../design';
+import { Button, Card, Column, Row, Text } from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openLogForm } from '../doseActions/doseNavigation';
@@ -20,7 +20,6 @@ const MAX_ROWS_ABOVE_BUTTON = 2;
 export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): ReactNode {
   const { t } = useTranslation('home');
   const getDoseTitle = useDoseTitle();
-  const hasLargeText = useHasLargeText();
   const today = useToday();
   const [firstDose] = doses;
   if (!firstDose) return null;
@@ -49,7 +48,7 @@ export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): R
       {isButtonFirst && logButton}
       {doses.map((dose) => (
         <Row key={dose.id} gap="md">
-          {!hasLargeText && <CompoundTile compoundId={dose.compoundId} />}
+          <CompoundTile compoundId={dose.compoundId} />
           <Column fill>
             <Text role="heading" variant="cardTitle">
               {getDoseTitle(dose)}

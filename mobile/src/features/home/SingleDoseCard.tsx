@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Column, Row, spacing, Text, useHasLargeText } from '../../design';
+import { Button, Card, Column, Row, spacing, Text } from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openCompoundLogForm, openLogForm, openMoveForm } from '../doseActions/doseNavigation';
@@ -16,7 +16,6 @@ import { LastTakenCaption } from './LastTakenCaption';
 
 export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
   const getDoseTitle = useDoseTitle();
-  const hasLargeText = useHasLargeText();
   const isDue = dose.date <= useToday();
 
   return (
@@ -29,7 +28,7 @@ export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
           </Text>
           <LastTakenCaption compoundId={dose.compoundId} hasSite />
         </Column>
-        {!hasLargeText && <CompoundTile compoundId={dose.compoundId} size="large" />}
+        <CompoundTile compoundId={dose.compoundId} size="large" />
       </Row>
       <Row gap="sm">
         <Row fill wrap gap="sm">

@@ -19,7 +19,13 @@ import {
   useTheme,
 } from '../../design';
 import { ProgressRing } from '../../design/charts';
-import { useDatabaseQuery, useFormatters, useSettingQuery } from '../../runtime';
+import {
+  useDatabaseQuery,
+  useFormatters,
+  useLocalePreferences,
+  useSettingQuery,
+} from '../../runtime';
+import { calculateDisplayedKg } from '../weight/displayedChange';
 import { useLatestWeightQuery } from '../weight/useLatestWeightQuery';
 import { useWeightEntryLabel } from '../weight/useWeightEntryLabel';
 
@@ -63,6 +69,7 @@ export function HeightAndGoalSection(): ReactNode {
 function GoalCard({ goalKg, currentKg }: { goalKg: number; currentKg: number }): ReactNode {
   const { t } = useTranslation('insights');
   const { tones } = useTheme();
+  const { weightUnit } = useLocalePreferences();
   const { formatPercent, formatWeight } = useFormatters();
   const getEntryLabel = useWeightEntryLabel();
   const firstEntry = useDatabaseQuery({
@@ -73,9 +80,9 @@ function GoalCard({ goalKg, currentKg }: { goalKg: number; currentKg: number }):
   if (!firstEntry) return null;
 
   const { ratio, remainingKg } = calculateGoalProgress({
-    startKg: firstEntry.valueKg,
-    currentKg,
-    goalKg,
+    startKg: calculateDisplayedKg(firstEntry.valueKg, weightUnit),
+    currentKg: calculateDisplayedKg(currentKg, weightUnit),
+    goalKg: calculateDisplayedKg(goalKg, weightUnit),
   });
   return (
     <Card>

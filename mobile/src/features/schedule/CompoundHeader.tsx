@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, Row, Text } from '../../design';
+import { Column, Row, Text, useHasLargeText } from '../../design';
 import { CompoundTile } from '../compounds/CompoundTile';
 
 interface CompoundHeaderProps {
@@ -13,6 +13,7 @@ export function CompoundHeader({
   description,
   trailing,
 }: CompoundHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
       <CompoundTile compoundId={compound.id} />
@@ -23,8 +24,9 @@ export function CompoundHeader({
         <Text variant="caption" color="secondary">
           {description}
         </Text>
+        {hasLargeText && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!hasLargeText && trailing}
     </Row>
   );
 }

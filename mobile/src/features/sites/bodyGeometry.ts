@@ -17,7 +17,7 @@ export const BODY_DETAIL_PATHS: Record<BodyView, string> = {
   back: 'M0,36V120M-10,57Q-9,74,-21,77M10,57Q9,74,21,77',
 };
 
-export interface BodyRegion {
+interface BodyRegion {
   name: 'arm' | 'abdomen' | 'middle' | 'thigh' | 'glute';
   /** The shape on the user's right. The left one is its reflection. */
   path: string;

@@ -1,3 +1,4 @@
+import { convertToKg } from '@halflight/core/units';
 import { buildDiary, buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
 import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import {
@@ -178,6 +179,17 @@ describe('height and goal', () => {
     // (84 - 81) / (84 - 72)
     expect(screen.getByText('25% of the way from 84 kg on Dec 14, 2026')).toBeOnTheScreen();
     expect(screen.getByText('9 kg to go')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { goalLb: 178.5, expected: '0.1 lb to go' },
+    { goalLb: 178.6, expected: 'Goal reached' },
+  ])('shows "$expected" at 178.6 lb for a goal of $goalLb lb', async ({ goalLb, expected }) => {
+    const setting = [{ id: 'goalWeightKg', value: convertToKg(goalLb, 'lb') }];
+
+    await renderInsights({ ...diary, setting });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('saves a height in feet and inches', async () => {
