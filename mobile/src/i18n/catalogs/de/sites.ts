@@ -1,0 +1,55 @@
+import type { Catalog } from '../catalog';
+
+export const sites: Catalog['sites'] = {
+  names: {
+    abdomenL: 'Bauch links',
+    abdomenMid: 'Bauch Mitte',
+    abdomenR: 'Bauch rechts',
+    thighL: 'Oberschenkel links',
+    thighR: 'Oberschenkel rechts',
+    armL: 'Arm links',
+    armR: 'Arm rechts',
+    gluteL: 'Gesäß links',
+    gluteR: 'Gesäß rechts',
+    other: 'Andere Stelle',
+  },
+  zonedNames: {
+    upper: {
+      abdomenL: 'Bauch oben links',
+      abdomenMid: 'Bauch oben Mitte',
+      abdomenR: 'Bauch oben rechts',
+    },
+    lower: {
+      abdomenL: 'Bauch unten links',
+      abdomenMid: 'Bauch unten Mitte',
+      abdomenR: 'Bauch unten rechts',
+    },
+  },
+  regions: { arm: 'Arm', abdomen: 'Bauch', middle: 'Mitte', thigh: 'Schenkel', glute: 'Gesäß' },
+  zones: { label: 'Bereich (optional)', upper: 'Oben', lower: 'Unten' },
+  views: { label: 'Ansicht', front: 'Vorne', back: 'Hinten', list: 'Liste' },
+  yourLeft: 'Bei dir links',
+  yourRight: 'Bei dir rechts',
+  notUsed: 'Ungenutzt',
+  lastSites_one: 'Letzte Stelle',
+  lastSites_other: 'Letzte {{count}} Stellen',
+  recentNotice: {
+    title: 'Du hast diese Stelle in den letzten {{dayCount}} Tagen genutzt',
+    message: '{{site}} · {{time}}',
+  },
+  map: {
+    title: 'Injektionsstellen',
+    description: 'Wo, wann zuletzt und wie oft',
+    period: 'Zeitraum',
+    allTime: 'Gesamt',
+    doseCount_one: '{{value}} Dosis',
+    doseCount_other: '{{value}} Dosen',
+    lastUsed: 'Zuletzt: {{day}}',
+    zoneCounts: 'Oben {{upper}} · unten {{lower}}',
+    frequencyLegend: 'Kräftigere Farbe, mehr Dosen',
+    recentLegend: 'In den letzten {{dayCount}} Tagen genutzt',
+    allSites: 'Alle Stellen',
+    emptyTitle: 'Noch keine Stellen',
+    emptyMessage: 'Für jede Dosis, die du einträgst, erscheint hier die Stelle.',
+  },
+};
