@@ -30,13 +30,11 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     backgroundColor: colors.card,
   },
   first: {
-    paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   last: {
-    paddingBottom: spacing.xs,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,

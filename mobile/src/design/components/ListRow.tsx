@@ -88,9 +88,10 @@ export function RowContent({
   tone,
   children,
 }: RowContentProps & { children?: ReactNode }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={rowStyles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {description ? (
