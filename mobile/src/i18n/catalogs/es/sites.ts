@@ -1,0 +1,70 @@
+import type { Catalog } from '../catalog';
+
+export const sites: Catalog['sites'] = {
+  names: {
+    abdomenL: 'Abdomen izquierdo',
+    abdomenMid: 'Abdomen central',
+    abdomenR: 'Abdomen derecho',
+    thighL: 'Muslo izquierdo',
+    thighR: 'Muslo derecho',
+    armL: 'Brazo izquierdo',
+    armR: 'Brazo derecho',
+    gluteL: 'Glúteo izquierdo',
+    gluteR: 'Glúteo derecho',
+    other: 'Otra zona',
+  },
+  zonedNames: {
+    upper: {
+      abdomenL: 'Abdomen superior izquierdo',
+      abdomenMid: 'Abdomen superior central',
+      abdomenR: 'Abdomen superior derecho',
+    },
+    lower: {
+      abdomenL: 'Abdomen inferior izquierdo',
+      abdomenMid: 'Abdomen inferior central',
+      abdomenR: 'Abdomen inferior derecho',
+    },
+  },
+  regions: {
+    arm: 'Brazo',
+    abdomen: 'Abdomen',
+    middle: 'Centro',
+    thigh: 'Muslo',
+    glute: 'Glúteo',
+  },
+  zones: {
+    label: 'Parte (opcional)',
+    upper: 'Superior',
+    lower: 'Inferior',
+  },
+  views: {
+    label: 'Vista',
+    front: 'Frente',
+    back: 'Espalda',
+    list: 'Lista',
+  },
+  yourLeft: 'Tu izquierda',
+  yourRight: 'Tu derecha',
+  notUsed: 'Sin usar',
+  lastSites_one: 'Última zona',
+  lastSites_other: 'Últimas {{count}} zonas',
+  recentNotice: {
+    title: 'Usaste esta zona en los últimos {{dayCount}} días',
+    message: '{{site}} · {{time}}',
+  },
+  map: {
+    title: 'Mapa de zonas',
+    description: 'Dónde, hace cuánto y con qué frecuencia',
+    period: 'Periodo',
+    allTime: 'Todo',
+    doseCount_one: '{{value}} dosis',
+    doseCount_other: '{{value}} dosis',
+    lastUsed: 'Último uso: {{day}}',
+    zoneCounts: 'Superior: {{upper}} · inferior: {{lower}}',
+    frequencyLegend: 'Color más intenso, más inyecciones',
+    recentLegend: 'Usada en los últimos {{dayCount}} días',
+    allSites: 'Todas las zonas',
+    emptyTitle: 'Aún no hay zonas',
+    emptyMessage: 'Cada dosis que registres añade su zona a este mapa.',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Catalog } from '../catalog';
+
+export const weight: Catalog['weight'] = {
+  title: 'Peso',
+  add: 'Añadir peso',
+  edit: 'Editar peso',
+  save: 'Guardar peso',
+  saved: 'Peso guardado',
+  delete: 'Eliminar pesaje',
+  deleted: 'Pesaje eliminado',
+  required: 'Indica tu peso.',
+  outOfRange: 'Indica de {{min}} a {{max}} {{unit}}.',
+  shownAs: 'Tu diario lo muestra como {{weight}}. Puedes cambiar la unidad en Ajustes.',
+  weightOnDate: '{{weight}} el {{date}}',
+  previousEntry: 'Registro anterior',
+  changeSince: '{{change}} desde el {{date}}',
+  latest: 'Último peso',
+  allEntries: 'Todos los registros',
+  emptyTitle: 'Aún no hay pesajes',
+  emptyMessage: 'Añade tu peso cuando quieras y aparecerá aquí en un gráfico.',
+  noneInPeriod: 'No hay pesajes en este periodo.',
+  chartSummary: 'Gráfico de peso, desde {{first}} hasta {{last}}.',
+  period: {
+    label: 'Periodo',
+    fourWeeks: '4 sem.',
+    twelveWeeks: '12 sem.',
+    year: 'Año',
+    all: 'Todo',
+  },
+};
