@@ -1,0 +1,70 @@
+import type { Catalog } from '../catalog';
+
+export const sites: Catalog['sites'] = {
+  names: {
+    abdomenL: 'Abdômen esquerdo',
+    abdomenMid: 'Abdômen central',
+    abdomenR: 'Abdômen direito',
+    thighL: 'Coxa esquerda',
+    thighR: 'Coxa direita',
+    armL: 'Braço esquerdo',
+    armR: 'Braço direito',
+    gluteL: 'Glúteo esquerdo',
+    gluteR: 'Glúteo direito',
+    other: 'Outro local',
+  },
+  zonedNames: {
+    upper: {
+      abdomenL: 'Abdômen superior esquerdo',
+      abdomenMid: 'Abdômen superior central',
+      abdomenR: 'Abdômen superior direito',
+    },
+    lower: {
+      abdomenL: 'Abdômen inferior esquerdo',
+      abdomenMid: 'Abdômen inferior central',
+      abdomenR: 'Abdômen inferior direito',
+    },
+  },
+  regions: {
+    arm: 'Braço',
+    abdomen: 'Abdômen',
+    middle: 'Centro',
+    thigh: 'Coxa',
+    glute: 'Glúteo',
+  },
+  zones: {
+    label: 'Parte (opcional)',
+    upper: 'Superior',
+    lower: 'Inferior',
+  },
+  views: {
+    label: 'Visualização',
+    front: 'Frente',
+    back: 'Costas',
+    list: 'Lista',
+  },
+  yourLeft: 'Sua esquerda',
+  yourRight: 'Sua direita',
+  notUsed: 'Sem uso',
+  lastSites_one: 'Último local',
+  lastSites_other: 'Últimos {{count}} locais',
+  recentNotice: {
+    title: 'Você usou este local nos últimos {{dayCount}} dias',
+    message: '{{site}} · {{time}}',
+  },
+  map: {
+    title: 'Mapa de locais',
+    description: 'Onde, há quanto tempo e com que frequência',
+    period: 'Período',
+    allTime: 'Tudo',
+    doseCount_one: '{{value}} dose',
+    doseCount_other: '{{value}} doses',
+    lastUsed: 'Último uso: {{day}}',
+    zoneCounts: 'Superior: {{upper}} · inferior: {{lower}}',
+    frequencyLegend: 'Cor mais forte, mais doses',
+    recentLegend: 'Usado nos últimos {{dayCount}} dias',
+    allSites: 'Todos os locais',
+    emptyTitle: 'Nenhum local ainda',
+    emptyMessage: 'O local de cada dose que você registra aparece neste mapa.',
+  },
+};

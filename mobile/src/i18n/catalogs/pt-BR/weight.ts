@@ -1,0 +1,30 @@
+import type { Catalog } from '../catalog';
+
+export const weight: Catalog['weight'] = {
+  title: 'Peso',
+  add: 'Adicionar peso',
+  edit: 'Editar peso',
+  save: 'Salvar peso',
+  saved: 'Peso salvo',
+  delete: 'Excluir pesagem',
+  deleted: 'Pesagem excluída',
+  required: 'Informe seu peso.',
+  outOfRange: 'Informe de {{min}} a {{max}} {{unit}}.',
+  shownAs: 'Seu diário mostra este valor como {{weight}}. Você pode alterar a unidade em Ajustes.',
+  weightOnDate: '{{weight}} em {{date}}',
+  previousEntry: 'Registro anterior',
+  changeSince: '{{change}} desde {{date}}',
+  latest: 'Último peso',
+  allEntries: 'Todos os registros',
+  emptyTitle: 'Nenhuma pesagem ainda',
+  emptyMessage: 'Adicione seu peso quando quiser, e ele aparecerá aqui em um gráfico.',
+  noneInPeriod: 'Nenhuma pesagem neste período.',
+  chartSummary: 'Gráfico de peso (de {{first}} até {{last}}).',
+  period: {
+    label: 'Período',
+    fourWeeks: '4 sem.',
+    twelveWeeks: '12 sem.',
+    year: 'Ano',
+    all: 'Tudo',
+  },
+};
