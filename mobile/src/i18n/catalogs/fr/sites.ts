@@ -1,0 +1,55 @@
+import type { Catalog } from '../catalog';
+
+export const sites: Catalog['sites'] = {
+  names: {
+    abdomenL: 'Abdomen gauche',
+    abdomenMid: 'Abdomen central',
+    abdomenR: 'Abdomen droit',
+    thighL: 'Cuisse gauche',
+    thighR: 'Cuisse droite',
+    armL: 'Bras gauche',
+    armR: 'Bras droit',
+    gluteL: 'Fesse gauche',
+    gluteR: 'Fesse droite',
+    other: 'Autre site',
+  },
+  zonedNames: {
+    upper: {
+      abdomenL: 'Abdomen, haut gauche',
+      abdomenMid: 'Abdomen, haut centre',
+      abdomenR: 'Abdomen, haut droit',
+    },
+    lower: {
+      abdomenL: 'Abdomen, bas gauche',
+      abdomenMid: 'Abdomen, bas centre',
+      abdomenR: 'Abdomen, bas droit',
+    },
+  },
+  regions: { arm: 'Bras', abdomen: 'Abdomen', middle: 'Centre', thigh: 'Cuisse', glute: 'Fesse' },
+  zones: { label: 'Zone (facultatif)', upper: 'Haut', lower: 'Bas' },
+  views: { label: 'Vue', front: 'Face', back: 'Dos', list: 'Liste' },
+  yourLeft: 'Votre gauche',
+  yourRight: 'Votre droite',
+  notUsed: 'Non utilisé',
+  lastSites_one: 'Dernier site',
+  lastSites_other: '{{count}} derniers sites',
+  recentNotice: {
+    title: 'Vous avez utilisé ce site ces {{dayCount}} derniers jours',
+    message: '{{site}} · {{time}}',
+  },
+  map: {
+    title: 'Carte des sites',
+    description: 'Où, quand et à quelle fréquence',
+    period: 'Période',
+    allTime: 'Tout',
+    doseCount_one: '{{value}} dose',
+    doseCount_other: '{{value}} doses',
+    lastUsed: 'Dernier usage : {{day}}',
+    zoneCounts: 'Haut : {{upper}} · bas : {{lower}}',
+    frequencyLegend: 'Couleur plus intense, davantage de doses',
+    recentLegend: 'Utilisé ces {{dayCount}} derniers jours',
+    allSites: 'Tous les sites',
+    emptyTitle: 'Pas encore de site',
+    emptyMessage: 'Le site de chaque dose notée s’ajoute à cette carte.',
+  },
+};
