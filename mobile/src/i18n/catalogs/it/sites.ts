@@ -1,0 +1,61 @@
+import type { Catalog } from '../catalog';
+
+export const sites: Catalog['sites'] = {
+  names: {
+    abdomenL: 'Addome sinistro',
+    abdomenMid: 'Addome centrale',
+    abdomenR: 'Addome destro',
+    thighL: 'Coscia sinistra',
+    thighR: 'Coscia destra',
+    armL: 'Braccio sinistro',
+    armR: 'Braccio destro',
+    gluteL: 'Gluteo sinistro',
+    gluteR: 'Gluteo destro',
+    other: 'Altra sede',
+  },
+  zonedNames: {
+    upper: {
+      abdomenL: 'Addome alto a sinistra',
+      abdomenMid: 'Addome alto al centro',
+      abdomenR: 'Addome alto a destra',
+    },
+    lower: {
+      abdomenL: 'Addome basso a sinistra',
+      abdomenMid: 'Addome basso al centro',
+      abdomenR: 'Addome basso a destra',
+    },
+  },
+  regions: {
+    arm: 'Braccio',
+    abdomen: 'Addome',
+    middle: 'Centro',
+    thigh: 'Coscia',
+    glute: 'Gluteo',
+  },
+  zones: { label: 'Zona (facoltativa)', upper: 'Alta', lower: 'Bassa' },
+  views: { label: 'Vista', front: 'Davanti', back: 'Dietro', list: 'Elenco' },
+  yourLeft: 'Tua sinistra',
+  yourRight: 'Tua destra',
+  notUsed: 'Non usata',
+  lastSites_one: 'Ultima sede',
+  lastSites_other: 'Ultime {{count}} sedi',
+  recentNotice: {
+    title: 'Hai usato questa sede negli ultimi {{dayCount}} giorni',
+    message: '{{site}} · {{time}}',
+  },
+  map: {
+    title: 'Mappa delle sedi',
+    description: 'Dove, quando e quanto spesso',
+    period: 'Periodo',
+    allTime: 'Sempre',
+    doseCount_one: '{{value}} dose',
+    doseCount_other: '{{value}} dosi',
+    lastUsed: 'Ultimo uso: {{day}}',
+    zoneCounts: 'In alto: {{upper}} · in basso: {{lower}}',
+    frequencyLegend: 'Colore più intenso, più dosi',
+    recentLegend: 'Usata negli ultimi {{dayCount}} giorni',
+    allSites: 'Tutte le sedi',
+    emptyTitle: 'Ancora nessuna sede',
+    emptyMessage: 'La sede di ogni dose che registri viene aggiunta a questa mappa.',
+  },
+};

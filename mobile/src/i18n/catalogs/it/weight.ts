@@ -1,0 +1,30 @@
+import type { Catalog } from '../catalog';
+
+export const weight: Catalog['weight'] = {
+  title: 'Peso',
+  add: 'Aggiungi peso',
+  edit: 'Modifica peso',
+  save: 'Salva peso',
+  saved: 'Peso salvato',
+  delete: 'Elimina peso',
+  deleted: 'Peso eliminato',
+  required: 'Inserisci il tuo peso.',
+  outOfRange: 'Inserisci da {{min}} a {{max}} {{unit}}.',
+  shownAs: 'Nel diario compare come {{weight}}. Puoi cambiare l’unità in Impostazioni.',
+  weightOnDate: '{{weight}} ({{date}})',
+  previousEntry: 'Pesata precedente',
+  changeSince: '{{change}} dal giorno {{date}}',
+  latest: 'Ultimo peso',
+  allEntries: 'Tutte le pesate',
+  emptyTitle: 'Ancora nessuna pesata',
+  emptyMessage: 'Aggiungi il peso quando vuoi: comparirà qui in un grafico.',
+  noneInPeriod: 'Nessuna pesata in questo periodo.',
+  chartSummary: 'Grafico del peso, da {{first}} a {{last}}.',
+  period: {
+    label: 'Periodo',
+    fourWeeks: '4 sett.',
+    twelveWeeks: '12 sett.',
+    year: 'Anno',
+    all: 'Tutto',
+  },
+};
