@@ -1,11 +1,41 @@
 import type { Stage } from '../records';
-import { countStageDays, type StagePeriod } from './stagePeriods';
+import {
+  countStageDays,
+  findStagePeriod,
+  getProgressDay,
+  type DoseDay,
+  type ScheduleTiming,
+  type StagePeriod,
+} from './stagePeriods';
 import type { ScheduleContent } from './types';
 
 export interface StageAnchor {
   scheduleStartDay: number;
   /** The start of the stage that runs after the edit. Earlier stages get no further dose. */
   runningStartDay: number;
+}
+
+/**
+ * Returns the period whose start date an edit keeps. That is the period of `currentDay`, unless it
+ * has had no dose yet and `content` adds days before it: then the user is postponing it, and the
+ * previous period is still the running one.
+ */
+export function findRunningPeriod(
+  oldTiming: ScheduleTiming,
+  content: ScheduleContent,
+  previousDose: DoseDay | null,
+  currentDay: number,
+): StagePeriod | null {
+  const period = findStagePeriod(oldTiming, getProgressDay(oldTiming, currentDay));
+  const previousPeriod = period && findStagePeriod(oldTiming, period.startDay - 1);
+  if (!previousPeriod || !previousDose) return period;
+
+  const isBeforeFirstDose =
+    previousDose.period.stage.id === previousPeriod.stage.id &&
+    previousDose.period.cycleIndex === previousPeriod.cycleIndex;
+  const editedDays = countStageDays(listStagesBetween(content, previousPeriod.stage, period.stage));
+  const isPostponed = previousPeriod.startDay + editedDays > period.startDay;
+  return isBeforeFirstDose && isPostponed ? previousPeriod : period;
 }
 
 /**
@@ -39,4 +69,16 @@ export function anchorStages(
   return isOver && hasNextStage
     ? createAnchor(runningIndex + 1, currentDay)
     : createAnchor(runningIndex, runningPeriod.startDay);
+}
+
+/** Includes `first` and excludes `last`. Empty when either is absent or `last` never follows. */
+function listStagesBetween(
+  { stages, isRepeating }: ScheduleContent,
+  first: Stage,
+  last: Stage,
+): Stage[] {
+  const sequence = isRepeating ? [...stages, ...stages] : stages;
+  const firstIndex = sequence.findIndex(({ id }) => id === first.id);
+  const lastIndex = sequence.findIndex(({ id }, index) => index > firstIndex && id === last.id);
+  return firstIndex === -1 || lastIndex === -1 ? [] : sequence.slice(firstIndex, lastIndex);
 }

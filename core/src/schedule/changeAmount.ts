@@ -46,14 +46,26 @@ export function changeAmount(
   if (unit !== dose.revision.unit) {
     throw new Error(`unit must be the schedule's ${dose.revision.unit}, received ${unit}`);
   }
-  const { stage, stageIndex } = dose.period;
+  const { stage } = dose.period;
   if (stage.amount === amounts.amount && stage.equivalentMg === amounts.equivalentMg) return [];
 
-  const changedRevision = shouldSplitStage
-    ? splitStage(target, { ...stage, ...amounts, id: context.createId() })
-    : { ...dose.revision, stages: dose.revision.stages.with(stageIndex, { ...stage, ...amounts }) };
-  const revision = { ...changedRevision, effectiveFrom: convertFromSlot(nextOpenDose.slot) };
-  return appendRevisions(records, schedule, { revisions: [revision] }, context);
+  function replaceAmount(revision: RevisionFields): RevisionFields {
+    if (revision.unit !== unit) return revision;
+    const stages = revision.stages.map((entry) =>
+      entry.id === stage.id ? { ...entry, ...amounts } : entry,
+    );
+    return { ...revision, stages };
+  }
+
+  const revisions = schedule.segments
+    .filter(({ endSlot }) => endSlot > nextOpenDose.slot)
+    .map(({ revision, startSlot }) => ({
+      ...(shouldSplitStage
+        ? splitStage(target, { ...stage, ...amounts, id: context.createId() })
+        : replaceAmount(revision)),
+      effectiveFrom: convertFromSlot(Math.max(startSlot, nextOpenDose.slot)),
+    }));
+  return appendRevisions(records, schedule, { revisions }, context);
 }
 
 function findTarget(
@@ -66,8 +78,10 @@ function findTarget(
   if (!dose) return null;
   const schedule = getSchedule(schedules, dose.revision.protocolCompoundId);
   const latestSlot = convertToSlot(schedule.latestRevision.effectiveFrom);
-  const nextOpenDose = findNextOpenDose(records, schedule, clock, latestSlot);
+  const nextOpenDose = findNextOpenDose(records, schedule, clock, Math.min(dose.slot, latestSlot));
   if (hasConflict(schedule) || !nextOpenDose || dose.slot < nextOpenDose.slot) return null;
+  // An open dose precedes the latest revision if it was due, taken or skipped during that edit.
+  if (dose.slot < latestSlot) return { schedule, dose, nextOpenDose, shouldSplitStage: false };
 
   // The revision starts at the next open dose, so a later dose needs a stage boundary of its own.
   const { stage, startDay } = dose.period;

@@ -1,9 +1,10 @@
-import { convertFromEpochDay, getLaterDate, type Clock } from '../time';
+import { addDays, convertFromEpochDay, getLaterDate, type Clock } from '../time';
 import { getCurrentDay, getSlot, type CompoundSchedule } from './compoundSchedule';
 import { generateDosesOfSchedule, getRecordedDoseIds, listUpcomingDoses } from './currentDoses';
 import { indexLogsByDoseId } from './generateScheduledDoses';
 import { LINK_WINDOW_DAYS } from './nearestDose';
 import { findLastPlannedDose, findPlannedDose, getDueAt, type PlannedDose } from './plannedDoses';
+import { MAX_REPLACEMENT_DAYS } from './replacedDose';
 import { parseScheduledDoseId } from './scheduledDoseId';
 import type { ScheduledDose, ScheduleRecords } from './types';
 
@@ -81,10 +82,9 @@ function findLastRecentDose(
   const currentDay = getCurrentDay(schedule, clock);
   const range = {
     startDate: convertFromEpochDay(currentDay - LINK_WINDOW_DAYS),
-    endDate: listRecordedDates(records, schedule).reduce(
-      getLaterDate,
-      convertFromEpochDay(currentDay + LINK_WINDOW_DAYS),
-    ),
+    endDate: listRecordedDates(records, schedule)
+      .map((date) => addDays(date, MAX_REPLACEMENT_DAYS))
+      .reduce(getLaterDate, convertFromEpochDay(currentDay + LINK_WINDOW_DAYS)),
   };
   const dose = generateDosesOfSchedule(records, schedule, range, clock).findLast(isMatch);
   return dose ? findPlannedDose([schedule], dose.id) : null;

@@ -19,9 +19,14 @@ import {
   isRemoved,
   type CompoundSchedule,
 } from './compoundSchedule';
-import { generateScheduledDoses, selectCompoundRecords } from './generateScheduledDoses';
+import {
+  generateScheduledDoses,
+  indexLogsByDoseId,
+  selectCompoundRecords,
+} from './generateScheduledDoses';
 import { LINK_WINDOW_DAYS } from './nearestDose';
 import { findLastPlannedDose, findNextPlannedDose, iteratePlannedDoses } from './plannedDoses';
+import { findReplacedDoseLog } from './replacedDose';
 import type { PlanRecords, ScheduledDose, ScheduleRecords } from './types';
 
 /** The doses of active protocols that need the user's attention. Each list is ordered by `dueAt`. */
@@ -100,13 +105,16 @@ export function listUpcomingDoses(
   if (!isRunning(schedule)) return [];
   const today = getToday(clock);
   const recordedDoseIds = getRecordedDoseIds(records);
+  const logsByDoseId = indexLogsByDoseId(records.doseLog);
 
-  // Beyond the link window, only a record that names a dose can change its status.
+  // Beyond the link window, only a record that names a dose, or the one it replaced, can close it.
   let endDate = addDays(today, LINK_WINDOW_DAYS);
   let openCount = 0;
   for (const dose of iteratePlannedDoses(schedule, convertToEpochDay(endDate) + 1)) {
     endDate = dose.date;
-    if (!recordedDoseIds.has(dose.id)) openCount += 1;
+    const isClosed =
+      recordedDoseIds.has(dose.id) || findReplacedDoseLog(schedule, dose, logsByDoseId) !== null;
+    if (!isClosed) openCount += 1;
     if (openCount >= minimumCount) break;
   }
 

@@ -6,7 +6,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../time';
-import { anchorStages } from './anchorStages';
+import { anchorStages, findRunningPeriod } from './anchorStages';
 import { shiftDates, type RevisionFields } from './appendRevisions';
 import { getPatternDays } from './cadence';
 import { getChangeBoundary } from './changeBoundary';
@@ -22,12 +22,7 @@ import { getFirstDueDay } from './firstDueDay';
 import { findLastPlannedDose, type PlannedDose } from './plannedDoses';
 import { isActiveAt } from './protocolStatus';
 import { hasSameTiming } from './scheduleContent';
-import {
-  findLastLayoutDoseDay,
-  findNextDoseDay,
-  findStagePeriod,
-  getProgressDay,
-} from './stagePeriods';
+import { findLastLayoutDoseDay, findNextDoseDay } from './stagePeriods';
 import type { ScheduleContent, ScheduleRecords } from './types';
 
 export interface ScheduleEdit extends ScheduleContent {
@@ -51,8 +46,10 @@ export function buildEditRevision(
   const oldTiming = schedule.latestRevision;
   const content = { unit: edit.unit, isRepeating: edit.isRepeating, stages: edit.stages };
   const currentDay = getCurrentDay(schedule, clock);
-  const runningPeriod = findStagePeriod(oldTiming, getProgressDay(oldTiming, currentDay));
   const lastKeptDose = findLastKeptDose(records, schedule, clock);
+  // Before the first tracked dose, the user may have taken the untracked one that precedes it.
+  const previousDose = lastKeptDose ?? findLastLayoutDoseDay(oldTiming, currentDay);
+  const runningPeriod = findRunningPeriod(oldTiming, content, previousDose, currentDay);
 
   if (!runningPeriod || hasSameTiming(oldTiming, content)) {
     const startSlot = Math.max(getSlot(currentDay), (lastKeptDose?.slot ?? -Infinity) + 1);
@@ -64,8 +61,6 @@ export function buildEditRevision(
   const anchor = anchorStages(content, oldTiming.stages, runningPeriod, currentDay);
   const earliestDay = Math.max(startDay, anchor.runningStartDay);
   const layout = { ...content, scheduleStartDate: convertFromEpochDay(anchor.scheduleStartDay) };
-  // Before the first tracked dose, the user may have taken the untracked one that precedes it.
-  const previousDose = lastKeptDose ?? findLastLayoutDoseDay(oldTiming, currentDay);
   const firstDueDay = getFirstDueDay(layout, {
     oldTiming,
     runningPeriod,

@@ -11,6 +11,7 @@ import {
 import { buildSchedules, hasConflict, type CompoundSchedule } from './compoundSchedule';
 import { findNearestDose, LINK_WINDOW_DAYS, LINK_WINDOW_MS } from './nearestDose';
 import { findPlannedDose, getDueAt, iteratePlannedDoses, type PlannedDose } from './plannedDoses';
+import { findReplacedDoseLog, MAX_REPLACEMENT_DAYS } from './replacedDose';
 import { parseScheduledDoseId } from './scheduledDoseId';
 import type { ScheduledDose, ScheduleRecords } from './types';
 
@@ -18,7 +19,7 @@ import type { ScheduledDose, ScheduleRecords } from './types';
 export const MISSED_AFTER_MS = MS_PER_DAY;
 
 /** Doses this many days outside a range can compete for a log with the doses inside it. */
-export const RANGE_MARGIN_DAYS = LINK_WINDOW_DAYS + 1;
+export const RANGE_MARGIN_DAYS = Math.max(LINK_WINDOW_DAYS + 1, MAX_REPLACEMENT_DAYS);
 
 /**
  * Returns the doses dated in `range`, ordered by `dueAt`, then by protocol and compound.
@@ -38,7 +39,9 @@ export function generateScheduledDoses(
   const doses: ScheduledDose[] = [];
   for (const schedule of schedules) {
     for (const plannedDose of iteratePlannedDoses(schedule, startDay, endDay)) {
-      const log = logsByDoseId.get(plannedDose.id);
+      const log =
+        logsByDoseId.get(plannedDose.id) ??
+        findReplacedDoseLog(schedule, plannedDose, logsByDoseId);
       if (!plannedDose.isActive && !log) continue;
       const dose = createUnloggedDose(schedule, plannedDose, clock);
       if (log) markTaken(dose, log);

@@ -22,12 +22,21 @@ export function isReplaceable(
   schedule: CompoundSchedule,
   clock: Clock,
 ): boolean {
+  const { latestRevision } = schedule;
+  const currentDay = getCurrentDay(schedule, clock);
+  // A move or resume shifts past doses too, and only firstDueDate keeps them from being due again.
+  const lastOmittedDose = findLastLayoutDoseDay(
+    latestRevision,
+    convertToEpochDay(latestRevision.firstDueDate),
+  );
+  if (lastOmittedDose && lastOmittedDose.day >= currentDay) return false;
+
   const isRecent = listRecentScheduleIds(records, clock).includes(schedule.protocolCompound.id);
   if (isRecent && listRecordedDates(records, schedule).length === 0) return true;
 
   const isBeforeFirstDose =
     !getChangeBoundary(records, schedule, clock).lastFixedDose &&
-    !findLastLayoutDoseDay(schedule.latestRevision, getCurrentDay(schedule, clock));
+    !findLastLayoutDoseDay(latestRevision, currentDay);
   return isBeforeFirstDose;
 }
 

@@ -14,7 +14,7 @@ import { generateScheduledDose } from './generateScheduledDoses';
 import { findLastPlannedDose, type PlannedDose } from './plannedDoses';
 import { hasSameTimesOfDay } from './scheduleContent';
 import { iterateDoseDays } from './stagePeriods';
-import type { ScheduleRecords, WriteContext } from './types';
+import type { ScheduledDose, ScheduleRecords, WriteContext } from './types';
 
 /**
  * Returns the writes that make `chosen`, one of the competing revisions, decide every open dose.
@@ -45,13 +45,19 @@ export function resolveConflict(
     previousDose !== null &&
     previousDose.slot >= firstDisputedSlot &&
     previousDose.revision.id !== chosen.id &&
-    generateScheduledDose(records, previousDose.id, clock)?.status === 'taken';
+    hasOwnLog(generateScheduledDose(records, previousDose.id, clock));
   const firstDueDate = wasTakenUnderOtherRevision
     ? getFirstDateAfterGap(chosen, previousDose)
     : chosen.firstDueDate;
 
   const revision = { ...chosen, firstDueDate, effectiveFrom: convertFromSlot(startSlot) };
   return appendRevisions(records, schedule, { revisions: [revision] }, context);
+}
+
+/** A log that names another dose was entered under the competing revision. */
+function hasOwnLog(dose: ScheduledDose | null): boolean {
+  if (!dose?.log) return false;
+  return dose.log.scheduledDoseId === null || dose.log.scheduledDoseId === dose.id;
 }
 
 /** Skips the doses of `chosen` that would repeat `takenDose` or follow it within the minimum gap. */

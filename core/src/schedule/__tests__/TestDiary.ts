@@ -8,6 +8,7 @@ import {
 } from '../../records';
 import type { Clock } from '../../time';
 import { applyWrites } from '../applyWrites';
+import { changeAmount } from '../changeAmount';
 import { buildSchedules } from '../compoundSchedule';
 import { createSkipWrite } from '../doseRecords';
 import { generateScheduledDoses } from '../generateScheduledDoses';
@@ -98,6 +99,12 @@ export class TestDiary {
   moveDose(fromDate: string, toDate: string): this {
     const move = { doseId: getDose(this.records, fromDate).id, date: expandDate(toDate) };
     return this.applyWrites(moveDose(this.records, move, this.context));
+  }
+
+  changeAmount(fromDate: string, amount: number): this {
+    const { id: doseId, unit } = getDose(this.records, fromDate);
+    const change = { doseId, amount, unit, equivalentMg: null };
+    return this.applyWrites(changeAmount(this.records, change, this.context));
   }
 
   skipDose(date: string, timeOfDayIndex = 0): this {

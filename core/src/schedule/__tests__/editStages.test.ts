@@ -1,21 +1,14 @@
-import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import { canChangeAmount, changeAmount } from '../changeAmount';
 import { summarizeProtocols } from '../protocolSummaries';
 import {
+  buildCycleDiary,
   buildScheduleDiary,
   buildTitrationDiary,
   formatDoses,
-  getDose,
   getFirst,
 } from './fixtures';
 import { TestDiary } from './TestDiary';
-
-function createCycleDiary(): TestDiary {
-  const stages = [buildStage({ durationWeeks: 2, restWeeks: 1 })];
-  return new TestDiary(buildDiary(buildPlan({ stages, isRepeating: true })));
-}
 
 describe('editing the list of stages', () => {
   it('keeps the start of the running stage when a finished one is removed', () => {
@@ -29,6 +22,14 @@ describe('editing the list of stages', () => {
       '02-22 0.5',
       '03-01 1',
     ]);
+  });
+
+  it('keeps the start of the running stage when a finished one is extended', () => {
+    const diary = new TestDiary(buildTitrationDiary()).setTime('02-03 12:00');
+
+    diary.editStage({ durationWeeks: 6 });
+
+    expect(formatDoses(diary.listDoses('02-03', '02-08'), 'amount')).toEqual(['02-08 0.5']);
   });
 
   it('starts the next stage today when the running one is removed', () => {
@@ -64,7 +65,7 @@ describe('editing the list of stages', () => {
   });
 
   it('keeps the cycle number', () => {
-    const diary = createCycleDiary().setTime('02-16 12:00');
+    const diary = new TestDiary(buildCycleDiary()).setTime('02-16 12:00');
 
     diary.editStage({ restWeeks: 4 });
 
@@ -82,72 +83,63 @@ describe('editing the list of stages', () => {
   });
 });
 
-describe('changeAmount', () => {
-  function changeAmountFrom(diary: TestDiary, date: string, amount: number): void {
-    const change = {
-      doseId: getDose(diary.records, date).id,
-      amount,
-      unit: 'mg',
-      equivalentMg: null,
-    } as const;
-    diary.applyWrites(changeAmount(diary.records, change, diary.context));
-  }
+describe('an edit after the start date of a stage and before its first dose', () => {
+  it('postpones that stage when the previous one is extended', () => {
+    const diary = new TestDiary(buildTitrationDiary()).setTime('02-01 07:00');
 
-  it('starts a new stage at the chosen dose', () => {
-    const diary = new TestDiary(buildScheduleDiary({})).setTime('01-13 12:00');
+    diary.editStage({ durationWeeks: 6 });
 
-    changeAmountFrom(diary, '01-25', 1);
-
-    expect(diary.stages).toMatchObject([
-      { amount: 0.5, durationWeeks: 3 },
-      { amount: 1, durationWeeks: null },
+    expect(formatDoses(diary.listDoses('02-01', '02-15'), 'amount')).toEqual([
+      '02-01 0.25',
+      '02-08 0.25',
+      '02-15 0.5',
     ]);
   });
 
-  it('keeps the dates of an interval that does not divide into weeks', () => {
-    const diary = new TestDiary(buildScheduleDiary({ intervalDays: 5 })).setTime('01-11 12:00');
+  it('postpones a weekday stage whose first dose is days after its start', () => {
+    const diary = new TestDiary(
+      buildScheduleDiary(
+        { amount: 0.25, weekdays: [6], durationWeeks: 4 },
+        { amount: 0.5, weekdays: [6] },
+      ),
+    );
 
-    changeAmountFrom(diary, '01-19', 1);
+    diary.setTime('02-05 12:00').editStage({ durationWeeks: 5 });
 
-    expect(formatDoses(diary.listDoses('01-09', '01-24'), 'amount')).toEqual([
-      '01-09 0.5',
-      '01-14 0.5',
-      '01-19 1',
-      '01-24 1',
+    expect(formatDoses(diary.listDoses('02-05', '02-13'), 'amount')).toEqual([
+      '02-06 0.25',
+      '02-13 0.5',
     ]);
   });
 
-  it('leaves later stages unchanged', () => {
-    const diary = new TestDiary(buildTitrationDiary()).setTime('01-13 12:00');
+  it('starts a stage that is inserted before it', () => {
+    const diary = new TestDiary(buildTitrationDiary()).setTime('02-01 07:00');
+    const insertedStage = buildStage({ amount: 0.3, durationWeeks: 1 });
 
-    changeAmountFrom(diary, '01-25', 0.3);
+    diary.editCompound({ stages: diary.stages.toSpliced(1, 0, insertedStage) });
 
-    expect(formatDoses(diary.listDoses('01-18', '02-01'), 'amount')).toEqual([
-      '01-18 0.25',
-      '01-25 0.3',
-      '02-01 0.5',
+    expect(formatDoses(diary.listDoses('02-01', '02-08'), 'amount')).toEqual([
+      '02-01 0.3',
+      '02-08 0.5',
     ]);
   });
 
-  it('is not brought forward by a later edit', () => {
-    const diary = new TestDiary(buildScheduleDiary({})).setTime('01-13 12:00');
-    changeAmountFrom(diary, '01-25', 1);
+  it('postpones a new cycle when the rest is extended', () => {
+    const diary = new TestDiary(buildCycleDiary()).setTime('01-25 07:00');
 
-    diary.editStage({ timesOfDay: ['20:00'] });
+    diary.editStage({ restWeeks: 2 });
 
-    expect(formatDoses(diary.listDoses('01-13', '01-25'), 'amount')).toEqual([
-      '01-18 0.5',
-      '01-25 1',
-    ]);
+    expect(formatDoses(diary.listDoses('01-25', '02-15'))).toEqual(['02-01', '02-08']);
   });
 
-  it('is offered only for the next dose of a repeating schedule', () => {
-    const diary = createCycleDiary().setTime('01-06 12:00');
+  it('keeps its dates when the previous stage is shortened', () => {
+    const diary = new TestDiary(buildTitrationDiary()).setTime('02-01 07:00');
 
-    const changeableDoses = diary
-      .listDoses('01-04', '02-01')
-      .filter(({ id }) => canChangeAmount(diary.records, id, diary.clock));
+    diary.editStage({ durationWeeks: 2 });
 
-    expect(formatDoses(changeableDoses)).toEqual(['01-11']);
+    expect(formatDoses(diary.listDoses('02-22', '03-01'), 'amount')).toEqual([
+      '02-22 0.5',
+      '03-01 1',
+    ]);
   });
 });

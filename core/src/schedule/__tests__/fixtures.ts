@@ -34,6 +34,12 @@ export function buildTitrationDiary(): DiarySnapshot {
   );
 }
 
+/** Every 7 days from January 4: 2 weeks of doses and 1 week of rest, repeating. */
+export function buildCycleDiary(): DiarySnapshot {
+  const stages = [buildStage({ durationWeeks: 2, restWeeks: 1 })];
+  return buildDiary(buildPlan({ stages, isRepeating: true }));
+}
+
 /** Returns the doses from January 1 through `endDate`. */
 export function listDoses(
   records: ScheduleRecords,

@@ -12,11 +12,11 @@ function createConflict(change: (diary: TestDiary) => void): TestDiary {
   change(firstDevice);
   const secondDevice = new TestDiary(records).setTime('01-13 11:00');
   secondDevice.editStage({ timesOfDay: ['20:00'] });
-  return secondDevice.applyWrites(
-    firstDevice.records.scheduleRevision.map((revision) =>
-      createUpsert('scheduleRevision', revision),
-    ),
-  );
+  const { scheduleRevision, doseLog } = firstDevice.records;
+  return secondDevice.applyWrites([
+    ...scheduleRevision.map((revision) => createUpsert('scheduleRevision', revision)),
+    ...doseLog.map((log) => createUpsert('doseLog', log)),
+  ]);
 }
 
 function createAmountConflict(): TestDiary {
@@ -61,6 +61,16 @@ describe('concurrent edits on two devices', () => {
     chooseFirstRevision(diary);
 
     expect(formatDoses(diary.listDoses('01-18', '01-18'), 'amount')).toEqual(['01-18 0.5']);
+  });
+
+  it('keeps the dose after one that was taken under the chosen revision', () => {
+    const diary = createConflict((device) =>
+      device.moveDose('01-18', '01-17').setTime('01-17 21:00').logDose(),
+    );
+
+    chooseFirstRevision(diary.setTime('01-17 22:00'));
+
+    expect(formatDoses(diary.listDoses('01-19', '01-31'))).toEqual(['01-24', '01-31']);
   });
 
   it('does not repeat a dose that was taken under the rejected revision', () => {

@@ -124,6 +124,18 @@ describe('a correction', () => {
     expect(canChangeStartDate(diary.records, id, diary.clock)).toBe(false);
   });
 
+  it.each(['missed', 'untracked'] as const)(
+    'adds no dose before a moved one when the past doses are %s',
+    (choice) => {
+      const diary = createEmptyDiary('01-20 12:00').saveDraft(buildDraft('01-18'), choice);
+      diary.moveDose('01-25', '01-28');
+
+      diary.editStage({ amount: 0.3 });
+
+      expect(formatDoses(diary.listDoses('01-19', '01-28'), 'amount')).toEqual(['01-28 0.3']);
+    },
+  );
+
   it('can change the start date at any time before the first dose', () => {
     const diary = createEmptyDiary('01-04 09:00').saveDraft(buildDraft('02-01'));
 
