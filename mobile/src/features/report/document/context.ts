@@ -9,7 +9,9 @@ import {
   type ScheduleFormatters,
 } from '../../schedule/scheduleFormatters';
 import { formatSite } from '../../sites/formatSite';
+import type { DoseEntry } from '../doseEntries';
 import { PAPERS, type Paper, type PaperSize } from '../paper';
+import { memoizeFormatter } from './memoizeFormatter';
 import { FOOTER_HEIGHT, PAGE_MARGIN } from './metrics';
 
 export interface DocumentOptions {
@@ -43,6 +45,7 @@ export interface DocumentContext extends Formatters, ScheduleFormatters {
   formatFullRange: (range: DateRange) => string;
   formatSite: (selection: SiteSelection) => string;
   formatSideEffect: (sideEffect: string) => string;
+  formatDoseStatus: (status: DoseEntry['status']) => string;
 }
 
 export function createDocumentContext(
@@ -50,10 +53,19 @@ export function createDocumentContext(
   { i18n, formatters, clock, weightUnit, firstWeekday }: DocumentEnvironment,
 ): DocumentContext {
   const paper = PAPERS[paperSize];
+  const t = i18n.getFixedT(null, 'report');
+  const formatAmount = memoizeFormatter(
+    formatters.formatAmount,
+    ({ amount, unit }) => `${amount} ${unit}`,
+  );
   return {
     ...formatters,
-    ...createScheduleFormatters(i18n.getFixedT(null, 'schedule'), formatters, firstWeekday),
-    t: i18n.getFixedT(null, 'report'),
+    ...createScheduleFormatters(
+      i18n.getFixedT(null, 'schedule'),
+      { ...formatters, formatAmount },
+      firstWeekday,
+    ),
+    t,
     language: i18n.language,
     appName: i18n.t('appName'),
     personName: personName.trim(),
@@ -63,9 +75,20 @@ export function createDocumentContext(
     paper,
     contentWidth: paper.widthPoints - 2 * PAGE_MARGIN,
     contentHeight: paper.heightPoints - 2 * PAGE_MARGIN - FOOTER_HEIGHT,
-    formatFullDate: (date) => formatters.formatDate(date, 'yearMonthDay'),
+    formatTime: memoizeFormatter(formatters.formatTime, String),
+    formatFullDate: memoizeFormatter(
+      (date: LocalDate) => formatters.formatDate(date, 'yearMonthDay'),
+      String,
+    ),
     formatFullRange: (range) => formatters.formatDateRange(range, 'yearMonthDay'),
-    formatSite: (selection) => formatSite(i18n.getFixedT(null, 'sites'), selection),
+    formatSite: memoizeFormatter(
+      (selection) => formatSite(i18n.getFixedT(null, 'sites'), selection),
+      ({ site, siteZone }) => `${site} ${siteZone ?? ''}`,
+    ),
+    formatDoseStatus: memoizeFormatter(
+      (status: DoseEntry['status']) => t(`doses.${status}`),
+      String,
+    ),
     formatSideEffect: (sideEffect) => formatSideEffect(i18n.getFixedT(null, 'checkIn'), sideEffect),
   };
 }

@@ -119,11 +119,11 @@ function createAmountCell(
 /** Adds the due date when the dose was logged on another day. */
 function createStatusCell(
   { status, dose, dateTime }: DoseEntry,
-  { t, formatFullDate }: DocumentContext,
+  { t, formatDoseStatus, formatFullDate }: DocumentContext,
 ): Cell {
   const isOnOtherDay = dose !== null && dose.date !== getDatePart(dateTime);
   return {
-    text: t(`doses.${status}`),
+    text: formatDoseStatus(status),
     detail: isOnOtherDay ? t('doses.due', { date: formatFullDate(dose.date) }) : undefined,
     isStrong: status === 'missed' || status === 'extra',
   };
