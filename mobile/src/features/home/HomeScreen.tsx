@@ -52,7 +52,7 @@ function HomeContent({ data }: { data: HomeData }): ReactNode {
   return (
     <>
       {hasProtocols ? <DoseCards doseGroups={data.doseGroups} /> : <NoProtocolsCards />}
-      <ScheduleConflictCards />
+      {data.hasConflicts && <ScheduleConflictCards />}
       <MissedDosesCard doses={data.missedDoses} recentMissedCount={data.recentMissedCount} />
       <SyncBanner />
       <ReminderBanner />

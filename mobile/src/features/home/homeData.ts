@@ -9,6 +9,7 @@ import type { Compound } from '@halflight/core/records';
 import {
   buildDoseAgenda,
   generateScheduledDoses,
+  listScheduleConflicts,
   summarizeProtocols,
   type ProtocolSummary,
   type ScheduledDose,
@@ -31,6 +32,7 @@ export interface LevelSummary {
 
 export interface HomeData {
   protocolSummaries: ProtocolSummary[];
+  hasConflicts: boolean;
   week: CalendarDay[];
   /** Every due dose, or else the next. The doses of a group are due at the same instant. */
   doseGroups: ScheduledDose[][];
@@ -67,6 +69,7 @@ export function readHomeData(
 
   return {
     protocolSummaries: summarizeProtocols(records, clock),
+    hasConflicts: listScheduleConflicts(records).length > 0,
     week: buildCalendarDays(records, getWeekRange(today, firstWeekday), clock),
     doseGroups: dueDoses.length > 0 ? groupByDueAt(dueDoses) : groupByDueAt(nextDoses).slice(0, 1),
     missedDoses,
