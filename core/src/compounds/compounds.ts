@@ -35,21 +35,19 @@ export function getCompoundAliases(compoundId: string): readonly string[] {
 
 /** Returns the compounds whose name or alias contains `query`, prefix matches first. */
 export function searchCompounds(compounds: readonly Compound[], query: string): Compound[] {
-  const normalizedQuery = normalizeCompoundName(query);
+  const normalizedQuery = createSearchKey(query);
   const matches = compounds.filter((compound) =>
-    listNormalizedNames(compound).some((name) => name.includes(normalizedQuery)),
+    listSearchKeys(compound).some((name) => name.includes(normalizedQuery)),
   );
   return sortBy(matches, (compound) =>
-    listNormalizedNames(compound).some((name) => name.startsWith(normalizedQuery)) ? 0 : 1,
+    listSearchKeys(compound).some((name) => name.startsWith(normalizedQuery)) ? 0 : 1,
   );
 }
 
 /** Returns the compound whose name or alias equals `name` after normalization. */
 export function findCompoundByName(compounds: readonly Compound[], name: string): Compound | null {
-  const normalizedName = normalizeCompoundName(name);
-  return (
-    compounds.find((compound) => listNormalizedNames(compound).includes(normalizedName)) ?? null
-  );
+  const normalizedName = createSearchKey(name);
+  return compounds.find((compound) => listSearchKeys(compound).includes(normalizedName)) ?? null;
 }
 
 /** Removes letter case, whitespace, hyphens and trademark signs. */
@@ -57,6 +55,14 @@ export function normalizeCompoundName(name: string): string {
   return name.toLowerCase().replace(/[\s®™-]/g, '');
 }
 
-function listNormalizedNames(compound: Compound): string[] {
-  return [compound.name, ...getCompoundAliases(compound.id)].map(normalizeCompoundName);
+/** Also removes accents and the endings that differ by language, as in "Sémaglutide" and "Semaglutid". */
+export function createSearchKey(name: string): string {
+  return normalizeCompoundName(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/(tid|in)[ae]$/, '$1');
+}
+
+function listSearchKeys(compound: Compound): string[] {
+  return [compound.name, ...getCompoundAliases(compound.id)].map(createSearchKey);
 }

@@ -30,6 +30,10 @@ describe('findCompoundByName', () => {
   it.each([
     ['ZEPBOUND®', 'tirzepatide'],
     ['bpc 157', 'bpc-157'],
+    ['Sémaglutide', 'semaglutide'],
+    ['Semaglutid', 'semaglutide'],
+    ['tirzepatida', 'tirzepatide'],
+    ['ipamorelina', 'ipamorelin'],
   ])('resolves "%s" to %s', (name, expectedId) => {
     expect(findCompoundByName(bundledCompounds, name).id).toBe(expectedId);
   });

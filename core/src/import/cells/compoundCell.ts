@@ -1,4 +1,9 @@
-import { COMPOUND_CATALOG, normalizeCompoundName, type CatalogEntry } from '../../compounds';
+import {
+  COMPOUND_CATALOG,
+  createSearchKey,
+  normalizeCompoundName,
+  type CatalogEntry,
+} from '../../compounds';
 import { nameSchema } from '../../records';
 import { findDoseUnit } from '../vocabulary/units';
 import { foldText } from './text';
@@ -19,6 +24,10 @@ const catalogEntriesByName = new Map(
   COMPOUND_CATALOG.flatMap((entry) =>
     [entry.name, ...entry.aliases].map((name) => [normalizeCompoundName(name), entry] as const),
   ),
+);
+
+const catalogEntriesBySearchKey = new Map(
+  [...catalogEntriesByName].map(([name, entry]) => [createSearchKey(name), entry]),
 );
 
 /** A number that starts a word, and the word after it. */
@@ -83,10 +92,10 @@ function createCompoundCell(
 /** Also matches "Ozempic (semaglutide)", "Mounjaro KwikPen" and translations such as "Sémaglutide". */
 export function findCatalogCompound(name: string): CatalogEntry | null {
   if (name === '') return null;
-  const baseName = normalizeCompoundName(foldText(name).replace(PRODUCT_WORD_PATTERN, ''));
+  const searchKey = createSearchKey(foldText(name).replace(PRODUCT_WORD_PATTERN, ''));
   const compound =
     catalogEntriesByName.get(normalizeCompoundName(name)) ??
-    catalogEntriesByName.get(baseName.replace(/tida?$/, 'tide'));
+    catalogEntriesBySearchKey.get(searchKey);
   if (compound) return compound;
 
   const [, outerName = '', innerName = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];

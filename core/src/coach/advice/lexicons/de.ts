@@ -10,7 +10,7 @@ export const GERMAN_LEXICON: AdviceLexicon = {
   treatmentTerms: [
     '\\w*dosis\\w*|dosen|dosierung|injektion\\w*|injizier\\w*|spritz\\w*|pens?|mengen?|stufe',
     'medikament\\w*|mittel|wirkstoffe?|praparate?|peptide?|behandlung|therapie|protokoll',
-    'schema|intervall|pause|erhohung|steigerung|senkung|die (?:nachste|halfte)(?! woche)',
+    'zeitplan|schema|intervall|pause|erhohung|steigerung|senkung|die (?:nachste|halfte)(?! woche)',
   ],
   dosingVerbs: [
     '(?:ein|einzu)?nehmen|an(?:zu)?fangen|beginnen|starten|(?:aus|auszu)?probieren|bleiben|(?:ab|abzu)?warten',

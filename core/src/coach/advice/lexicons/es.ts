@@ -8,7 +8,7 @@ export const SPANISH_LEXICON: AdviceLexicon = {
   treatmentTerms: [
     '(?:micro)?dosis|dosificacion|inyecci\\w+|inyect[ae]\\w*|pinchazos?|plumas?|vial(?:es)?|cantidad(?:es)?',
     'medicamentos?|medicacion|farmacos?|compuestos?|peptidos?|suplementos?|tratamiento|terapia',
-    'protocolo|pauta|intervalo|una pausa|un descanso|la (?:proxima|siguiente|mitad)(?! semana)',
+    'protocolo|programacion|pauta|intervalo|una pausa|un descanso|la (?:proxima|siguiente|mitad)(?! semana)',
   ],
   dosingVerbs: [
     '(?:tomar|pinchar|administrar|aplicar|poner|empezar|comenzar|iniciar|reanudar|probar|anadir)(?:te|se)?(?:l[ao]s?)?',

@@ -7,7 +7,7 @@ export const FRENCH_LEXICON: AdviceLexicon = {
   treatmentTerms: [
     '(?:micro)?doses?|dosage|posologie|injections?|piqures?|prises?(?! de poids)|stylos?|flacons?|quantites?',
     'medicaments?|molecules?|composes?|produits?|peptides?|complements?|traitement|protocole|palier',
-    'schema|intervalle|une pause|la (?:prochaine|suivante|moitie)',
+    'substances?|planning|schema|intervalle|une pause|la (?:prochaine|suivante|moitie)',
   ],
   dosingVerbs: [
     '(?:re)?prendre|injecter|piquer|administrer|commencer|debuter|essayer|ajouter|continuer|rester|garder',

@@ -7,7 +7,7 @@ export const ITALIAN_LEXICON: AdviceLexicon = {
   treatmentTerms: [
     '(?:micro)?dos[ei]|dosaggio|iniezion[ei]|iniett\\w+|puntur[ae]|somministrazion[ei]|penn[ae]|fial[ae]|quantita',
     'farmac[oi]|medicinal[ei]|compost[oi]|peptid[ei]|integrator[ei]|trattamento|terapia|protocollo',
-    'schema|intervallo|una pausa|la (?:prossima|meta)(?! settimana)',
+    'sostanz[ae]|flaconcin[oi]|programma|schema|intervallo|una pausa|la (?:prossima|meta)(?! settimana)',
   ],
   dosingVerbs: [
     '(?:(?:ri)?prender|assumer|iniziar|cominciar|provar|aggiunger|continuar|restar|rimaner|lasciar)(?:e|ti|si|l[ao])',

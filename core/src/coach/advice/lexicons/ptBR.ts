@@ -7,7 +7,7 @@ export const PORTUGUESE_LEXICON: AdviceLexicon = {
   treatmentTerms: [
     '(?:micro)?doses?|dosagem|injec\\w+|aplicac\\w+|picadas?|canetas?|frascos?|quantidades?',
     'medicamentos?|medicacao|remedios?|compostos?|peptideos?|suplementos?|tratamento|terapia',
-    'protocolo|esquema|intervalo|uma pausa|a proxima(?! semana)|metade',
+    'protocolo|programacao|esquema|intervalo|uma pausa|a proxima(?! semana)|metade',
   ],
   dosingVerbs: [
     '(?:toma|injeta|aplica|administra|usa|comeca|inicia|retoma|experimenta|adiciona)(?:r|-l[ao])',
