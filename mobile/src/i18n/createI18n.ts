@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import type { Language } from '@halflight/core/records';
 import { createInstance, type i18n } from 'i18next';
-import { en } from './catalogs/en';
+import { CATALOGS } from './catalogs';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
@@ -10,7 +10,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en },
+    resources: CATALOGS,
     initAsync: false,
     // React Native renders strings as text. Code that builds HTML escapes its own output.
     interpolation: { escapeValue: false },

@@ -33,7 +33,7 @@ export const schedule: Catalog['schedule'] = {
   preview: {
     noDoses: 'Keine weiteren Dosen.',
     alreadyLogged:
-      'Für den {{date}} hast du schon eine Dosis eingetragen. Die nächste fällt nicht auf einen späteren Tag.',
+      'Für den {{date}} hast du schon eine Dosis eingetragen. Die nächste fällt auf denselben oder einen früheren Tag.',
     daysSinceLast_one:
       'Die nächste Dosis liegt {{count}} Tag nach deiner letzten eingetragenen Dosis ({{date}}).',
     daysSinceLast_other:

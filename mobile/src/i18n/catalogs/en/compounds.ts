@@ -6,8 +6,8 @@ export const compounds = {
     placeholder: 'Search, or type your own',
     yours: 'In your diary',
     all: 'Compound list',
-    useOwn: 'Use “{{name}}”',
-    useOwnDescription: 'Add it as your own compound',
+    useOwn: 'Add “{{name}}”',
+    useOwnDescription: 'As your own compound',
     disclaimer: 'This list only helps you name what you use. It is not a recommendation.',
   },
   halfLife: {

@@ -5,7 +5,7 @@ export const schedule = {
     interval_other: '{{amount}} every {{count}} days',
     weekdays: '{{amount}} on {{weekdays}}',
     timesPerDay_one: '{{schedule}}, {{count}} time a day',
-    timesPerDay_other: '{{schedule}}, {{count}} times a day',
+    timesPerDay_other: '{{schedule}}, {{count}} times a day (amount per dose)',
     amountWithEquivalent: '{{amount}} ({{equivalent}})',
     rest: 'Then {{duration}} of rest',
     from: 'From {{date}}',
@@ -30,7 +30,8 @@ export const schedule = {
   },
   preview: {
     noDoses: 'No further doses.',
-    alreadyLogged: 'You already logged a dose on {{date}}. The next one is not on a later day.',
+    alreadyLogged:
+      'You already logged a dose on {{date}}. The next one falls on that day or earlier.',
     daysSinceLast_one: 'The next dose is {{count}} day after your last logged dose ({{date}}).',
     daysSinceLast_other: 'The next dose is {{count}} days after your last logged dose ({{date}}).',
   },

@@ -7,7 +7,7 @@ export const schedule: Catalog['schedule'] = {
     interval_other: '{{amount}} cada {{count}} días',
     weekdays: '{{amount}} cada {{weekdays}}',
     timesPerDay_one: '{{schedule}}, {{count}} vez al día',
-    timesPerDay_other: '{{schedule}}, {{count}} veces al día',
+    timesPerDay_other: '{{schedule}}, {{count}} veces al día (cantidad por dosis)',
     amountWithEquivalent: '{{amount}} ({{equivalent}})',
     rest: 'Luego, {{duration}} de descanso',
     from: 'A partir del {{date}}',

@@ -7,7 +7,7 @@ export const schedule: Catalog['schedule'] = {
     interval_other: '{{amount}} tous les {{count}} jours',
     weekdays: '{{amount}} chaque {{weekdays}}',
     timesPerDay_one: '{{schedule}}, {{count}} fois par jour',
-    timesPerDay_other: '{{schedule}}, {{count}} fois par jour',
+    timesPerDay_other: '{{schedule}}, {{count}} fois par jour (quantité par dose)',
     amountWithEquivalent: '{{amount}} ({{equivalent}})',
     rest: 'Puis {{duration}} de repos',
     from: 'À partir du {{date}}',

@@ -7,7 +7,7 @@ export const schedule: Catalog['schedule'] = {
     interval_other: '{{amount}} ogni {{count}} giorni',
     weekdays: '{{amount}} ogni {{weekdays}}',
     timesPerDay_one: '{{schedule}}, {{count}} volta al giorno',
-    timesPerDay_other: '{{schedule}}, {{count}} volte al giorno',
+    timesPerDay_other: '{{schedule}}, {{count}} volte al giorno (quantità per dose)',
     amountWithEquivalent: '{{amount}} ({{equivalent}})',
     rest: 'Poi {{duration}} di riposo',
     from: 'Dal giorno {{date}}',

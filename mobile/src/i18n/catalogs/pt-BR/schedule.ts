@@ -7,7 +7,7 @@ export const schedule: Catalog['schedule'] = {
     interval_other: '{{amount}} a cada {{count}} dias',
     weekdays: '{{amount}} · {{weekdays}}',
     timesPerDay_one: '{{schedule}}, {{count}} vez ao dia',
-    timesPerDay_other: '{{schedule}}, {{count}} vezes ao dia',
+    timesPerDay_other: '{{schedule}}, {{count}} vezes ao dia (quantidade por dose)',
     amountWithEquivalent: '{{amount}} ({{equivalent}})',
     rest: 'Depois, {{duration}} de descanso',
     from: 'A partir de {{date}}',
