@@ -14,7 +14,7 @@ test('a dose of a new protocol survives a reload with the server stopped', async
   await app.pressButton('Choose a compound');
   await app.enterText('Name or brand', 'Ozempic');
   await app.pressButton(/^Semaglutide/);
-  await app.enterText('Days between doses', '7');
+  await app.enterText('Interval in days', '7');
   for (const amount of ['0.25', '0.5']) {
     await app.enterText('Amount', amount);
     await app.enterText('Length in weeks', '4');
@@ -24,10 +24,10 @@ test('a dose of a new protocol survives a reload with the server stopped', async
 
   await app.pressButton('Add another compound');
   await app.enterText('Name or brand', 'Clinic blend');
-  await app.pressButton(/^Use “Clinic blend”/);
+  await app.pressButton(/^Add “Clinic blend”/);
   const secondCard = page.getByRole('group', { name: 'Clinic blend' });
   await secondCard.getByRole('textbox', { name: 'Amount' }).fill('2');
-  await secondCard.getByRole('radio', { name: 'On weekdays' }).click();
+  await secondCard.getByRole('radio', { name: 'On set days' }).click();
   await secondCard.getByRole('checkbox', { name: 'Monday' }).click();
   await app.pressButton('Save protocol');
   await expect(page.getByRole('group', { name: /^Stage 3, 1\smg.*From Mar 18/ })).toBeVisible();

@@ -18,7 +18,7 @@ test('new protocol', async ({ app, page, captureScreen }) => {
 
   await app.enterText('Name', 'Weekly plan');
   await app.enterText('Amount', '0.25');
-  await app.enterText('Days between doses', '7');
+  await app.enterText('Interval in days', '7');
   await app.enterText('Length in weeks', '4');
   await app.pressButton('Add stage');
   await app.enterText('Amount', '0.5');
@@ -36,7 +36,7 @@ test('new protocol', async ({ app, page, captureScreen }) => {
   await app.pressButton('Add a time of day');
   await app.pressButton('Options for stage 2');
   await app.pressButton('Add rest weeks');
-  await page.getByRole('radio', { name: 'On weekdays' }).click();
+  await page.getByRole('radio', { name: 'On set days' }).click();
   await app.enterText('Amount', '1,000');
   await captureScreen('protocol-editor-invalid');
 
@@ -58,7 +58,7 @@ test('protocol detail and changes', async ({ app, captureScreen }) => {
 
   await app.pressButton('Edit protocol');
   await captureScreen('protocol-editor-edit');
-  await app.enterText('Days between doses', '9');
+  await app.enterText('Interval in days', '9');
   await app.pressButton('Save protocol');
   await captureScreen('protocol-editor-review');
   await app.pressButton('Confirm and save');

@@ -57,7 +57,7 @@ test('reminders before the first protocol', async ({ app, page, captureScreen })
   await app.pressButton(/^Semaglutide/);
   await app.enterText('Name', 'Weekly plan');
   await app.enterText('Amount', '0.5');
-  await app.enterText('Days between doses', '7');
+  await app.enterText('Interval in days', '7');
   await app.pressButton('Save protocol');
   await page.getByRole('dialog', { name: 'Get your reminders' }).waitFor();
   await captureScreen('reminders-permission-prompt');

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Long enough for query notifications and navigation, and too short to change the minute. */
 const SETTLE_MS = 50;
@@ -23,6 +24,10 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {

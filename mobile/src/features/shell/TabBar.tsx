@@ -6,7 +6,13 @@ import House from 'lucide-react-native/icons/house';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import {
+  Platform,
+  useWindowDimensions,
+  View,
+  type AccessibilityRole,
+  type Role,
+} from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import {
   createThemedStyles,
@@ -26,6 +32,12 @@ export const TABS = [
   { name: 'insights', icon: Sparkles },
 ] as const;
 
+/** iOS has no trait for a tab. VoiceOver reads a button inside a tab bar as one. */
+const ROLES = Platform.select<{ tabList: AccessibilityRole; tab: Role }>({
+  ios: { tabList: 'tabbar', tab: 'button' },
+  default: { tabList: 'tablist', tab: 'tab' },
+});
+
 const INDICATOR_WIDTH = 56;
 const INDICATOR_HEIGHT = 30;
 
@@ -41,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={ROLES.tabList} style={styles.tabs}>
         <Animated.View style={[styles.indicator, indicatorStyle]} />
         {TABS.map(({ name, icon: Icon }, index) => {
           const isSelected = index === state.index;
@@ -49,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={ROLES.tab}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

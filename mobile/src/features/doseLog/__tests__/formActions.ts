@@ -14,5 +14,5 @@ export async function pickTime(services: TestServices, dateTime: LocalDateTime):
 
 export async function searchCompound(name: string): Promise<void> {
   await enterText('Name or brand', name);
-  await pressButton(new RegExp(`^(Use “)?${name}`));
+  await pressButton(new RegExp(`^(Add “)?${name}`));
 }

@@ -1,6 +1,5 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildLinkedLog } from '@halflight/dev/testing/doseBuilders';
-import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import {
@@ -9,6 +8,7 @@ import {
   pressControl,
   runAction,
 } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { screen } from '@testing-library/react-native';
 import { saveAtSite } from '../../doseLog/__tests__/formActions';
 
@@ -40,7 +40,7 @@ describe('History', () => {
   });
 
   it('shows progress instead of the empty state during the first pull', async () => {
-    await renderApp({ url: '/history', prepare: blockFirstPull });
+    await renderApp({ url: '/history', prepare: suspendFirstPull });
 
     expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
     expect(screen.queryByText('No doses logged')).toBeNull();

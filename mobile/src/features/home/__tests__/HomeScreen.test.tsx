@@ -1,15 +1,10 @@
 import { MS_PER_MINUTE } from '@halflight/core/time';
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { addConflict, buildLogs, buildThursdayPlan } from '@halflight/dev/testing/doseScenarios';
-import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  runAction,
-} from '@halflight/dev/testing/screenActions';
+import { advanceTime, pressButton, openTab, runAction } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
@@ -25,7 +20,7 @@ describe('Home', () => {
   });
 
   it('shows progress instead of the empty state during the first pull', async () => {
-    await renderApp({ prepare: blockFirstPull });
+    await renderApp({ prepare: suspendFirstPull });
 
     expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
     expect(screen.queryByText('No protocols yet')).toBeNull();
@@ -148,7 +143,7 @@ describe('Home', () => {
 
   it('opens Calendar on today after another day was selected', async () => {
     await renderApp({ records: plan, url: '/calendar?date=2026-12-01' });
-    await pressControl('tab', 'Home');
+    await openTab('Home');
 
     await pressButton(/^Today, Thursday/);
 

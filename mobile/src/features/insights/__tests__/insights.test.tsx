@@ -1,6 +1,5 @@
 import { convertToKg } from '@halflight/core/units';
 import { buildDiary, buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
-import { blockFirstPull } from '@halflight/dev/testing/firstPull';
 import {
   buildCheckIn,
   buildDoseLog,
@@ -15,6 +14,7 @@ import {
   pressControl,
   runAction,
 } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import type { TestServices } from '@halflight/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
 
@@ -85,7 +85,7 @@ describe('Insights', () => {
       records: diary,
       prepare(device) {
         grantPro(device);
-        blockFirstPull(device);
+        suspendFirstPull(device);
       },
     });
 

@@ -11,6 +11,7 @@ import { launchApp, renderApp, type RenderedApp } from '@halflight/dev/testing/r
 import {
   advanceTime,
   pressButton,
+  openTab,
   pressControl,
   runAction,
 } from '@halflight/dev/testing/screenActions';
@@ -54,7 +55,7 @@ describe('the paywall', () => {
   it('acceptance check 9: appears when a free user taps Insights', async () => {
     await renderAccount({ url: '/' });
 
-    await pressControl('tab', 'Insights');
+    await openTab('Insights');
 
     expect(screen.getByRole('heading', { name: 'Halflight Pro' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Annual, \$39.99, \$3.33 a month/ })).toBeChecked();

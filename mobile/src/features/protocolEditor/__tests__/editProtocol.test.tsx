@@ -25,7 +25,7 @@ async function openEditor({ records, detailPath }: PlanFixture): Promise<Rendere
 describe('editing a protocol', () => {
   it('shows the next doses and the days since the last one before saving', async () => {
     const { listRecords } = await openEditor(buildTitrationFixture());
-    await enterText('Days between doses', '5');
+    await enterText('Interval in days', '5');
 
     await pressButton('Save protocol');
 
@@ -46,7 +46,7 @@ describe('editing a protocol', () => {
 
   it('starts the new schedule on an earlier date that the user picks', async () => {
     const { services } = await openEditor(buildPlanFixture({}));
-    await enterText('Days between doses', '14');
+    await enterText('Interval in days', '14');
     await pressButton('Save protocol');
 
     services.setPickedDateTime('2027-01-23T12:00');
@@ -93,7 +93,7 @@ describe('editing a protocol', () => {
     await pressButton('Edit Semaglutide');
     await pressButton('Remove Semaglutide');
     await enterText('Amount', '3');
-    await enterText('Days between doses', '7');
+    await enterText('Interval in days', '7');
 
     await pressButton('Save protocol');
     await pressButton('Confirm and save');
@@ -112,7 +112,7 @@ describe('editing a protocol', () => {
   it('asks which schedule is right when another revision arrived during the edit', async () => {
     const fixture = buildPlanFixture({});
     const { runtime } = await openEditor(fixture);
-    await enterText('Days between doses', '5');
+    await enterText('Interval in days', '5');
     const writes = fixture.records.scheduleRevision.map((parent) =>
       createUpsert('scheduleRevision', {
         ...parent,

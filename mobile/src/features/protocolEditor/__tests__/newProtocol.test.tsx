@@ -7,7 +7,7 @@ async function openEditorWithStage(): Promise<RenderedApp> {
   await pressButton('Choose a compound');
   await pressButton(/^Semaglutide/);
   await enterText('Amount', '0.5');
-  await enterText('Days between doses', '7');
+  await enterText('Interval in days', '7');
   return app;
 }
 
@@ -50,7 +50,7 @@ describe('a new protocol', () => {
   it('shows every error of a stage and saves nothing', async () => {
     const app = await openEditorWithStage();
     await enterText('Amount', '');
-    await enterText('Days between doses', '91');
+    await enterText('Interval in days', '91');
 
     expect(await saveAndGetRevision(app)).toBeUndefined();
     expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('a new protocol', () => {
 
     await pressButton('Add stage');
 
-    expect(screen.getByLabelText('Days between doses')).toHaveDisplayValue('7');
+    expect(screen.getByLabelText('Interval in days')).toHaveDisplayValue('7');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
   });
 
@@ -95,7 +95,7 @@ describe('a new protocol', () => {
   it('saves weekdays in place of the interval', async () => {
     const app = await openEditorWithStage();
 
-    await pressControl('radio', 'On weekdays');
+    await pressControl('radio', 'On set days');
     await pressControl('checkbox', 'Thursday');
     await pressControl('checkbox', 'Monday');
 
@@ -108,9 +108,9 @@ describe('a new protocol', () => {
     const { listRecords } = await renderApp({ url: '/protocols/new' });
     await pressButton('Choose a compound');
     await enterText('Name or brand', 'Clinic blend');
-    await pressButton(/^Use “Clinic blend”/);
+    await pressButton(/^Add “Clinic blend”/);
     await enterText('Amount', '2');
-    await enterText('Days between doses', '3');
+    await enterText('Interval in days', '3');
     await pressButton('Edit Clinic blend');
     await enterText('Half-life', '36');
 

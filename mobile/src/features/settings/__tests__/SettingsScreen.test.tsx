@@ -1,5 +1,10 @@
 import { renderApp } from '@halflight/dev/testing/renderApp';
-import { pressButton, pressControl, runAction } from '@halflight/dev/testing/screenActions';
+import {
+  pressButton,
+  openTab,
+  pressControl,
+  runAction,
+} from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import { THEMES } from '../../../design';
 
@@ -21,6 +26,25 @@ describe('Settings', () => {
 
     expect(screen.getByText('Settings')).toHaveStyle({ color: THEMES.dark.colors.text });
     expect(listRecords('setting')).toEqual([]);
+  });
+
+  it('starts in the language of the device', async () => {
+    await renderApp({
+      url: '/settings',
+      prepare: ({ services }) =>
+        services.deviceSettings.setRegionalSettings({ languageCodes: ['nl', 'de'] }),
+    });
+
+    expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+  });
+
+  it('applies a language without a restart', async () => {
+    await renderApp({ url: '/settings' });
+
+    await pressButton(/^Language/);
+    await pressControl('radio', 'Italiano');
+
+    expect(screen.getByRole('heading', { name: 'Impostazioni' })).toBeOnTheScreen();
   });
 
   it('shows the version under About', async () => {
@@ -51,7 +75,7 @@ describe('analytics', () => {
   it('makes no request while it is off, which is the default', async () => {
     const { services } = await renderApp();
 
-    await pressControl('tab', 'Calendar');
+    await openTab('Calendar');
 
     expect(await listRequestsAfterBackgrounding(services)).toEqual([]);
   });
@@ -59,7 +83,7 @@ describe('analytics', () => {
   it('sends only event names, without a token, while it is on', async () => {
     const { services } = await renderApp({ records });
 
-    await pressControl('tab', 'Calendar');
+    await openTab('Calendar');
 
     expect(await listRequestsAfterBackgrounding(services)).toMatchObject([
       { authorization: undefined, bodyText: '{"events":["calendar_viewed","home_viewed"]}' },

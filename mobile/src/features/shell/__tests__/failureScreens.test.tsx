@@ -30,7 +30,7 @@ describe('a failed migration', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 });
 
@@ -80,7 +80,7 @@ describe('the error boundary', () => {
 
     runtime.store.database.run('alter table renamed_dose_logs rename to dose_logs');
     await pressButton('Try again');
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 });
 
