@@ -21,6 +21,27 @@ export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number 
   return hasTransition ? readOffset(cache.formatter, instant) : dayStartOffset;
 }
 
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getTimeZoneCache(timeZone);
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+/** Throws if this runtime's Intl output would be misread, which would shift every dose time. */
+export function verifyTimeZoneConversion(): void {
+  // An afternoon instant, so that a 12-hour clock is detected too.
+  const offsetMinutes = getUtcOffsetMinutes(Date.parse('2020-07-13T19:30:00Z'), 'America/New_York');
+  if (offsetMinutes !== -240) {
+    throw new Error(
+      `Expected a UTC offset of -240 minutes for America/New_York, computed ${offsetMinutes}`,
+    );
+  }
+}
+
 function getTimeZoneCache(timeZone: string): TimeZoneCache {
   let cache = cachesByTimeZone.get(timeZone);
   if (!cache) {

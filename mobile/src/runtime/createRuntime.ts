@@ -1,3 +1,4 @@
+import { verifyTimeZoneConversion } from '@halflight/core/time';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import { openDatabase } from '../db/database';
@@ -22,6 +23,7 @@ export interface Runtime extends AccountClient {
 
 /** Opens and migrates the database and restores the session. Starts no timer and sends no request. */
 export async function createRuntime(services: Services): Promise<Runtime> {
+  verifyTimeZoneConversion();
   const store = createLocalStore(await openDatabase(await services.openSqliteClient()));
   const accountClient = await createAccountClient({ ...services, store });
   const environment = createEnvironment(services, store);

@@ -6,6 +6,7 @@ import {
   convertToLocalDateTimeAtOffset,
   getToday,
   getUtcOffsetMinutes,
+  isKnownTimeZone,
 } from '..';
 
 describe('convertToInstant', () => {
@@ -60,6 +61,15 @@ describe('getUtcOffsetMinutes', () => {
     ['2027-03-28T01:00:00.000Z', 120],
   ])('changes exactly at the transition: %s is %i', (timestamp, expected) => {
     expect(getUtcOffsetMinutes(Date.parse(timestamp), 'Europe/Berlin')).toBe(expected);
+  });
+});
+
+describe('isKnownTimeZone', () => {
+  it.each([
+    ['Asia/Kolkata', true],
+    ['Mars/Olympus_Mons', false],
+  ])('%s: %s', (timeZone, expected) => {
+    expect(isKnownTimeZone(timeZone)).toBe(expected);
   });
 });
 

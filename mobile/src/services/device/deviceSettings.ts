@@ -1,3 +1,4 @@
+import { isKnownTimeZone } from '@halflight/core/time';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { DeviceSettings } from '../deviceSettings';
@@ -12,7 +13,7 @@ export const deviceSettings: DeviceSettings = {
     const [{ languageCode, regionCode, languageTag }] = locales;
     const [calendar] = getCalendars();
     return {
-      timeZone: calendar.timeZone ?? 'UTC',
+      timeZone: selectTimeZone(calendar.timeZone),
       // regionCode is the Region setting, which can differ from the region of the language.
       locale: languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag,
       languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
@@ -24,3 +25,10 @@ export const deviceSettings: DeviceSettings = {
   subscribe: deviceAppLifecycle.subscribe,
   openAppSettings: openSettings,
 };
+
+/** The system can report no zone, or a name that Intl knows only by an alias. */
+function selectTimeZone(systemTimeZone: string | null): string {
+  return systemTimeZone !== null && isKnownTimeZone(systemTimeZone)
+    ? systemTimeZone
+    : new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
