@@ -11,7 +11,11 @@ const SESSION_TOKEN_KEY = 'sessionToken';
 
 /** `user` owns the diary on this device. An expired session keeps the diary and its outbox. */
 const sessionStateSchema = z.union([
-  z.object({ status: z.literal('signedOut'), user: z.null() }),
+  z.object({
+    status: z.literal('signedOut'),
+    user: z.null(),
+    wasAccountDeleted: z.literal(true).optional(),
+  }),
   z.object({ status: z.enum(['signedIn', 'expired']), user: userSchema }),
 ]);
 export type SessionState = z.infer<typeof sessionStateSchema>;
@@ -46,7 +50,7 @@ export async function openSessionStorage(
 
   function saveState(sessionState: SessionState): void {
     writeDeviceValue(store, SESSION_STATE, sessionState);
-    state.setState(sessionState);
+    state.setState(sessionState, true);
   }
 
   async function saveSession({ sessionToken, user }: SignInResponse): Promise<void> {
@@ -75,8 +79,9 @@ export async function openSessionStorage(
   async function handleUnauthorized({ code }: HttpError): Promise<void> {
     const { status, user } = state.getState();
     if (status !== 'signedIn') return;
-    if (code === ERROR_CODES.accountDeleted) await eraseDevice();
-    else saveState({ status: 'expired', user });
+    if (code !== ERROR_CODES.accountDeleted) return saveState({ status: 'expired', user });
+    await eraseDevice();
+    state.setState({ status: 'signedOut', user: null, wasAccountDeleted: true });
   }
 
   if (state.getState().status === 'signedOut') await deleteSessionToken();

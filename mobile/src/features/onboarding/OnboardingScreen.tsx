@@ -29,11 +29,8 @@ const FAILURE_TONES: Record<SignInFailure, Tone> = {
 };
 
 export function OnboardingScreen(): ReactNode {
-  const { t } = useTranslation(['onboarding', 'common', 'legal', 'settings']);
-  const hasSessionExpired = useStore(
-    useRuntime().session.state,
-    ({ status }) => status === 'expired',
-  );
+  const { t } = useTranslation(['onboarding', 'account', 'common', 'legal', 'settings']);
+  const session = useStore(useRuntime().session.state);
   const { signIn, isSigningIn, failure } = useSignIn();
   const [isAgeConfirmed, setIsAgeConfirmed] = useState(false);
   const [isDisclaimerAccepted, setIsDisclaimerAccepted] = useState(false);
@@ -66,7 +63,12 @@ export function OnboardingScreen(): ReactNode {
         </>
       }
     >
-      {hasSessionExpired && <Banner title={t('expired.title')} message={t('expired.message')} />}
+      {session.status === 'signedOut' && session.wasAccountDeleted && (
+        <Banner message={t('account:deletion.done')} />
+      )}
+      {session.status === 'expired' && (
+        <Banner title={t('expired.title')} message={t('expired.message')} />
+      )}
       <Card>
         <Column>
           <Text role="heading" variant="cardTitle">

@@ -9,6 +9,7 @@ import type { Services } from '../../services/services';
 import { LockGate } from '../lock/LockGate';
 import type { ReminderController } from '../reminders/reminderController';
 import { ReminderProvider } from '../reminders/ReminderProvider';
+import { ErrorBoundary } from './ErrorBoundary';
 import { StartupFailureScreen } from './StartupFailureScreen';
 import { PreferredThemeProvider } from './ThemeProviders';
 import { useStartup } from './useStartup';
@@ -50,7 +51,9 @@ export function AppRoot({
               <ReminderProvider controller={reminderController}>
                 <PreferredThemeProvider>
                   <LockGate>
-                    <OverlayProvider>{children}</OverlayProvider>
+                    <ErrorBoundary>
+                      <OverlayProvider>{children}</OverlayProvider>
+                    </ErrorBoundary>
                   </LockGate>
                 </PreferredThemeProvider>
               </ReminderProvider>

@@ -15,7 +15,6 @@ interface FailureScreenProps {
   title: string;
   message: string;
   action: Action;
-  secondaryAction?: Action;
 }
 
 /** A full-screen failure. It depends on neither the database nor the router. */

@@ -49,6 +49,16 @@ describe('Onboarding', () => {
     expect(listRecords('setting')).toMatchObject([{ id: 'analyticsOn', value: false }]);
   });
 
+  it('says so when another device deleted the account', async () => {
+    const response = { status: 401, data: { code: 'account_deleted', message: '' } };
+
+    await renderApp({
+      prepare: ({ services }) => services.httpTransport.intercept(PULL_ROUTE, () => response),
+    });
+
+    expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
+  });
+
   it('shows the disclaimer before sign-in', async () => {
     await renderApp({ isSignedIn: false });
 
