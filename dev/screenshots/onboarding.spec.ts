@@ -35,3 +35,15 @@ test('legal documents', async ({ app, captureScreen }) => {
     await app.pressButton('Back');
   }
 });
+
+test('expired session', async ({ app, page, server, captureScreen }) => {
+  await app.open();
+  await server.app.database.execute('delete from sessions');
+  await page.reload();
+  await page.getByText('Please sign in again').waitFor();
+  await captureScreen('onboarding-expired');
+
+  await app.signIn('Sample account');
+  await page.getByText('This phone holds another account’s diary').waitFor();
+  await captureScreen('onboarding-different-account');
+});

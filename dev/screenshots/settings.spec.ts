@@ -32,8 +32,3 @@ test('lock', async ({ app, page, captureScreen }) => {
     await captureScreen(`lock-${result}`);
   }
 });
-
-test('unknown route', async ({ app, captureScreen }) => {
-  await app.open({ path: '/unknown' });
-  await captureScreen('failure-not-found');
-});

@@ -13,6 +13,13 @@ export const browserSecureStore: SecureStore = {
   deleteItem: (key) => del(key),
 };
 
+let isStorageFull = false;
+
+/** While it is set, every insert fails as it does on a full disk. */
+export function setStorageFull(isFull: boolean): void {
+  isStorageFull = isFull;
+}
+
 /** Opens an in-memory database that is copied to IndexedDB after each write. */
 export async function openBrowserSqliteClient(): Promise<SQLiteDatabase> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
@@ -30,6 +37,7 @@ export async function openBrowserSqliteClient(): Promise<SQLiteDatabase> {
   }
 
   return createSqliteClient((query, parameters) => {
+    if (isStorageFull && query.startsWith('insert')) throw new Error('database or disk is full');
     const [result] = database.exec(query, parameters);
     if (!/^\s*select/i.test(query)) scheduleSave();
     return {

@@ -12,7 +12,7 @@ import { createTestAccountSignIn, TestAccountPicker } from '../standIns/testAcco
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFileSystem } from './browserFileSystem';
 import { readBrowserRegionalSettings } from './browserRegionalSettings';
-import { browserSecureStore, openBrowserSqliteClient } from './browserStorage';
+import { browserSecureStore, openBrowserSqliteClient, setStorageFull } from './browserStorage';
 
 const DELIVERY_INTERVAL_MS = 5000;
 
@@ -25,7 +25,7 @@ export function registerPreviewApp(): void {
     standIns.appLifecycle.setState(document.hidden ? 'background' : 'active'),
   );
   setInterval(() => void standIns.notifications.deliverDueNotifications(), DELIVERY_INTERVAL_MS);
-  window.halflight = { ...standIns, navigate: (path) => router.navigate(path) };
+  window.halflight = { ...standIns, setStorageFull, navigate: (path) => router.navigate(path) };
 
   registerApp(
     createPreviewServices(standIns),
