@@ -73,7 +73,7 @@ export function createNotificationsStandIn(): NotificationsStandIn {
     const { settings, labels, displayed } = getState();
     if (!labels || settings.permission !== 'granted' || settings.isChannelBlocked) return;
     setState({ displayed: [...omitById(displayed, notification.id), notification] });
-    await emitEvent({ type: 'delivered' });
+    await emitEvent({ type: 'delivered', notification });
   }
 
   async function deliverNotification(id: string): Promise<void> {

@@ -43,7 +43,9 @@ export interface NotificationResponse {
 }
 
 export type NotificationEvent =
-  NotificationResponse | { type: 'delivered' } | { type: 'settingsChanged' };
+  | NotificationResponse
+  | { type: 'delivered'; notification: LocalNotification }
+  | { type: 'settingsChanged' };
 
 export interface Notifications {
   getSettings: () => Promise<NotificationSettings>;

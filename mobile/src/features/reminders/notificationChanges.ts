@@ -32,6 +32,11 @@ export function diffNotifications(
     return Math.max(expected.fireAt, now) !== Math.max(fireAt, now);
   }
 
+  /** A zone change can move a pending notification into the past. */
+  function isDue({ id, fireAt }: LocalNotification): boolean {
+    return Math.min(fireAt, expectedById.get(id)?.fireAt ?? Infinity) <= now;
+  }
+
   function findReplacement(withdrawn: LocalNotification): LocalNotification | undefined {
     return expectedNotifications.findLast(
       ({ fireAt, doseIds }) =>
@@ -45,7 +50,7 @@ export function diffNotifications(
   const currentById = indexById(existing.filter((entry) => !isStale(entry)));
   const absent = expectedNotifications.filter(({ id }) => !currentById.has(id));
   const replacements = existing
-    .filter((entry) => entry.fireAt <= now && isStale(entry))
+    .filter((entry) => isDue(entry) && isStale(entry))
     .map(findReplacement);
 
   return {

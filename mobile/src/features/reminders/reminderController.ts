@@ -11,6 +11,7 @@ import type { Services } from '../../services/services';
 import { coalesceCalls } from '../../sync/coalesceCalls';
 import { HAS_REQUESTED_PERMISSION } from './deviceValues';
 import { handleResponseOnce, storeSnooze } from './notificationResponses';
+import { discardPrematureDelivery } from './prematureDelivery';
 import { reconcileNotifications } from './reconcileNotifications';
 
 export interface ReminderState {
@@ -80,11 +81,19 @@ export function registerReminderController(
     });
   }
 
-  async function handleEvent(event: NotificationEvent): Promise<void> {
-    if (event.type === 'open' || event.type === 'snooze') await handleResponse(event);
+  async function handleDelivery(notification: LocalNotification): Promise<void> {
+    const { database } = (await loadRuntime()).store;
+    const { timeZone } = deviceSettings.getRegionalSettings();
+    discardPrematureDelivery(database, notification, { now: Date.now(), timeZone });
     await reconcile();
     // Withdraws the delivered reminder if another device has logged its dose.
-    if (event.type === 'delivered') await syncAndReconcile();
+    await syncAndReconcile();
+  }
+
+  async function handleEvent(event: NotificationEvent): Promise<void> {
+    if (event.type === 'delivered') return handleDelivery(event.notification);
+    if (event.type !== 'settingsChanged') await handleResponse(event);
+    await reconcile();
   }
 
   async function requestPermission(): Promise<void> {

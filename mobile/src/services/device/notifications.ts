@@ -79,9 +79,12 @@ export const deviceNotifications: Notifications = {
     }
     notifee.onBackgroundEvent(handleEvent);
     notifee.onForegroundEvent((event) => void handleEvent(event));
-    void notifee.getInitialNotification().then(async (detail) => {
-      if (detail) await handleEvent({ type: EventType.PRESS, detail });
-    });
+    notifee
+      .getInitialNotification()
+      .then(async (detail) => {
+        if (detail) await handleEvent({ type: EventType.PRESS, detail });
+      })
+      .catch((error: unknown) => console.warn('Failed to read the initial notification', error));
   },
 };
 
@@ -103,7 +106,7 @@ function convertEvent({ type, detail }: Event): NotificationEvent | null {
         notification: convertFromNotifee(detail.notification),
       };
     case EventType.DELIVERED:
-      return { type: 'delivered' };
+      return { type: 'delivered', notification: convertFromNotifee(detail.notification ?? {}) };
     case EventType.APP_BLOCKED:
     case EventType.CHANNEL_BLOCKED:
       return { type: 'settingsChanged' };

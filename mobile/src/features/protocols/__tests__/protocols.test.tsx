@@ -176,6 +176,18 @@ describe('moving a dose', () => {
     expect(listDoseDates()).toEqual(['Jan 27', 'Feb 3', 'Feb 10', 'Feb 17', 'Feb 24']);
   });
 
+  it('moves the reminders with the doses', async () => {
+    const { services } = await openMoveScreen('2027-01-25');
+    await pressButton('One day earlier');
+
+    await pressButton('Move doses');
+
+    expect((await services.notifications.listPending()).slice(0, 2)).toMatchObject([
+      { fireAt: Date.parse('2027-01-24T08:00Z') },
+      { fireAt: Date.parse('2027-01-31T08:00Z') },
+    ]);
+  });
+
   it('previews the days since the last logged dose', async () => {
     await openMoveScreen('2027-01-25');
 

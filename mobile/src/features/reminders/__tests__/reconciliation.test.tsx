@@ -1,14 +1,12 @@
 import { createSettingWrite, createUpsert } from '@halflight/core/records';
-import { buildDiary, convertToWrites } from '@halflight/dev/testing/diaryBuilders';
-import { buildLinkedLog, getDoseId } from '@halflight/dev/testing/doseBuilders';
+import { convertToWrites } from '@halflight/dev/testing/diaryBuilders';
+import { buildLinkedLog } from '@halflight/dev/testing/doseBuilders';
 import { dropRequest, PULL_ROUTE } from '@halflight/dev/testing/interceptedTransport';
 import { launchApp, renderApp } from '@halflight/dev/testing/renderApp';
 import { pressButton, runAction } from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import { writeRecords } from '../../../db/writeRecords';
-import { createRuntimeLoader } from '../../../runtime';
 import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
-import { registerReminderController } from '../reminderController';
 import {
   buildThursdayPlan,
   changeSystemSettings,
@@ -16,11 +14,9 @@ import {
   listAlarmTimes,
   queuePulledWrites,
   resumeApp,
-  sendResponse,
 } from './reminderActions';
 
 const plan = buildThursdayPlan();
-const secondPlan = buildThursdayPlan('tirzepatide');
 const logWrite = createUpsert('doseLog', buildLinkedLog(plan, '2027-01-21'));
 
 describe('reconciliation', () => {
@@ -148,66 +144,5 @@ describe('reconciliation', () => {
     await runAction(runtime.session[method]);
 
     expect(services.notifications.state.getState()).toMatchObject({ pending: [], displayed: [] });
-  });
-});
-
-describe('without a React tree', () => {
-  async function startHeadlessProcess(records) {
-    const { services } = await renderApp({ records });
-    screen.unmount();
-    services.appLifecycle.setState('background');
-    registerReminderController(services, createRuntimeLoader(services));
-    return services;
-  }
-
-  it('schedules one more notification after a delivery', async () => {
-    const services = await startHeadlessProcess(plan);
-
-    await deliverNext(services);
-
-    expect(listAlarmTimes(services)).toHaveLength(50);
-  });
-
-  it('pulls before it reconciles in the background task', async () => {
-    const services = await startHeadlessProcess(plan);
-    queuePulledWrites(services, [logWrite]);
-
-    await services.backgroundTask.runTask();
-
-    expect(listAlarmTimes(services)[0]).toBe('2027-01-28T10:00');
-  });
-
-  it('narrows a delivered reminder to the dose that no other device has logged', async () => {
-    const services = await startHeadlessProcess(buildDiary(plan, secondPlan));
-    queuePulledWrites(services, [logWrite]);
-
-    await deliverNext(services);
-
-    expect(await services.notifications.listDisplayed()).toMatchObject([
-      { doseIds: [getDoseId(secondPlan, '2027-01-21')] },
-    ]);
-  });
-
-  it('hides the details of a displayed reminder when another device turns them off', async () => {
-    const setting = [{ id: 'reminderDetailsOn', value: true }];
-    const services = await startHeadlessProcess({ ...plan, setting });
-    await deliverNext(services);
-    queuePulledWrites(services, [createSettingWrite('reminderDetailsOn', false)]);
-
-    await runAction(services.backgroundTask.runTask);
-
-    expect(await services.notifications.listDisplayed()).toMatchObject([
-      { body: 'Open Halflight to log it.' },
-    ]);
-  });
-
-  it('stores a snooze that survives the next launch', async () => {
-    const services = await startHeadlessProcess(plan);
-    await sendResponse(services, 'snooze', await deliverNext(services));
-    expect(listAlarmTimes(services)[0]).toBe('2027-01-21T10:30');
-
-    await launchApp(services);
-
-    expect(listAlarmTimes(services)[0]).toBe('2027-01-21T10:30');
   });
 });

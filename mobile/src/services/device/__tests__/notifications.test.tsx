@@ -100,7 +100,7 @@ describe('the notifications adapter on Android', () => {
     ['PRESS', 'default', [{ type: 'open', notification }]],
     ['ACTION_PRESS', 'log', [{ type: 'open', notification }]],
     ['ACTION_PRESS', 'snooze', [{ type: 'snooze', notification }]],
-    ['DELIVERED', null, [{ type: 'delivered' }]],
+    ['DELIVERED', null, [{ type: 'delivered', notification }]],
     ['APP_BLOCKED', null, [{ type: 'settingsChanged' }]],
     ['TRIGGER_NOTIFICATION_CREATED', null, []],
   ])('converts the headless event %s with action %s', async (type, id, expectedEvents) => {
