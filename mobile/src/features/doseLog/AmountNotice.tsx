@@ -20,7 +20,15 @@ export function AmountNotice({ compoundId, quantity, link, time }: AmountNoticeP
   const referenceDose = useReferenceDoseQuery(compoundId, time);
   const dose = link.dose ?? link.alreadyTakenDose ?? link.earlyDose ?? referenceDose;
   if (dose?.hasConflict) return <Banner message={t('warnings.conflict')} />;
-  if (!dose || !quantity) return null;
+  if (!dose) return null;
+
+  const plannedAmountBanner = link.dose && (
+    <Banner
+      tone="neutral"
+      message={t('warnings.differentAmount', { planned: formatAmount(dose) })}
+    />
+  );
+  if (!quantity) return plannedAmountBanner;
 
   function describeWarning(entered: Quantity, planned: Quantity): string | null {
     const warning = getAmountWarning(entered, planned);
@@ -36,11 +44,5 @@ export function AmountNotice({ compoundId, quantity, link, time }: AmountNoticeP
   if (warningMessage) return <Banner title={t('warnings.amountTitle')} message={warningMessage} />;
 
   // Relinking never changes the amount, so a pre-filled one can belong to another stage.
-  if (!link.dose || convertAmount(quantity, dose.unit) === dose.amount) return null;
-  return (
-    <Banner
-      tone="neutral"
-      message={t('warnings.differentAmount', { planned: formatAmount(dose) })}
-    />
-  );
+  return convertAmount(quantity, dose.unit) === dose.amount ? null : plannedAmountBanner;
 }

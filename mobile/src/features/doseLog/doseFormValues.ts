@@ -12,8 +12,8 @@ export type FormatNumber = (value: number) => string;
 export interface AmountValues {
   amount: string;
   unit: DoseUnit;
-  /** True while the amount is the plan's and the user has not changed it. */
-  isAmountPrefilled: boolean;
+  /** The dose that supplied the amount, as it was then. Null once the user changes the amount. */
+  prefillDose: ScheduledDose | null;
   equivalentMg: string;
   /** "cleared" means that a pre-filled value was removed because the amount or unit changed. */
   equivalentMgState: 'prefilled' | 'cleared' | 'entered';
@@ -52,7 +52,7 @@ export function createBlankAmount(unit: DoseUnit = 'mg'): AmountValues {
   return {
     amount: '',
     unit,
-    isAmountPrefilled: false,
+    prefillDose: null,
     equivalentMg: '',
     equivalentMgState: 'entered',
   };
@@ -61,7 +61,7 @@ export function createBlankAmount(unit: DoseUnit = 'mg'): AmountValues {
 /** Returns the user's own stage amount, or a blank one while two plans conflict. */
 export function createPlannedAmount(dose: ScheduledDose, formatNumber: FormatNumber): AmountValues {
   if (dose.hasConflict) return createBlankAmount(dose.unit);
-  return { ...formatQuantity(dose, formatNumber), isAmountPrefilled: true };
+  return { ...formatQuantity(dose, formatNumber), prefillDose: dose };
 }
 
 /** Applies `change` and clears a pre-filled `equivalentMg`, which described the previous amount. */
@@ -69,7 +69,7 @@ export function changeEntryAmount(
   entry: EntryValues,
   change: { amount: string } | { unit: DoseUnit },
 ): EntryValues {
-  const changedEntry = { ...entry, ...change, isAmountPrefilled: false };
+  const changedEntry = { ...entry, ...change, prefillDose: null };
   if (changedEntry.amount === entry.amount && changedEntry.unit === entry.unit) return entry;
   if (entry.equivalentMgState !== 'prefilled') return changedEntry;
   return { ...changedEntry, equivalentMg: '', equivalentMgState: 'cleared' };

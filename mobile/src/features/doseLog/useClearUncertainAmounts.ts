@@ -1,11 +1,12 @@
-import type { LinkProposal } from '@halflight/core/schedule';
+import type { LinkProposal, ScheduledDose } from '@halflight/core/schedule';
 import { useEffect } from 'react';
 import { createBlankAmount, type EntryValues } from './doseFormValues';
 import { findPrefillDose, NO_LINK } from './entryLinks';
 
 /**
- * Clears a pre-filled amount when its plan comes into conflict. A reminder opens the form before
- * the first sync after launch has finished, so that sync can deliver the conflict.
+ * Clears a pre-filled amount when its plan changes or comes into conflict. A reminder opens the form
+ * before the first sync after launch has finished. The new amount is not filled in, because the user
+ * may already have taken the old one.
  */
 export function useClearUncertainAmounts(
   entries: readonly EntryValues[],
@@ -15,7 +16,8 @@ export function useClearUncertainAmounts(
   useEffect(() => {
     function isUncertain(entry: EntryValues): boolean {
       const dose = findPrefillDose(entry, linksByLogId.get(entry.logId) ?? NO_LINK);
-      return entry.isAmountPrefilled && dose !== null && dose.hasConflict;
+      if (!entry.prefillDose || !dose) return false;
+      return dose.hasConflict || hasAmountChanged(entry.prefillDose, dose);
     }
 
     if (!entries.some(isUncertain)) return;
@@ -25,4 +27,12 @@ export function useClearUncertainAmounts(
       ),
     );
   }, [entries, linksByLogId, setEntries]);
+}
+
+function hasAmountChanged(previous: ScheduledDose, current: ScheduledDose): boolean {
+  const isSameQuantity =
+    previous.amount === current.amount &&
+    previous.unit === current.unit &&
+    previous.equivalentMg === current.equivalentMg;
+  return previous.id === current.id && !isSameQuantity;
 }
