@@ -10,10 +10,10 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../design';
 import { useClock } from '../../runtime';
-import { DateField } from '../forms';
 import { CompoundSettings } from './CompoundSettings';
 import type { ProtocolFormApi } from './protocolValues';
 import { StageList } from './StageList';
+import { StartDateField } from './StartDateField';
 import { collectStages, useStageParser } from './useStageParser';
 
 /** Dates do not depend on amounts, so the preview substitutes valid ones. They are never shown. */
@@ -72,7 +72,7 @@ export function CompoundEntryCard({
         onRemove={onRemove}
       />
       {ownStartDate !== null && canChangeStartDate(records, protocolCompoundId, clock) && (
-        <DateField
+        <StartDateField
           label={t('compound.startDate')}
           value={ownStartDate}
           onChange={startDateField.onChange}

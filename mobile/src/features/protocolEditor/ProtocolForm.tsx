@@ -12,11 +12,12 @@ import { Button, Card, EqualColumns, FieldError, navigateBack, StatusCard } from
 import { useClock, useFormatters, useServices } from '../../runtime';
 import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 import { createHalfLifeValues } from '../compounds/halfLifeForm';
-import { DateField, FormScreen, FormTextField } from '../forms';
+import { FormScreen, FormTextField } from '../forms';
 import { CompoundEntryCard } from './CompoundEntryCard';
 import { useProtocolSchema, type ProtocolSubmission, type ProtocolValues } from './protocolValues';
 import { ReviewSheet } from './ReviewSheet';
 import { createEmptyStage } from './stageValues';
+import { StartDateField } from './StartDateField';
 import { useProtocolSubmission } from './useProtocolSubmission';
 
 interface ProtocolFormProps {
@@ -71,7 +72,7 @@ export function ProtocolForm({ initialValues, isNew }: ProtocolFormProps): React
         <EqualColumns>
           <FormTextField control={control} name="name" label={t('name')} />
           {isStartDateEditable && (
-            <DateField
+            <StartDateField
               label={t('startDate')}
               value={startDateField.value}
               onChange={startDateField.onChange}

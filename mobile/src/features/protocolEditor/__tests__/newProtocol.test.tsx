@@ -38,6 +38,18 @@ describe('a new protocol', () => {
     expect(screen.getAllByRole('button', { name: /^0.5\smg, Thursday.*8:00\sAM/ })).toHaveLength(5);
   });
 
+  it('limits the start date to 10 years from today', async () => {
+    const { services } = await renderApp({ url: '/protocols/new' });
+    const openDialog = jest.spyOn(services.dateTimePicker, 'openDialog');
+
+    await pressButton(/^Starts/);
+
+    expect(openDialog.mock.calls[0][0]).toMatchObject({
+      minimum: expect.stringMatching(/^2017-01-21/),
+      maximum: expect.stringMatching(/^2037-01-21/),
+    });
+  });
+
   it('requires a name and a compound', async () => {
     await renderApp({ url: '/protocols/new' });
 
