@@ -47,7 +47,9 @@ export function changeAmount(
     throw new Error(`unit must be the schedule's ${dose.revision.unit}, received ${unit}`);
   }
   const { stage } = dose.period;
-  if (stage.amount === amounts.amount && stage.equivalentMg === amounts.equivalentMg) return [];
+  const isSameAmount =
+    stage.amount === amounts.amount && stage.equivalentMg === amounts.equivalentMg;
+  if (isSameAmount && dose.revision === schedule.latestRevision) return [];
 
   function replaceAmount(revision: RevisionFields): RevisionFields {
     if (revision.unit !== unit) return revision;

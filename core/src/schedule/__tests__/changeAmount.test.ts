@@ -64,6 +64,15 @@ describe('changeAmount', () => {
     ]);
   });
 
+  it('applies the unchanged amount of an overdue dose to the doses after an edit', () => {
+    const diary = new TestDiary(buildScheduleDiary({ amount: 0.5 })).setTime('01-11 09:00');
+    diary.editStage({ amount: 1 });
+
+    diary.changeAmount('01-11', 0.5);
+
+    expect(formatDoses(diary.listDoses('01-18', '01-18'), 'amount')).toEqual(['01-18 0.5']);
+  });
+
   it('does not apply an amount in mg to a later revision in mcg', () => {
     const diary = new TestDiary(buildScheduleDiary({ amount: 1 })).setTime('01-11 09:00');
     diary.editCompound({ unit: 'mcg' }).editStage({ amount: 500 });

@@ -24,6 +24,16 @@ describe('a log of a dose that another device rescheduled', () => {
     expect(diary.listDoses(date, date)).toMatchObject([{ status: expectedStatus }]);
   });
 
+  it('takes a first dose whose start date changed', () => {
+    const records = buildScheduleDiary({});
+    const { doseLog } = new TestDiary(records).setTime('01-04 08:00').logDose().records;
+    const diary = new TestDiary(records).editCompound({ startDate: '2027-01-06' });
+
+    diary.addLog(getFirst(doseLog));
+
+    expect(diary.listDoses('01-06', '01-06')).toMatchObject([{ status: 'taken' }]);
+  });
+
   it('takes the dose on the new weekday', () => {
     const diary = syncOfflineLog({ weekdays: [1] }, (device) =>
       device.editStage({ weekdays: [3] }),
