@@ -2,7 +2,7 @@ import { convertAmount, removeFloatingPointError, type Quantity } from '../units
 
 const WARNING_RATIO = 5;
 
-export type AmountWarning = 'muchHigher' | 'muchLower';
+type AmountWarning = 'muchHigher' | 'muchLower';
 
 /**
  * Flags an `entered` amount that is at least 5 times, or at most a fifth of, the `planned` one.

@@ -9,7 +9,7 @@ import {
 } from './stagePeriods';
 import type { ScheduleContent } from './types';
 
-export interface StageAnchor {
+interface StageAnchor {
   scheduleStartDay: number;
   /** The start of the stage that runs after the edit. Earlier stages get no further dose. */
   runningStartDay: number;

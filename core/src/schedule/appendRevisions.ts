@@ -19,7 +19,7 @@ export type RevisionFields = Omit<
   'id' | 'protocolCompoundId' | 'createdAt' | 'parentRevisionIds'
 >;
 
-export interface ScheduleChange {
+interface ScheduleChange {
   /** Appended in order. */
   revisions: readonly RevisionFields[];
   /** The number of days by which later skips move. Defaults to 0. */

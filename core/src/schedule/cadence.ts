@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK } from '../time';
 
 // In this directory, a name that ends in "Day" is an epoch day (see convertToEpochDay).
 
-export type Cadence = Pick<Stage, 'intervalDays' | 'weekdays'>;
+type Cadence = Pick<Stage, 'intervalDays' | 'weekdays'>;
 
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;

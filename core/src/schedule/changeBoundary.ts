@@ -9,7 +9,7 @@ import { parseScheduledDoseId } from './scheduledDoseId';
 import type { ScheduledDose, ScheduleRecords } from './types';
 
 /** The point from which an edit may change a schedule. */
-export interface ChangeBoundary {
+interface ChangeBoundary {
   /** The last dose that is due, taken on any date, or skipped today. */
   lastFixedDose: PlannedDose | null;
   /** The first slot after `lastFixedDose` that is not before today. */

@@ -39,13 +39,13 @@ export interface DoseAgenda {
   nextDoses: ScheduledDose[];
 }
 
-export interface NextDoseFilter {
+interface NextDoseFilter {
   count: number;
   protocolId?: string;
   protocolCompoundId?: string;
 }
 
-export interface LatestDoseDate {
+interface LatestDoseDate {
   protocolCompound: ProtocolCompound;
   date: LocalDate;
 }

@@ -30,7 +30,7 @@ export interface ScheduleEdit extends ScheduleContent {
   firstDueDate: LocalDate | null;
 }
 
-export interface EditResult {
+interface EditResult {
   revision: RevisionFields;
   /** The first dates that the user can pick, when the edit changes the date of the next dose. */
   firstDueDateRange: DateRange | null;

@@ -10,7 +10,7 @@ import {
 } from './stagePeriods';
 
 /** The state of a schedule at the point where an edit takes effect. */
-export interface EditOrigin {
+interface EditOrigin {
   oldTiming: ScheduleTiming;
   runningPeriod: StagePeriod;
   previousDose: DoseDay | null;

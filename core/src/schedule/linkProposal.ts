@@ -23,7 +23,7 @@ import type { PlanRecords, ScheduledDose, ScheduleRecords } from './types';
 /** A dose further than this from a log is not offered as its link. */
 const MAX_LINK_DISTANCE_DAYS = LIMITS.intervalDays.max;
 
-export type LinkFields = Pick<
+type LinkFields = Pick<
   DoseLog,
   'scheduledDoseId' | 'protocolCompoundId' | 'stageId' | 'isExtra' | 'isLinkManual'
 >;

@@ -4,7 +4,7 @@ import { sortByCreation } from './creationOrder';
 import type { PlanRecords } from './types';
 
 /** No dose is due after `startAt` and up to `endAt`, which is null until the protocol resumes. */
-export interface InactiveInterval {
+interface InactiveInterval {
   startAt: LocalDateTime;
   endAt: LocalDateTime | null;
 }

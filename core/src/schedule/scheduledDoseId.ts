@@ -1,6 +1,6 @@
 import { localDateSchema, type SchedulePosition } from '../records';
 
-export interface ScheduledDoseKey extends SchedulePosition {
+interface ScheduledDoseKey extends SchedulePosition {
   protocolCompoundId: string;
 }
 

@@ -8,7 +8,7 @@ import {
 } from './stagePeriods';
 
 /** `weekNumber` starts at 1. `weekCount` is null for an ongoing stage. `endDate` is inclusive. */
-export type StagePhase =
+type StagePhase =
   | { phase: 'notStarted'; startDate: LocalDate }
   | { phase: 'dosing'; weekNumber: number; weekCount: number | null }
   | { phase: 'resting'; weekNumber: number; weekCount: number }

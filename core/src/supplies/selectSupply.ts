@@ -14,7 +14,7 @@ import type { DatedDose, SupplyState } from './types';
 
 const NO_DISCARD_DATE = '9999-12-31';
 
-export type SupplyMismatch = 'pastDiscardDate' | 'otherUnit' | 'otherAmount' | 'notEnough';
+type SupplyMismatch = 'pastDiscardDate' | 'otherUnit' | 'otherAmount' | 'notEnough';
 
 type SupplyBalance = Pick<SupplyState, 'supply' | 'remainingAmount'>;
 
@@ -24,7 +24,7 @@ interface QueueEntry extends SupplyBalance {
 }
 
 /** Supplies that are not finished, in the order in which a dose tries them. */
-export type SupplyQueue = readonly QueueEntry[];
+type SupplyQueue = readonly QueueEntry[];
 
 /** Returns why a supply cannot provide the whole of `dose`, or null when it can. */
 export function findSupplyMismatch(

@@ -67,7 +67,7 @@ export function sumRemainingAmounts(states: readonly SupplyState[], today: Local
   }));
 }
 
-export interface SupplyGroup {
+interface SupplyGroup {
   /** The first supply of the group. */
   state: SupplyState;
   supplyIds: string[];

@@ -9,7 +9,7 @@ import type { SupplyChoice } from '../supplies/supplyChoice';
 
 export type FormatNumber = (value: number) => string;
 
-export interface AmountValues {
+interface AmountValues {
   amount: string;
   unit: DoseUnit;
   /** The dose that supplied the amount, as it was then. Null once the user changes the amount. */

@@ -35,7 +35,7 @@ export interface FormContext extends WriteContext {
   formatNumber: FormatNumber;
 }
 
-export interface LogDoseState {
+interface LogDoseState {
   /** Has no entry when every requested dose is logged or missing. */
   values: DoseFormValues;
   /** The logs of the requested doses that are already taken. */

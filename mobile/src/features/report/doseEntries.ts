@@ -17,7 +17,7 @@ export interface LoggedEntry {
   dose: ScheduledDose | null;
 }
 
-export interface OmittedEntry {
+interface OmittedEntry {
   status: 'missed' | 'skipped';
   dateTime: LocalDateTime;
   log: null;

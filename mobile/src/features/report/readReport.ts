@@ -47,7 +47,7 @@ export interface ReportStage extends StageDateRange {
 }
 
 /** The logged amounts of one compound in one protocol, or outside any when `protocolId` is null. */
-export interface BandSeries {
+interface BandSeries {
   protocolId: string | null;
   bands: StageBand[];
 }
