@@ -10,8 +10,8 @@ import {
 } from '../time';
 import { buildSchedules, hasConflict, type CompoundSchedule } from './compoundSchedule';
 import { findNearestDose, LINK_WINDOW_DAYS, LINK_WINDOW_MS } from './nearestDose';
-import { findPlannedDose, getDueAt, iteratePlannedDoses, type PlannedDose } from './plannedDoses';
-import { findReplacedDoseLog, MAX_REPLACEMENT_DAYS } from './replacedDose';
+import { getDueAt, iteratePlannedDoses, type PlannedDose } from './plannedDoses';
+import { findDoseOrReplacement, findReplacedDoseLog, MAX_REPLACEMENT_DAYS } from './replacedDose';
 import { parseScheduledDoseId } from './scheduledDoseId';
 import type { ScheduledDose, ScheduleRecords } from './types';
 
@@ -138,7 +138,7 @@ function listUnlinkedLogs(
   return logs
     .filter((log) => log.takenAt >= earliestAt && log.takenAt <= latestAt)
     .filter((log) => !log.isExtra && !linkedLogs.has(log))
-    .filter((log) => !log.scheduledDoseId || !findPlannedDose(schedules, log.scheduledDoseId))
+    .filter((log) => !log.scheduledDoseId || !findDoseOrReplacement(schedules, log.scheduledDoseId))
     .sort(compareLogs);
 }
 

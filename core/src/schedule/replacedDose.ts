@@ -1,32 +1,58 @@
+import { sortBy } from '../collections';
 import type { DoseLog } from '../records';
-import { convertFromEpochDay } from '../time';
+import { convertFromEpochDay, convertToEpochDay } from '../time';
 import { getIntervalDays } from './cadence';
-import type { CompoundSchedule } from './compoundSchedule';
-import { findPlannedDose, type PlannedDose } from './plannedDoses';
-import { formatScheduledDoseId } from './scheduledDoseId';
+import { findSchedule, type CompoundSchedule } from './compoundSchedule';
+import { iteratePlannedDoses, type PlannedDose } from './plannedDoses';
+import { formatScheduledDoseId, parseScheduledDoseId } from './scheduledDoseId';
 
-/** The most days between a removed dose and the dose that counts as its replacement. */
+// One device can log a dose while another, offline, moves it. The log then names a removed dose, and
+// takes the replacement so that the user is not prompted twice.
+
+/** The most days between a removed dose and its replacement. */
 export const MAX_REPLACEMENT_DAYS = 3;
 
-/**
- * Returns the log of a removed dose that is less than half an interval from `dose`. One device can
- * log a dose while another, offline, moves it, and the moved dose must not be prompted again.
- */
+/** Returns the dose with `doseId`, or else the nearest one if it is under half an interval away. */
+export function findDoseOrReplacement(
+  schedules: readonly CompoundSchedule[],
+  doseId: string,
+): PlannedDose | null {
+  const key = parseScheduledDoseId(doseId);
+  const schedule = key && findSchedule(schedules, key.protocolCompoundId);
+  if (!schedule) return null;
+
+  const day = convertToEpochDay(key.date);
+  const getDistanceDays = (dose: PlannedDose): number => Math.abs(dose.day - day);
+  const candidates = [
+    ...iteratePlannedDoses(schedule, day - MAX_REPLACEMENT_DAYS, day + MAX_REPLACEMENT_DAYS),
+  ].filter(({ timeOfDayIndex }) => timeOfDayIndex === key.timeOfDayIndex);
+  const [nearestDose] = sortBy(candidates, getDistanceDays);
+  return nearestDose && getDistanceDays(nearestDose) <= getMaxDistanceDays(nearestDose)
+    ? nearestDose
+    : null;
+}
+
+/** Returns the log of a removed dose that `dose` replaces. */
 export function findReplacedDoseLog(
   schedule: CompoundSchedule,
-  { day, timeOfDayIndex, period, isActive }: PlannedDose,
+  dose: PlannedDose,
   logsByDoseId: ReadonlyMap<string, DoseLog>,
 ): DoseLog | null {
-  const halfIntervalDays = Math.floor((getIntervalDays(period.stage) - 1) / 2);
-  const maxOffset = Math.min(halfIntervalDays, MAX_REPLACEMENT_DAYS);
-  if (!isActive || maxOffset === 0 || logsByDoseId.size === 0) return null;
+  const maxDistanceDays = getMaxDistanceDays(dose);
+  if (!dose.isActive || maxDistanceDays === 0 || logsByDoseId.size === 0) return null;
 
-  const protocolCompoundId = schedule.protocolCompound.id;
-  for (let offset = -maxOffset; offset <= maxOffset; offset += 1) {
-    const date = convertFromEpochDay(day + offset);
-    const doseId = formatScheduledDoseId({ protocolCompoundId, date, timeOfDayIndex });
+  const key = {
+    protocolCompoundId: schedule.protocolCompound.id,
+    timeOfDayIndex: dose.timeOfDayIndex,
+  };
+  for (let day = dose.day - maxDistanceDays; day <= dose.day + maxDistanceDays; day += 1) {
+    const doseId = formatScheduledDoseId({ ...key, date: convertFromEpochDay(day) });
     const log = logsByDoseId.get(doseId);
-    if (log && !findPlannedDose([schedule], doseId)) return log;
+    if (log && findDoseOrReplacement([schedule], doseId)?.id === dose.id) return log;
   }
   return null;
+}
+
+function getMaxDistanceDays({ period }: PlannedDose): number {
+  return Math.min(Math.floor((getIntervalDays(period.stage) - 1) / 2), MAX_REPLACEMENT_DAYS);
 }

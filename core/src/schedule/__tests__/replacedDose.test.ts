@@ -62,6 +62,17 @@ describe('a log of a dose that another device rescheduled', () => {
     ]);
   });
 
+  it('takes only the nearer of two doses around the removed one', () => {
+    const diary = syncOfflineLog({}, (device) =>
+      device.moveDose('01-18', '01-16').setTime('01-17 12:00').moveDose('01-23', '01-21'),
+    );
+
+    expect(formatDoses(diary.listDoses('01-16', '01-21'), 'status')).toEqual([
+      '01-16 taken',
+      '01-21 upcoming',
+    ]);
+  });
+
   it('does not take a dose that is a whole interval later', () => {
     const diary = syncOfflineLog({ intervalDays: 2 }, (device) =>
       device.moveDose('01-16', '01-20'),
