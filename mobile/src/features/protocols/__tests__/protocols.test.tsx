@@ -4,10 +4,11 @@ import {
   buildTitrationFixture,
   type PlanFixture,
 } from '@halflight/dev/testing/planFixtures';
-import { buildStage } from '@halflight/dev/testing/recordBuilders';
+import { buildCompound, buildStage } from '@halflight/dev/testing/recordBuilders';
 import { renderApp, type RenderedApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton, pressControl } from '@halflight/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
+import { readCompoundLevels } from '../../../db/levelRepository';
 
 const titration = buildTitrationFixture();
 const cycle = buildPlanFixture({
@@ -185,6 +186,24 @@ describe('moving a dose', () => {
     expect((await services.notifications.listPending()).slice(0, 2)).toMatchObject([
       { fireAt: Date.parse('2027-01-24T08:00Z') },
       { fireAt: Date.parse('2027-01-31T08:00Z') },
+    ]);
+  });
+
+  it('moves the level projection with the doses', async () => {
+    const { store, environment } = (await openMoveScreen('2027-01-25')).runtime;
+    const compound = buildCompound({ id: 'semaglutide', halfLifeHours: 168 });
+    await pressButton('One day earlier');
+
+    await pressButton('Move doses');
+
+    const { estimates } = readCompoundLevels(
+      store.database,
+      compound,
+      'full',
+      environment.readClock(),
+    );
+    expect(estimates).toMatchObject([
+      { scheduledTimes: [Date.parse('2027-01-24T08:00Z'), Date.parse('2027-01-31T08:00Z')] },
     ]);
   });
 
