@@ -10,7 +10,7 @@ export { Entrance } from './components/Entrance';
 export { Figure } from './components/Figure';
 export { IconButton } from './components/IconButton';
 export { IconTile } from './components/IconTile';
-export { Column, EqualColumns, Row } from './components/Layout';
+export { Column, EqualColumns, Row, WrappingColumn } from './components/Layout';
 export { ListRow, RowContent } from './components/ListRow';
 export { Logo } from './components/Logo';
 export { RadioList } from './components/RadioList';
@@ -44,3 +44,4 @@ export { announceMessage, AnnouncementsMutedContext, useAnnouncement } from './u
 export { useAppFonts } from './useAppFonts';
 export { useHardwareBack } from './useHardwareBack';
 export { useHasLargeText } from './useHasLargeText';
+export { useIsNarrowLayout } from './useIsNarrowLayout';

@@ -40,6 +40,18 @@ describe('ListRow at 200% text', () => {
   });
 });
 
+describe('rows in a 320 pt window', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...window, width: 320 } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  it('shows the selected option of a SelectRow below its title', async () => {
+    await renderApp({ url: '/settings' });
+
+    expect(screen.getByText('Weight unit').parent).toContainElement(screen.getByText('Pounds'));
+  });
+});
+
 describe('toast', () => {
   it('announces each of two identical messages', async () => {
     await renderApp({

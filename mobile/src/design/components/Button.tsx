@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
   large: { minHeight: 52, paddingHorizontal: spacing.md },

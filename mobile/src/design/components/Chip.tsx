@@ -68,7 +68,7 @@ export function ChipScroller({ ref, children }: ChipScrollerProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,8 +78,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: MIN_TOUCH_SIZE,
     flexShrink: 1,
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.outline : colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },

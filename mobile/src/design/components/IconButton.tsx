@@ -6,7 +6,7 @@ import type { ColorName } from '../themes';
 import { MIN_TOUCH_SIZE, radii } from '../tokens';
 import { Touchable } from './Touchable';
 
-type IconButtonVariant = 'surface' | 'plain' | 'inset' | 'primary' | 'onGradient';
+type IconButtonVariant = 'surface' | 'plain' | 'inset' | 'primary' | 'destructive' | 'onGradient';
 
 const VARIANT_COLORS: Record<
   IconButtonVariant,
@@ -16,6 +16,7 @@ const VARIANT_COLORS: Record<
   plain: { background: null, foreground: 'text' },
   inset: { background: 'inset', foreground: 'text' },
   primary: { background: 'accent', foreground: 'onAccent' },
+  destructive: { background: 'dangerTint', foreground: 'danger' },
   onGradient: { background: 'gradientControl', foreground: 'onGradient' },
 };
 

@@ -1,5 +1,11 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { spacing, type Spacing } from '../tokens';
 import { useHasLargeText } from '../useHasLargeText';
 
@@ -47,8 +53,21 @@ export function EqualColumns({
   );
 }
 
+interface WrappingColumnProps {
+  /** In points at the default text size. */
+  minWidth: number;
+  children: ReactNode;
+}
+
+/** A child of `Row wrap` that shares a line only while it gets `minWidth`. */
+export function WrappingColumn({ minWidth, children }: WrappingColumnProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <View style={[styles.flexible, { flexBasis: minWidth * fontScale }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { useTheme } from '../themeContext';
 import type { ColorPair, Tone } from '../themes';
 import { spacing } from '../tokens';
 import { useHasLargeText } from '../useHasLargeText';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,9 +23,11 @@ interface ListRowProps extends RowContentProps {
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A Badge at the end of the row, or below the text in a narrow layout. */
+  badge?: ReactNode;
   /** Rendered at the end of the row. It must not be a control when `onPress` is set. */
   trailing?: ReactNode;
-  /** Makes the whole row a button, with a chevron unless `trailing` is set. */
+  /** Makes the whole row a button, with a chevron unless `trailing` or `badge` ends it. */
   onPress?: () => void;
   /** Defaults to the title, description and value. */
   accessibilityLabel?: string;
@@ -34,6 +37,7 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({
   leading,
   value,
+  badge,
   trailing,
   onPress,
   accessibilityLabel,
@@ -41,6 +45,9 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
+  const stackedBadge = isNarrow && badge;
+  const trailingContent = trailing ?? (!isNarrow && badge);
   const trailingStyle = hasLargeText ? rowStyles.stackedTrailing : rowStyles.trailing;
   const accessories = (
     <>
@@ -54,13 +61,16 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing ? <View style={trailingStyle}>{trailing}</View> : null}
+      {trailingContent ? <View style={trailingStyle}>{trailingContent}</View> : null}
     </>
   );
   const content = (
     <>
       {leading}
-      <RowContent {...contentProps}>{hasLargeText && accessories}</RowContent>
+      <RowContent {...contentProps}>
+        {stackedBadge ? <View style={rowStyles.stackedTrailing}>{stackedBadge}</View> : null}
+        {hasLargeText && accessories}
+      </RowContent>
       {!hasLargeText && accessories}
     </>
   );
@@ -76,7 +86,7 @@ export function ListRow({
       style={rowStyles.row}
     >
       {content}
-      {!trailing && <ChevronRight size={20} color={colors.secondary} />}
+      {!trailingContent && <ChevronRight size={20} color={colors.secondary} />}
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function SectionHeader({ title, action }: { title: string; action?: Action }): ReactNode {
   return (
     <Row justify="space-between" gap="md" style={styles.header}>
-      <Text role="heading" variant="cardTitle">
+      <Text role="heading" variant="cardTitle" style={styles.title}>
         {title}
       </Text>
       {action && <Button {...action} variant="text" size="small" />}
@@ -18,4 +18,5 @@ export function SectionHeader({ title, action }: { title: string; action?: Actio
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm, paddingHorizontal: spacing.xs },
+  title: { paddingVertical: spacing.sm },
 });

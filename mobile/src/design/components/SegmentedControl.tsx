@@ -52,7 +52,13 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, !isCompact && styles.growingSegment]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isCompact && styles.compactThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <Text variant="label" color={isSelected ? 'text' : 'secondary'} align="center">
                 {option.label}
               </Text>
@@ -78,10 +84,10 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.pill,
   },
+  compactThumb: { paddingHorizontal: 10 },
   selectedThumb: {
     backgroundColor: isDark ? colors.outline : colors.card,
     boxShadow: '0 1px 3px rgba(15, 23, 42, 0.14)',

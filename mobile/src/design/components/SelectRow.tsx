@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { OptionSheet } from '../overlays/OptionSheet';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { ListRow, type RowContentProps } from './ListRow';
 import type { Option } from './SegmentedControl';
 
@@ -17,13 +18,15 @@ export function SelectRow<Value>({
   ...content
 }: SelectRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrowLayout();
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  const textProps = isNarrow
+    ? { description: [content.description, selectedLabel].filter(Boolean).join('\n') }
+    : { value: selectedLabel };
+
   return (
     <>
-      <ListRow
-        {...content}
-        value={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListRow {...content} {...textProps} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           title={content.title}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../themeContext';
-import type { Tone } from '../themes';
+import type { ColorPair, Tone } from '../themes';
 import { spacing } from '../tokens';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
@@ -14,7 +14,7 @@ interface StatusCardProps {
   title: string;
   message?: string;
   icon?: LucideIcon;
-  tone?: Tone;
+  tone?: Tone | ColorPair;
   /** Full-width artwork above the title. */
   illustration?: ReactNode;
   isBusy?: boolean;

@@ -13,6 +13,10 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -29,7 +33,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

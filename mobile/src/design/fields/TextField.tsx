@@ -1,16 +1,17 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 import { Column, Row } from '../components/Layout';
-import { Text } from '../components/Text';
+import { getMaxFontScale, Text } from '../components/Text';
 import { createThemedStyles, useTheme } from '../themeContext';
 import { fontFamilies, typography } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { FieldContainer, useFieldStyles, type FieldProps } from './FieldContainer';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** A unit shown after the text. */
   suffix?: string;
-  /** A control at the end of the field. */
+  /** A control at the end of the field, or below the input at large text sizes. */
   accessory?: ReactNode;
   size?: 'regular' | 'large';
   onBlur?: () => void;
@@ -32,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isLarge = size === 'large';
 
   return (
@@ -57,7 +59,7 @@ export function TextField({
               aria-label={accessibilityLabel}
               accessibilityHint={error ?? hint}
               keyboardAppearance={isDark ? 'dark' : 'light'}
-              maxFontSizeMultiplier={2}
+              maxFontSizeMultiplier={getMaxFontScale(isLarge ? 'title' : 'body')}
               placeholderTextColor={colors.secondary}
               cursorColor={colors.accent}
               onFocus={() => setIsFocused(true)}
@@ -79,8 +81,9 @@ export function TextField({
               </Text>
             )}
           </Row>
+          {hasLargeText && accessory ? <Row>{accessory}</Row> : null}
         </Column>
-        {accessory}
+        {!hasLargeText && accessory}
       </Pressable>
     </FieldContainer>
   );

@@ -14,14 +14,15 @@ interface SheetAction {
 
 interface ActionSheetProps {
   title: string;
+  subtitle?: string;
   actions: readonly SheetAction[];
   onClose: () => void;
 }
 
 /** A menu that closes before it runs the selected action. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
+export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetProps): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <DividedList>
         {actions.map(({ label, icon, onPress, description, isDestructive }) => (
           <ListRow

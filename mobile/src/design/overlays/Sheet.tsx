@@ -18,6 +18,7 @@ import { useOverlayStore } from './overlayStore';
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   children: ReactNode;
   /** Buttons pinned under the scrolling content. */
@@ -52,7 +53,14 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ title, onClose, children, footer, isFullHeight }: SheetProps): ReactNode {
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  isFullHeight,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,10 +90,13 @@ function SheetPanel({ title, onClose, children, footer, isFullHeight }: SheetPro
             { paddingBottom: insets.bottom + spacing.sm },
           ]}
         >
-          <Row gap="md" justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+          <Row gap="md" style={styles.header}>
+            <Column fill>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle !== undefined && <Text color="secondary">{subtitle}</Text>}
+            </Column>
             <IconButton icon={X} label={t('close')} variant="inset" onPress={onClose} />
           </Row>
           <ScrollView

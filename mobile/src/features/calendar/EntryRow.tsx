@@ -13,7 +13,17 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Column, ListRow, Row, useHasLargeText, useTheme } from '../../design';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Badge,
+  Button,
+  Column,
+  ListRow,
+  Row,
+  spacing,
+  useHasLargeText,
+  useTheme,
+} from '../../design';
 import { useFormatters, useRecordQuery, useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
@@ -22,6 +32,9 @@ import { useDoseTitle } from '../doseActions/useDoseTitle';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import type { CalendarEntry } from './calendarDays';
+
+/** The tile, a long compound name and the menu icon, in points at the default text size. */
+const MIN_DOSE_WIDTH = 216;
 
 interface RowProps {
   /** The date in the heading of the list, which its rows do not repeat. */
@@ -59,7 +72,7 @@ function LoggedDoseRow({
     <DoseRow
       dose={log}
       description={description}
-      trailing={<Badge label={t('status.taken')} tone="success" icon={Check} />}
+      badge={<Badge label={t('status.taken')} tone="success" icon={Check} />}
       statusLabel={t('status.taken')}
       onPress={() => router.push(`/dose-logs/${log.id}`)}
     />
@@ -74,7 +87,7 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   const getDoseTitle = useDoseTitle();
   const protocol = useRecordQuery('protocol', dose.protocolId);
   const today = useToday();
-  const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
 
   const description = useDescription(
     joinDateTime(dose.date, dose.time),
@@ -86,30 +99,30 @@ function UnloggedDoseRow({ dose, listDate }: RowProps & { dose: ScheduledDose })
   const isDue = dose.status === 'upcoming' && dose.date <= today;
 
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row wrap style={styles.row}>
+      <Column style={[styles.dose, { flexBasis: MIN_DOSE_WIDTH * fontScale }]}>
         <DoseRow
           dose={dose}
           description={description}
-          trailing={
-            isDue ? (
-              <Ellipsis size={20} color={colors.secondary} />
-            ) : (
+          badge={
+            !isDue && (
               <Badge label={badgeLabel} tone={dose.status === 'missed' ? 'danger' : 'neutral'} />
             )
           }
+          trailing={isDue ? <Ellipsis size={20} color={colors.secondary} /> : null}
           statusLabel={statusLabel}
           onPress={() => setIsMenuOpen(true)}
         />
       </Column>
-      {/* Large text leaves no width for this shortcut. The row's menu has the same action. */}
-      {isDue && !hasLargeText && (
-        <Button
-          size="small"
-          label={t('entry.log')}
-          accessibilityLabel={t('entry.logLabel', { dose: getDoseTitle(dose) })}
-          onPress={() => openLogForm([dose], listDate)}
-        />
+      {isDue && (
+        <Column style={styles.logButton}>
+          <Button
+            size="small"
+            label={t('entry.log')}
+            accessibilityLabel={t('entry.logLabel', { dose: getDoseTitle(dose) })}
+            onPress={() => openLogForm([dose], listDate)}
+          />
+        </Column>
       )}
       {isMenuOpen && (
         <DoseActionSheet
@@ -127,12 +140,20 @@ interface DoseRowProps {
   dose: ScheduledDose | DoseLog;
   description: string;
   statusLabel: string;
-  trailing: ReactNode;
+  badge: ReactNode;
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
 /** Large text needs the full width, so the status becomes a line of the description. */
-function DoseRow({ dose, description, statusLabel, trailing, onPress }: DoseRowProps): ReactNode {
+function DoseRow({
+  dose,
+  description,
+  statusLabel,
+  badge,
+  trailing,
+  onPress,
+}: DoseRowProps): ReactNode {
   const getDoseTitle = useDoseTitle();
   const hasLargeText = useHasLargeText();
   const title = getDoseTitle(dose);
@@ -149,6 +170,7 @@ function DoseRow({ dose, description, statusLabel, trailing, onPress }: DoseRowP
       {...rowProps}
       leading={<CompoundTile compoundId={dose.compoundId} />}
       description={description}
+      badge={badge}
       trailing={trailing}
     />
   );
@@ -165,3 +187,11 @@ function useDescription(
   const time = formatTime(getTimePart(dateTime));
   return joinLabels(date === listDate ? [time, detail] : [formatDay(date), time]);
 }
+
+const styles = StyleSheet.create({
+  // The row takes over the vertical padding of the dose, so that a wrapped button has it too.
+  row: { columnGap: spacing.sm, rowGap: spacing.md, paddingVertical: spacing.md },
+  // The dose takes the free space of a shared line. A wrapped button fills its own line.
+  dose: { flexGrow: 100, flexShrink: 1, marginVertical: -spacing.md },
+  logButton: { flexGrow: 1 },
+});

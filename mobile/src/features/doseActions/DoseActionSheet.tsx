@@ -67,7 +67,8 @@ export function DoseActionSheet({
 
   return (
     <ActionSheet
-      title={[getCompound(dose.compoundId).name, dueTime].join('\n')}
+      title={getCompound(dose.compoundId).name}
+      subtitle={dueTime}
       actions={actions.filter((action) => action !== false)}
       onClose={onClose}
     />

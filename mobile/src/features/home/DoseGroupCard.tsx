@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Row, Text } from '../../design';
+import { Button, Card, Column, Row, Text, useIsNarrowLayout } from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openLogForm } from '../doseActions/doseNavigation';
@@ -21,6 +21,7 @@ export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): R
   const { t } = useTranslation('home');
   const getDoseTitle = useDoseTitle();
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const [firstDose] = doses;
   if (!firstDose) return null;
   if (doses.length === 1) return <SingleDoseCard dose={firstDose} />;
@@ -48,7 +49,7 @@ export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): R
       {isButtonFirst && logButton}
       {doses.map((dose) => (
         <Row key={dose.id} gap="md">
-          <CompoundTile compoundId={dose.compoundId} />
+          {!isNarrow && <CompoundTile compoundId={dose.compoundId} />}
           <Column fill>
             <Text role="heading" variant="cardTitle">
               {getDoseTitle(dose)}

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, IconButton, Row, spacing, Text } from '../../design';
+import { Column, IconButton, Row, spacing, Text, useIsNarrowLayout } from '../../design';
 import { useFormatters, useToday } from '../../runtime';
 
 const LINKS = [
@@ -18,12 +18,13 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const { formatDate } = useFormatters();
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Row gap="sm">
       <Column fill style={styles.title}>
         <Text variant="caption" color="onGradient">
-          {formatDate(today, 'long')}
+          {formatDate(today, isNarrow ? 'weekdayMonthDay' : 'long')}
         </Text>
         <Text role="heading" variant="title" color="onGradient">
           {t('common:today')}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Column, Row, spacing, Text } from '../../design';
+import { Button, Card, Column, Row, spacing, Text, useIsNarrowLayout } from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openCompoundLogForm, openLogForm, openMoveForm } from '../doseActions/doseNavigation';
@@ -14,27 +14,38 @@ import { DoseMenuButton } from './DoseMenuButton';
 import { DueBadge } from './DueBadge';
 import { LastTakenCaption } from './LastTakenCaption';
 
+/** In a narrow layout the menu button replaces the tile, so the actions get the full width. */
 export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
   const getDoseTitle = useDoseTitle();
   const isDue = dose.date <= useToday();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card>
+      {isNarrow && <DueBadge dose={dose} />}
       <Row gap="sm">
         <Column fill>
-          <DueBadge dose={dose} />
-          <Text role="heading" variant="heading" style={styles.title}>
+          {!isNarrow && <DueBadge dose={dose} />}
+          <Text
+            role="heading"
+            variant="heading"
+            style={[styles.title, !isNarrow && styles.titleBelowBadge]}
+          >
             {getDoseTitle(dose)}
           </Text>
           <LastTakenCaption compoundId={dose.compoundId} hasSite />
         </Column>
-        <CompoundTile compoundId={dose.compoundId} size="large" />
+        {isNarrow ? (
+          <DoseMenuButton dose={dose} />
+        ) : (
+          <CompoundTile compoundId={dose.compoundId} size="large" />
+        )}
       </Row>
       <Row gap="sm">
         <Row fill wrap gap="sm">
           {isDue ? <DueDoseButtons dose={dose} /> : <NextDoseButtons dose={dose} />}
         </Row>
-        <DoseMenuButton dose={dose} />
+        {!isNarrow && <DoseMenuButton dose={dose} />}
       </Row>
     </Card>
   );
@@ -79,7 +90,8 @@ function NextDoseButtons({ dose }: { dose: ScheduledDose }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.sm, marginBottom: 2 },
+  title: { marginBottom: 2 },
+  titleBelowBadge: { marginTop: spacing.sm },
   mainAction: { flexGrow: 5, maxWidth: '100%' },
   secondaryAction: { flexGrow: 1, minWidth: 68, maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Sigma from 'lucide-react-native/icons/sigma';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard, ListRow } from '../../design';
+import { Button, ListCard, ListRow, useIsNarrowLayout } from '../../design';
 import { useFormatters } from '../../runtime';
 import { formatHalfLife } from '../compounds/formatHalfLife';
 import { openHalfLifeForm } from './openHalfLifeForm';
@@ -13,8 +13,10 @@ import { openHalfLifeForm } from './openHalfLifeForm';
 export function LevelSourcesCard({ compound }: { compound: Compound }): ReactNode {
   const { t } = useTranslation(['levels', 'common']);
   const formatters = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { halfLifeHours, halfLifeSource: source } = compound;
   const isBundledSource = source === findBundledCompound(compound.id)?.halfLifeSource;
+  const openForm = (): void => openHalfLifeForm(compound);
 
   return (
     <ListCard>
@@ -23,14 +25,18 @@ export function LevelSourcesCard({ compound }: { compound: Compound }): ReactNod
           icon={BookOpen}
           title={t('halfLife.value', { duration: formatHalfLife(halfLifeHours, formatters) })}
           description={isBundledSource ? source : t('halfLife.userSource', { source })}
+          // A narrow layout has no width for the button, so the whole row opens the form.
+          onPress={isNarrow ? openForm : undefined}
           trailing={
-            <Button
-              variant="text"
-              size="small"
-              label={t('common:edit')}
-              accessibilityLabel={t('halfLife.edit')}
-              onPress={() => openHalfLifeForm(compound)}
-            />
+            !isNarrow && (
+              <Button
+                variant="text"
+                size="small"
+                label={t('common:edit')}
+                accessibilityLabel={t('halfLife.edit')}
+                onPress={openForm}
+              />
+            )
           }
         />
       )}

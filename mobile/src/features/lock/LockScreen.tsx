@@ -2,13 +2,14 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
-import { Banner, Button, Column, Text, useHardwareBack } from '../../design';
+import { Banner, Button, Column, Text, useHardwareBack, useTheme } from '../../design';
 import type { AuthenticationResult } from '../../services/localAuthentication';
 import { useLockController } from './lockController';
 
 /** Prompts once, as soon as the app is active. After that, only the button prompts. */
 export function LockScreen({ isActive }: { isActive: boolean }): ReactNode {
   const { t } = useTranslation('lock');
+  const { isDark } = useTheme();
   const controller = useLockController();
   const [result, setResult] = useState<AuthenticationResult | null>(null);
   const hasPromptedRef = useRef(false);
@@ -45,7 +46,7 @@ export function LockScreen({ isActive }: { isActive: boolean }): ReactNode {
       <Button
         label={t(hasNoPasscode ? 'passcodeRemoved.action' : 'unlock')}
         icon={LockOpen}
-        variant="surface"
+        variant={isDark ? 'primary' : 'surface'}
         onPress={() => void requestUnlock()}
       />
     </Column>

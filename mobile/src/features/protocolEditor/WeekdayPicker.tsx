@@ -10,8 +10,12 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsNarrowLayout,
 } from '../../design';
 import { useFormatters, useRegionalSettings } from '../../runtime';
+
+/** Seven touch targets, their gaps, and the page and card padding. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 384;
 
 interface WeekdayPickerProps {
   value: readonly number[];
@@ -23,6 +27,7 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
   const styles = useStyles();
   const { formatWeekday } = useFormatters();
   const { firstWeekday } = useRegionalSettings();
+  const isNarrow = useIsNarrowLayout(MIN_SINGLE_LINE_WINDOW_WIDTH);
   const weekdays = Array.from(
     { length: DAYS_PER_WEEK },
     (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
@@ -30,7 +35,7 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
 
   return (
     <Column gap="xs">
-      <Row wrap style={styles.row}>
+      <Row wrap style={isNarrow ? styles.grid : styles.singleLine}>
         {weekdays.map((weekday) => {
           const isSelected = value.includes(weekday);
           return (
@@ -42,7 +47,11 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
               onPress={() =>
                 onChange(isSelected ? value.filter((day) => day !== weekday) : [...value, weekday])
               }
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[
+                styles.day,
+                isNarrow ? styles.gridDay : styles.singleLineDay,
+                isSelected && styles.selectedDay,
+              ]}
             >
               <Text variant="captionStrong" color={isSelected ? 'onAccent' : 'text'}>
                 {formatWeekday(weekday, 'weekdayShort')}
@@ -57,7 +66,8 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { columnGap: 2.5, rowGap: spacing.xs },
+  singleLine: { gap: 2 },
+  grid: { gap: spacing.xs },
   day: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
@@ -67,5 +77,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inset,
   },
+  singleLineDay: { flexGrow: 1 },
+  // Four days and their gaps fill a line.
+  gridDay: { minWidth: '23.7%' },
   selectedDay: { backgroundColor: colors.accent },
 }));

@@ -13,7 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listRecords } from '../../db/recordRepository';
-import { Button, Row, useConfirmation } from '../../design';
+import { Button, IconButton, Row, useConfirmation, useIsNarrowLayout } from '../../design';
 import { useRuntime } from '../../runtime';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
 import { StatusChangeSheet } from './StatusChangeSheet';
@@ -31,6 +31,8 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   const saveChange = useSaveScheduleChange();
   const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | null>(null);
   const { protocol, status } = summary;
+  // Three buttons with icons and labels need two lines in a narrow layout.
+  const isCompact = useIsNarrowLayout() && status !== 'ended';
   const hasConflict = listScheduleConflicts(records).some(
     ({ protocolCompound }) => protocolCompound.protocolId === protocol.id,
   );
@@ -74,13 +76,19 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   const isSheetAvailable =
     openSheet === 'pause' ? status === 'active' : status === 'paused' && !hasConflict;
 
+  const deleteAction = {
+    icon: Trash,
+    label: t('common:delete'),
+    onPress: (): void => void requestDeletion(),
+  };
+
   return (
     <Row wrap gap="sm">
       {status === 'active' && (
         <View style={styles.action}>
           <Button
             variant="tinted"
-            icon={Pause}
+            icon={isCompact ? undefined : Pause}
             label={t('pause.action')}
             onPress={() => setOpenSheet('pause')}
           />
@@ -88,27 +96,30 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
       )}
       {status === 'paused' && (
         <View style={styles.action}>
-          <Button icon={Play} label={t('resume.action')} onPress={requestResume} />
+          <Button
+            icon={isCompact ? undefined : Play}
+            label={t('resume.action')}
+            onPress={requestResume}
+          />
         </View>
       )}
       {status !== 'ended' && (
         <View style={styles.action}>
           <Button
             variant="neutral"
-            icon={Flag}
+            icon={isCompact ? undefined : Flag}
             label={t('end.action')}
             onPress={() => void requestEnd()}
           />
         </View>
       )}
-      <View style={styles.action}>
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label={t('common:delete')}
-          onPress={() => void requestDeletion()}
-        />
-      </View>
+      {isCompact ? (
+        <IconButton variant="destructive" {...deleteAction} />
+      ) : (
+        <View style={styles.action}>
+          <Button variant="destructive" {...deleteAction} />
+        </View>
+      )}
       {openSheet !== null && isSheetAvailable && (
         <StatusChangeSheet
           action={openSheet}

@@ -36,7 +36,9 @@ export function ProtocolCardList({
       {activeSummaries.map((summary) => (
         <ProtocolCard key={summary.protocol.id} summary={summary} />
       ))}
-      {inactiveSummaries.length > 0 && <SectionHeader title={t('list.inactiveTitle')} />}
+      {activeSummaries.length > 0 && inactiveSummaries.length > 0 && (
+        <SectionHeader title={t('list.inactiveTitle')} />
+      )}
       {inactiveSummaries.map((summary) => (
         <ProtocolCard key={summary.protocol.id} summary={summary} />
       ))}

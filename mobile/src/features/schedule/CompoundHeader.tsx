@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, Row, Text, useHasLargeText } from '../../design';
+import { Column, Row, Text, useHasLargeText, useIsNarrowLayout } from '../../design';
 import { CompoundTile } from '../compounds/CompoundTile';
 
 interface CompoundHeaderProps {
@@ -14,9 +14,11 @@ export function CompoundHeader({
   trailing,
 }: CompoundHeaderProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
+  const hasTile = !isNarrow || trailing === undefined;
   return (
     <Row gap="md">
-      <CompoundTile compoundId={compound.id} />
+      {hasTile && <CompoundTile compoundId={compound.id} />}
       <Column fill>
         <Text role="heading" variant="bodyStrong">
           {compound.name}

@@ -34,7 +34,7 @@ export function UpcomingDoseRow({
       leading={<DateTile date={dose.date} />}
       title={title}
       description={t('dayAndTime', { day: formatDate(dose.date, 'weekday'), time })}
-      trailing={badgeLabel && <Badge label={badgeLabel} tone="accent" />}
+      badge={badgeLabel && <Badge label={badgeLabel} tone="accent" />}
       accessibilityLabel={[title, formatDate(dose.date, 'long'), time, badgeLabel]
         .filter(Boolean)
         .join(', ')}

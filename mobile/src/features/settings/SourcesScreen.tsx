@@ -2,7 +2,8 @@ import { sortBy } from '@halflight/core/collections';
 import { COMPOUND_CATALOG } from '@halflight/core/compounds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ListCard, ListRow, StackScreen } from '../../design';
+import { StyleSheet } from 'react-native';
+import { Badge, Banner, Column, ListCard, Row, spacing, StackScreen, Text } from '../../design';
 import { useFormatters } from '../../runtime';
 import { formatHalfLife } from '../compounds/formatHalfLife';
 
@@ -17,15 +18,20 @@ export function SourcesScreen(): ReactNode {
           ({ id, name, halfLifeHours, halfLifeSource }) =>
             halfLifeHours !== null &&
             halfLifeSource !== null && (
-              <ListRow
-                key={id}
-                title={name}
-                description={halfLifeSource}
-                value={formatHalfLife(halfLifeHours, formatters)}
-              />
+              <Column key={id} gap="xs" style={styles.source}>
+                <Row wrap gap="xs" justify="space-between">
+                  <Text variant="bodyStrong">{name}</Text>
+                  <Badge label={formatHalfLife(halfLifeHours, formatters)} tone="accent" />
+                </Row>
+                <Text variant="caption" color="secondary">
+                  {halfLifeSource}
+                </Text>
+              </Column>
             ),
         )}
       </ListCard>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ source: { paddingVertical: spacing.md } });

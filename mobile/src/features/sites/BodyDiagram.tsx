@@ -76,7 +76,11 @@ function SiteTarget({ region, scale, appearance, onSelect }: SiteTargetProps): R
       <Text
         color="secondary"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.caption, region.side === 'center' && styles.centerCaption]}
+        style={[
+          styles.caption,
+          scale === SCALES.narrow && styles.narrowCaption,
+          region.side === 'center' && styles.centerCaption,
+        ]}
       >
         {appearance.caption}
       </Text>
@@ -131,5 +135,6 @@ const styles = StyleSheet.create({
   right: { left: '50%', right: 0, alignItems: 'flex-end' },
   center: { left: '50%', alignItems: 'center', justifyContent: 'flex-start' },
   caption: { fontSize: typography.micro.fontSize, lineHeight: typography.micro.lineHeight },
+  narrowCaption: { fontSize: 11 },
   centerCaption: { width: '160%', textAlign: 'center', pointerEvents: 'none' },
 });

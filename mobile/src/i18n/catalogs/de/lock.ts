@@ -21,7 +21,6 @@ export const lock: Catalog['lock'] = {
   },
   setting: {
     title: 'App-Sperre',
-    description:
-      'Verlangt beim Start und nach einer Minute im Hintergrund Gesichtserkennung, Fingerabdruck oder Gerätecode.',
+    description: 'Gesicht, Finger oder Code beim Start und nach einer Minute im Hintergrund.',
   },
 };
