@@ -2,22 +2,15 @@ import { isVolumeUnit } from '@halflight/core/units';
 import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Banner, Column, Row, TextField } from '../../design';
-import { UnitButton } from '../forms';
+import { Banner, TextField } from '../../design';
+import { AmountRow } from '../forms';
 import { changeEntryAmount, type EntryValues } from './doseFormValues';
 import type { EntryProps } from './entryProps';
-
-// Widths in points at the default text size.
-const AMOUNT_DIGIT_WIDTH = 17;
-const UNIT_AND_PADDING_WIDTH = 86;
-const MIN_FIELD_WIDTH = 136;
 
 export interface AmountFieldsProps extends Pick<EntryProps, 'entry' | 'onChange'> {
   errors: FieldErrors<EntryValues> | undefined;
   /** Distinguishes the fields for screen readers when the form has several compounds. */
   compound: string | null;
-  /** Shown beside the amount while every digit of the amount fits, and otherwise below it. */
   timeField: ReactNode;
 }
 
@@ -29,38 +22,19 @@ export function AmountFields({
   timeField,
 }: AmountFieldsProps): ReactNode {
   const { t } = useTranslation(['doseLog', 'common', 'forms']);
-  const { fontScale } = useWindowDimensions();
-  const amountWidth = Math.max(
-    MIN_FIELD_WIDTH,
-    UNIT_AND_PADDING_WIDTH + AMOUNT_DIGIT_WIDTH * entry.amount.length,
-  );
 
   return (
     <>
-      <Row wrap gap="sm" align="flex-start">
-        <Column style={[styles.field, { flexBasis: amountWidth * fontScale }]}>
-          <TextField
-            label={t('common:amount')}
-            accessibilityLabel={compound === null ? undefined : t('amountOf', { compound })}
-            size="large"
-            inputMode="decimal"
-            value={entry.amount}
-            onChangeText={(amount) => onChange(changeEntryAmount(entry, { amount }))}
-            error={errors?.amount?.message}
-            accessory={
-              <UnitButton
-                value={entry.unit}
-                onChange={(unit) => onChange(changeEntryAmount(entry, { unit }))}
-              />
-            }
-          />
-        </Column>
-        {timeField ? (
-          <Column style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
-            {timeField}
-          </Column>
-        ) : null}
-      </Row>
+      <AmountRow
+        accessibilityLabel={compound === null ? undefined : t('amountOf', { compound })}
+        size="large"
+        amount={entry.amount}
+        unit={entry.unit}
+        onAmountChange={(amount) => onChange(changeEntryAmount(entry, { amount }))}
+        onUnitChange={(unit) => onChange(changeEntryAmount(entry, { unit }))}
+        error={errors?.amount?.message}
+        timeField={timeField}
+      />
       {isVolumeUnit(entry.unit) && (
         <>
           <TextField
@@ -81,5 +55,3 @@ export function AmountFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1 } });

@@ -3,16 +3,25 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, OptionSheet, Text, Touchable, useTheme } from '../../design';
+import {
+  MIN_TOUCH_SIZE,
+  OptionSheet,
+  Text,
+  Touchable,
+  useTheme,
+  type TextFieldProps,
+} from '../../design';
 import { useFormatters } from '../../runtime';
 
 interface UnitButtonProps {
   value: DoseUnit;
+  /** Aligns the unit with the text of a field of this size. */
+  fieldSize?: TextFieldProps['size'];
   onChange: (unit: DoseUnit) => void;
 }
 
 /** The `accessory` of an amount field. */
-export function UnitButton({ value, onChange }: UnitButtonProps): ReactNode {
+export function UnitButton({ value, fieldSize = 'large', onChange }: UnitButtonProps): ReactNode {
   const { t } = useTranslation(['forms', 'common']);
   const { colors } = useTheme();
   const { formatUnit } = useFormatters();
@@ -23,7 +32,7 @@ export function UnitButton({ value, onChange }: UnitButtonProps): ReactNode {
       <Touchable
         aria-label={t('unitButton', { unit: formatUnit(value) })}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
+        style={[styles.button, styles[fieldSize]]}
       >
         <Text variant="bodyStrong">{formatUnit(value)}</Text>
         <ChevronDown size={16} color={colors.text} />
@@ -49,6 +58,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    marginBottom: -4,
   },
+  regular: { marginBottom: -9 },
+  large: { marginBottom: -4 },
 });

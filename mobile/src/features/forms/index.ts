@@ -1,5 +1,7 @@
+export { AmountRow } from './AmountRow';
 export { DateField, EntryTimeField, TimeField } from './DateTimeFields';
 export { createEntryTime, type EntryTime } from './entryTime';
+export { estimateFieldWidth } from './fieldWidths';
 export { FormScreen } from './FormScreen';
 export { EquivalentMgField, FormTextField, NoteField } from './FormTextField';
 export { UnitButton } from './UnitButton';

@@ -8,17 +8,27 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useState, type ReactNode } from 'react';
 import { useController, useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EqualColumns, FieldError, navigateBack, StatusCard } from '../../design';
+import {
+  Button,
+  Card,
+  FieldError,
+  navigateBack,
+  Row,
+  StatusCard,
+  WrappingColumn,
+} from '../../design';
 import { useClock, useFormatters, useServices } from '../../runtime';
 import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 import { createHalfLifeValues } from '../compounds/halfLifeForm';
-import { FormScreen, FormTextField } from '../forms';
+import { estimateFieldWidth, FormScreen, FormTextField } from '../forms';
 import { CompoundEntryCard } from './CompoundEntryCard';
 import { useProtocolSchema, type ProtocolSubmission, type ProtocolValues } from './protocolValues';
 import { ReviewSheet } from './ReviewSheet';
 import { createEmptyStage } from './stageValues';
 import { StartDateField } from './StartDateField';
 import { useProtocolSubmission } from './useProtocolSubmission';
+
+const MIN_NAME_FIELD_WIDTH = 136;
 
 interface ProtocolFormProps {
   initialValues: ProtocolValues;
@@ -69,16 +79,22 @@ export function ProtocolForm({ initialValues, isNew }: ProtocolFormProps): React
       onSaved={isNew ? () => router.replace(`/protocols/${initialValues.id}`) : navigateBack}
     >
       <Card>
-        <EqualColumns>
-          <FormTextField control={control} name="name" label={t('name')} />
+        <Row wrap gap="sm" align="flex-start">
+          <WrappingColumn minWidth={MIN_NAME_FIELD_WIDTH}>
+            <FormTextField control={control} name="name" label={t('name')} />
+          </WrappingColumn>
           {isStartDateEditable && (
-            <StartDateField
-              label={t('startDate')}
-              value={startDateField.value}
-              onChange={startDateField.onChange}
-            />
+            <WrappingColumn
+              minWidth={estimateFieldWidth(formatters.formatDay(startDateField.value))}
+            >
+              <StartDateField
+                label={t('startDate')}
+                value={startDateField.value}
+                onChange={startDateField.onChange}
+              />
+            </WrappingColumn>
           )}
-        </EqualColumns>
+        </Row>
       </Card>
       {entries.map((entry, index) => (
         <CompoundEntryCard

@@ -11,7 +11,7 @@ import {
   SegmentedControl,
   TextField,
 } from '../../design';
-import { TimeField, UnitButton } from '../forms';
+import { AmountRow, TimeField } from '../forms';
 import type { StageValues } from './stageValues';
 import type { StageErrors } from './useStageParser';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -43,24 +43,23 @@ export function StageFields({
 
   return (
     <>
-      <EqualColumns>
-        <TextField
-          label={t('common:amount')}
-          value={values.amount}
-          // The mg equivalent describes the previous amount, and the app never recomputes it.
-          onChangeText={(amount) => onChange({ amount, equivalentMg: '' })}
-          error={errors.amount?.[0]}
-          inputMode="decimal"
-          accessory={<UnitButton value={unit} onChange={onUnitChange} />}
-        />
-        {!hasSeveralTimes && (
-          <TimeField
-            label={t('stage.time')}
-            value={timesOfDay[0] ?? null}
-            onChange={(time) => onChange({ timesOfDay: [time] })}
-          />
-        )}
-      </EqualColumns>
+      <AmountRow
+        amount={values.amount}
+        unit={unit}
+        // The mg equivalent describes the previous amount, and the app never recomputes it.
+        onAmountChange={(amount) => onChange({ amount, equivalentMg: '' })}
+        onUnitChange={onUnitChange}
+        error={errors.amount?.[0]}
+        timeField={
+          !hasSeveralTimes && (
+            <TimeField
+              label={t('stage.time')}
+              value={timesOfDay[0] ?? null}
+              onChange={(time) => onChange({ timesOfDay: [time] })}
+            />
+          )
+        }
+      />
       {isVolumeUnit(unit) && (
         <TextField
           label={t('forms:equivalentMg.label')}
