@@ -33,6 +33,6 @@ test('full disk', async ({ app, page, captureScreen }) => {
   await page.evaluate(() => window.halflight.setStorageFull(true));
   await app.enterText('Weight', '180');
   await app.pressButton('Save weight');
-  await page.getByText('Your phone is out of space').waitFor();
+  await page.getByRole('heading', { name: 'Your phone is out of space' }).waitFor();
   await captureScreen('failure-storage-full');
 });
