@@ -55,7 +55,7 @@ export const levels: Catalog['levels'] = {
     model:
       'Jede eingetragene Dosis zählt ab dem Zeitpunkt der Injektion voll und halbiert sich dann mit jeder Halbwertszeit. Die Schätzung addiert, was von allen Dosen übrig ist.',
     formulaTitle: 'Was von einer Dosis übrig ist',
-    formula: 'Menge × 0,5 ^ (vergangene Zeit ÷ Halbwertszeit)',
+    formula: 'Menge × 0,5 ^ (vergangene Zeit / Halbwertszeit)',
     linesTitle: 'Die Linien',
     lines: {
       logged: 'Bis jetzt, aus allen eingetragenen Dosen, auch denen vor Beginn des Diagramms.',

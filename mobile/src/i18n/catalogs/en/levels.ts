@@ -52,7 +52,7 @@ export const levels = {
     model:
       'Each dose you log counts in full from the time you took it, then halves with every half-life. The estimate adds up what is left of all of them.',
     formulaTitle: 'What is left of one dose',
-    formula: 'amount × 0.5 ^ (time passed ÷ half-life)',
+    formula: 'amount × 0.5 ^ (time passed / half-life)',
     linesTitle: 'The lines',
     lines: {
       logged: 'Up to now, from every dose you logged, including those before the chart begins.',

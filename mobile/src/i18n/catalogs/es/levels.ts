@@ -59,7 +59,7 @@ export const levels: Catalog['levels'] = {
     model:
       'Cada dosis que registras cuenta completa desde que te la aplicaste y luego se reduce a la mitad con cada vida media. La estimación suma lo que queda de todas.',
     formulaTitle: 'Lo que queda de una dosis',
-    formula: 'cantidad × (1/2) ^ (tiempo transcurrido ÷ vida media)',
+    formula: 'cantidad × (1/2) ^ (tiempo transcurrido / vida media)',
     linesTitle: 'Las líneas',
     lines: {
       logged:

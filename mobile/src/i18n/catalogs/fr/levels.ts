@@ -54,7 +54,7 @@ export const levels: Catalog['levels'] = {
     model:
       'Chaque dose notée compte en entier dès l’injection, puis diminue de moitié à chaque demi-vie. L’estimation additionne ce qu’il reste de chacune.',
     formulaTitle: 'Ce qu’il reste d’une dose',
-    formula: 'quantité × 0,5 ^ (temps écoulé ÷ demi-vie)',
+    formula: 'quantité × 0,5 ^ (temps écoulé / demi-vie)',
     linesTitle: 'Les courbes',
     lines: {
       logged:

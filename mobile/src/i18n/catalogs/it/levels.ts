@@ -55,7 +55,7 @@ export const levels: Catalog['levels'] = {
     model:
       'Ogni dose registrata conta per intero dal momento dell’iniezione, poi si dimezza a ogni emivita. La stima somma ciò che resta di ciascuna.',
     formulaTitle: 'Cosa resta di una dose',
-    formula: 'quantità × 0,5 ^ (tempo trascorso ÷ emivita)',
+    formula: 'quantità × 0,5 ^ (tempo trascorso / emivita)',
     linesTitle: 'Le linee',
     lines: {
       logged:

@@ -59,7 +59,7 @@ export const levels: Catalog['levels'] = {
     model:
       'Cada dose registrada conta por inteiro desde o momento da aplicação e depois cai pela metade a cada meia-vida. A estimativa soma o que resta de todas elas.',
     formulaTitle: 'O que resta de uma dose',
-    formula: 'quantidade × 0,5 ^ (tempo decorrido ÷ meia-vida)',
+    formula: 'quantidade × 0,5 ^ (tempo decorrido / meia-vida)',
     linesTitle: 'As linhas',
     lines: {
       logged:
