@@ -26,7 +26,7 @@ test('history and the site map', async ({ app, page, captureScreen }) => {
   await page.getByRole('radio', { name: 'Semaglutide' }).click();
   await captureScreen('history-no-match');
 
-  await app.pressButton(/^Site map/);
+  await app.pressButton(/^Injection sites/);
   await captureScreen('site-map');
 });
 

@@ -18,14 +18,14 @@ import { ProSettingsCard } from '../paywall/ProSettingsCard';
 import { SyncSettingsRow } from '../sync/SyncSettingsRow';
 import { PreferencesCard } from './PreferencesCard';
 
-const LINK_ICONS = {
-  reminders: Bell,
-  supplies: Package,
-  sites: PersonStanding,
-  report: FileText,
-  export: Share,
-  import: FileUp,
-};
+const LINKS = {
+  reminders: { icon: Bell, titleKey: 'reminders.title' },
+  supplies: { icon: Package, titleKey: 'supplies:title' },
+  sites: { icon: PersonStanding, titleKey: 'sites:map.title' },
+  report: { icon: FileText, titleKey: 'report:title' },
+  export: { icon: Share, titleKey: 'export.title' },
+  import: { icon: FileUp, titleKey: 'import.title' },
+} as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
@@ -80,12 +80,13 @@ export function SettingsScreen(): ReactNode {
   );
 }
 
-function SettingsLink({ route }: { route: keyof typeof LINK_ICONS }): ReactNode {
-  const { t } = useTranslation('settings');
+function SettingsLink({ route }: { route: keyof typeof LINKS }): ReactNode {
+  const { t } = useTranslation(['settings', 'supplies', 'sites', 'report']);
+  const { icon, titleKey } = LINKS[route];
   return (
     <ListRow
-      icon={LINK_ICONS[route]}
-      title={t(`${route}.title`)}
+      icon={icon}
+      title={t(titleKey)}
       description={t(`${route}.description`)}
       onPress={() => router.push(`/${route}`)}
     />

@@ -26,7 +26,7 @@ describe('Clinician report', () => {
       prepare: (device) => device.services.connectivity.setOnline(false),
     });
 
-    await pressButton(/^Report for your clinician/);
+    await pressButton(/^Clinician report/);
     await pressButton('Share PDF');
 
     expect(services.fileSystem.sharedPdfs).toMatchObject([

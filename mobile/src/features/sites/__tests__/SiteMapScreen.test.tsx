@@ -15,7 +15,7 @@ describe('the site map', () => {
   it('shows how often and how recently a site was used', async () => {
     await renderApp({ url: '/history', records });
 
-    await pressButton(/^Site map/);
+    await pressButton(/^Injection sites/);
 
     expect(
       screen.getByLabelText('Left abdomen, 2 doses, Last used: 3 days ago, Upper 1 · lower 0'),

@@ -36,7 +36,7 @@ export const sites = {
     message: '{{site}} · {{time}}',
   },
   map: {
-    title: 'Site map',
+    title: 'Injection sites',
     description: 'Where, how recently and how often',
     period: 'Period',
     allTime: 'All time',

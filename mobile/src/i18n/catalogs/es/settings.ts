@@ -13,18 +13,9 @@ export const settings: Catalog['settings'] = {
     title: 'Recordatorios',
     description: 'Cuándo y cómo los recibes',
   },
-  supplies: {
-    title: 'Plumas y viales',
-    description: 'Cuánto queda y cuándo se acaba',
-  },
-  sites: {
-    title: 'Zonas de inyección',
-    description: 'Cuándo usaste cada una por última vez',
-  },
-  report: {
-    title: 'Informe para tu consulta',
-    description: 'Un PDF de cualquier periodo',
-  },
+  supplies: { description: 'Cuánto queda y cuándo se acaba' },
+  sites: { description: 'Cuándo usaste cada una por última vez' },
+  report: { description: 'Un PDF de cualquier periodo' },
   export: {
     title: 'Exportar',
     description: 'Todos tus registros, en CSV o JSON',

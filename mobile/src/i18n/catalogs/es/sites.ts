@@ -53,7 +53,7 @@ export const sites: Catalog['sites'] = {
     message: '{{site}} · {{time}}',
   },
   map: {
-    title: 'Mapa de zonas',
+    title: 'Zonas de inyección',
     description: 'Dónde, hace cuánto y con qué frecuencia',
     period: 'Periodo',
     allTime: 'Todo',

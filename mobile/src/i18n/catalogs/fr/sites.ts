@@ -38,7 +38,7 @@ export const sites: Catalog['sites'] = {
     message: '{{site}} · {{time}}',
   },
   map: {
-    title: 'Carte des sites',
+    title: 'Sites d’injection',
     description: 'Où, quand et à quelle fréquence',
     period: 'Période',
     allTime: 'Tout',

@@ -44,7 +44,7 @@ export const sites: Catalog['sites'] = {
     message: '{{site}} · {{time}}',
   },
   map: {
-    title: 'Mappa delle sedi',
+    title: 'Sedi di iniezione',
     description: 'Dove, quando e quanto spesso',
     period: 'Periodo',
     allTime: 'Sempre',

@@ -13,18 +13,9 @@ export const settings: Catalog['settings'] = {
     title: 'Lembretes',
     description: 'Quando e como você os recebe',
   },
-  supplies: {
-    title: 'Canetas e frascos',
-    description: 'Quanto resta e quando acaba',
-  },
-  sites: {
-    title: 'Locais de aplicação',
-    description: 'Quando você usou cada um pela última vez',
-  },
-  report: {
-    title: 'Relatório para sua consulta',
-    description: 'Um PDF de qualquer período',
-  },
+  supplies: { description: 'Quanto resta e quando acaba' },
+  sites: { description: 'Quando você usou cada um pela última vez' },
+  report: { description: 'Um PDF de qualquer período' },
   export: {
     title: 'Exportar',
     description: 'Todos os seus registros, em CSV ou JSON',

@@ -53,7 +53,7 @@ export const sites: Catalog['sites'] = {
     message: '{{site}} · {{time}}',
   },
   map: {
-    title: 'Mapa de locais',
+    title: 'Locais de aplicação',
     description: 'Onde, há quanto tempo e com que frequência',
     period: 'Período',
     allTime: 'Tudo',
