@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InsightsReport } from '../../db/insightsRepository';
-import { EqualColumns, Text } from '../../design';
+import { Column, EqualColumns, Text } from '../../design';
+import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
 import { WeightChartCard } from '../weight/WeightChartCard';
 import { AdherenceCard } from './AdherenceCard';
 import { DaysSinceDoseSection } from './DaysSinceDoseSection';
@@ -14,6 +15,7 @@ import { WorkoutMinutesCard } from './WorkoutMinutesCard';
 export function InsightsSections({ report }: { report: InsightsReport }): ReactNode {
   const { t } = useTranslation('insights');
   const { range, weightEntries, weightTrend, stages, adherence, weeks, daysSinceDose } = report;
+  const SummaryLayout = useIsNarrowScreen() ? Column : EqualColumns;
   return (
     <>
       <WeightChartCard
@@ -25,10 +27,10 @@ export function InsightsSections({ report }: { report: InsightsReport }): ReactN
       >
         <StageComparison stages={stages} />
       </WeightChartCard>
-      <EqualColumns gap="md">
+      <SummaryLayout gap="md">
         <AdherenceCard adherence={adherence} />
-        <WorkoutMinutesCard weeks={weeks} />
-      </EqualColumns>
+        <WorkoutMinutesCard weeks={weeks} stageStartDate={(stages.at(-1) ?? range).startDate} />
+      </SummaryLayout>
       <StageSection stages={stages} />
       <DaysSinceDoseSection
         groups={daysSinceDose}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, Text } from '../../design';
+import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
 
 export interface StatisticProps {
   label: string;
@@ -12,12 +13,13 @@ export interface StatisticProps {
 
 export function Statistic({ label, value, isMissing = false, caption }: StatisticProps): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       accessible
       role="group"
       aria-label={[label, value, caption].filter(Boolean).join(', ')}
-      style={styles.tile}
+      style={[styles.tile, isNarrowScreen && styles.narrowTile]}
     >
       <Text variant="caption" color="secondary">
         {label}
@@ -42,4 +44,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.inset,
   },
+  narrowTile: { paddingHorizontal: spacing.sm },
 }));

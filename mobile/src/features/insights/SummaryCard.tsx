@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, spacing, Text } from '../../design';
 
-/** A half-width card that grows to the height of its neighbor. */
+/** Grows to the height of the card beside it. */
 export function SummaryCard({
   title,
   children,

@@ -24,11 +24,10 @@ export function WeekSection({ weeks }: { weeks: readonly WeeklySummary[] }): Rea
 }
 
 function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
-  const { adherence, doseLogCount, weightKg, weightChangeKg, checkIns } = week;
+  const { adherence, doseLogCount, checkIns } = week;
   const { takenCount, dueCount } = adherence;
-  const { minutes } = week.workouts;
-  const { t } = useTranslation(['insights', 'workouts']);
-  const { formatCount, formatDateRange, formatWeight, formatWeightChange } = useFormatters();
+  const { t } = useTranslation('insights');
+  const { formatDateRange } = useFormatters();
 
   return (
     <Card>
@@ -43,21 +42,8 @@ function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
       </Row>
       <Column gap="sm">
         <EqualColumns>
-          <Statistic
-            label={t('weeks.weight')}
-            value={weightKg ? formatWeight(weightKg.value) : t('noEntries')}
-            isMissing={!weightKg}
-            caption={
-              weightChangeKg === null
-                ? t('weightCount', { count: weightKg?.entryCount ?? 0 })
-                : t('weeks.weightChange', { change: formatWeightChange(weightChangeKg) })
-            }
-          />
-          <Statistic
-            label={t('weeks.workouts')}
-            value={t('workouts:duration', { minutes: formatCount(minutes.total) })}
-            caption={t('workoutCount', { count: minutes.entryCount })}
-          />
+          <WeightStatistic week={week} />
+          <WorkoutStatistic week={week} />
         </EqualColumns>
         {checkIns.entryCount > 0 ? (
           <CheckInSummary checkIns={checkIns} />
@@ -68,6 +54,36 @@ function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
         )}
       </Column>
     </Card>
+  );
+}
+
+function WeightStatistic({ week }: { week: WeeklySummary }): ReactNode {
+  const { weightKg, weightChangeKg } = week;
+  const { t } = useTranslation('insights');
+  const { formatWeight, formatWeightChange } = useFormatters();
+  const label = t('weeks.weight');
+  if (!weightKg) return <Statistic label={label} value={t('noEntries')} isMissing />;
+
+  const caption =
+    weightChangeKg === null
+      ? t('weightCount', { count: weightKg.entryCount })
+      : t('weeks.weightChange', { change: formatWeightChange(weightChangeKg) });
+  return <Statistic label={label} value={formatWeight(weightKg.value)} caption={caption} />;
+}
+
+function WorkoutStatistic({ week }: { week: WeeklySummary }): ReactNode {
+  const { total, entryCount } = week.workouts.minutes;
+  const { t } = useTranslation(['insights', 'workouts']);
+  const { formatCount } = useFormatters();
+  const label = t('weeks.workouts');
+  if (entryCount === 0) return <Statistic label={label} value={t('noEntries')} isMissing />;
+
+  return (
+    <Statistic
+      label={label}
+      value={t('workouts:duration', { minutes: formatCount(total) })}
+      caption={t('workoutCount', { count: entryCount })}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import type { WeeklySummary } from '@halflight/core/insights';
+import type { LocalDate } from '@halflight/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../design';
@@ -7,10 +8,16 @@ import { useFormatters } from '../../runtime';
 import { useWorkoutColor } from '../workouts/useWorkoutColor';
 import { SummaryCard } from './SummaryCard';
 
-const MAX_WEEK_COUNT = 8;
+const MAX_WEEK_COUNT = 7;
 
-/** One bar for each of the latest weeks. The current week is highlighted. */
-export function WorkoutMinutesCard({ weeks }: { weeks: readonly WeeklySummary[] }): ReactNode {
+interface WorkoutMinutesCardProps {
+  weeks: readonly WeeklySummary[];
+  /** The start of the latest stage. The weeks that end before it are muted. */
+  stageStartDate: LocalDate;
+}
+
+/** One bar for each of the latest weeks. */
+export function WorkoutMinutesCard({ weeks, stageStartDate }: WorkoutMinutesCardProps): ReactNode {
   const { t } = useTranslation(['insights', 'workouts']);
   const { formatCount, formatDateRange } = useFormatters();
   const { color } = useWorkoutColor();
@@ -23,13 +30,24 @@ export function WorkoutMinutesCard({ weeks }: { weeks: readonly WeeklySummary[] 
     }),
   );
 
+  if (weeks.every(({ workouts }) => workouts.minutes.entryCount === 0)) {
+    return (
+      <SummaryCard title={t('workouts.title')}>
+        <Text variant="caption">{t('noWorkouts')}</Text>
+      </SummaryCard>
+    );
+  }
+
   return (
     <SummaryCard title={t('workouts.title')}>
       <BarChart
-        bars={totals.map((value, index) => ({ value, isMuted: index < totals.length - 1 }))}
+        bars={recentWeeks.map(({ workouts, endDate }) => ({
+          value: workouts.minutes.total,
+          isMuted: endDate < stageStartDate,
+        }))}
         color={color}
         maxValue={Math.max(1, ...totals)}
-        height={44}
+        height={52}
         summary={weekSummaries.join('. ')}
       />
       <Text variant="caption" color="secondary">

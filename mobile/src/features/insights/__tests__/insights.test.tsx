@@ -143,6 +143,12 @@ describe('Insights', () => {
     expect(screen.getByText('Fatigue, 1 day')).toBeOnTheScreen();
   });
 
+  it('draws no workout bars for a period without workouts', async () => {
+    await renderInsights({ ...diary, workout: [] });
+
+    expect(screen.queryByRole('img', { name: /: 0\smin/ })).toBeNull();
+  });
+
   it('charts one side effect by days since the last dose', async () => {
     await renderInsights();
 
