@@ -1,4 +1,4 @@
-import { createDeletion, createUpsert, type WeightEntry } from '@halflight/core/records';
+import { createUpsert, type RecordWrite, type WeightEntry } from '@halflight/core/records';
 import { WEIGHT_UNITS, type WeightUnit } from '@halflight/core/units';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
@@ -6,20 +6,9 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Card, SegmentedControl } from '../../design';
-import {
-  useClock,
-  useFormatters,
-  useLocalePreferences,
-  useSaveRecords,
-  useServices,
-} from '../../runtime';
-import {
-  createEntryTime,
-  EntryTimeField,
-  FormScreen,
-  FormTextField,
-  useFieldSchemas,
-} from '../forms';
+import { useClock, useFormatters, useLocalePreferences, useServices } from '../../runtime';
+import { EntryFormScreen } from '../entries/EntryFormScreen';
+import { createEntryTime, EntryTimeField, FormTextField, useFieldSchemas } from '../forms';
 import { PreviousWeightCard } from './PreviousWeightCard';
 import { useWeightInput } from './useWeightInput';
 
@@ -30,7 +19,6 @@ export function WeightFormScreen({ entry }: { entry?: WeightEntry }): ReactNode 
   const { weightUnit: displayUnit } = useLocalePreferences();
   const { createId } = useServices();
   const clock = useClock();
-  const saveRecords = useSaveRecords();
   const { entryTimeSchema } = useFieldSchemas();
   const { formatStoredWeight, createWeightSchema } = useWeightInput(entry?.valueKg ?? null);
   const [id] = useState(() => entry?.id ?? createId());
@@ -62,31 +50,17 @@ export function WeightFormScreen({ entry }: { entry?: WeightEntry }): ReactNode 
     setUnit(nextUnit);
   }
 
-  function saveEntry({ weight, time }: z.output<typeof schema>): boolean {
+  function createWrite({ weight, time }: z.output<typeof schema>): RecordWrite {
     const { instant: measuredAt, utcOffsetMinutes } = time;
-    const write = createUpsert('weightEntry', {
-      id,
-      valueKg: weight,
-      measuredAt,
-      utcOffsetMinutes,
-    });
-    return saveRecords([write], { message: t('saved') });
-  }
-
-  function deleteEntry(): boolean {
-    return saveRecords([createDeletion('weightEntry', id)], {
-      message: t('deleted'),
-      isUndoable: true,
-    });
+    return createUpsert('weightEntry', { id, valueKg: weight, measuredAt, utcOffsetMinutes });
   }
 
   return (
-    <FormScreen
-      title={t(entry ? 'edit' : 'add')}
+    <EntryFormScreen
+      entity="weightEntry"
+      editedId={entry?.id}
       form={form}
-      submitLabel={t('save')}
-      onSubmit={saveEntry}
-      deletion={entry && { label: t('delete'), onDelete: deleteEntry }}
+      createWrite={createWrite}
     >
       <Card>
         <FormTextField
@@ -116,6 +90,6 @@ export function WeightFormScreen({ entry }: { entry?: WeightEntry }): ReactNode 
         />
       </Card>
       <PreviousWeightCard entryId={id} measuredAt={timeField.value.instant} enteredKg={enteredKg} />
-    </FormScreen>
+    </EntryFormScreen>
   );
 }

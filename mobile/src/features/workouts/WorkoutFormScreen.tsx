@@ -1,8 +1,8 @@
 import {
   COMMON_WORKOUT_TYPES,
-  createDeletion,
   createUpsert,
   LIMITS,
+  type RecordWrite,
   type Workout,
 } from '@halflight/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -12,13 +12,13 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { listCustomWorkoutTypes } from '../../db/workoutRepository';
 import { Card, EqualColumns } from '../../design';
-import { useClock, useDatabaseQuery, useSaveRecords, useServices } from '../../runtime';
+import { useClock, useDatabaseQuery, useServices } from '../../runtime';
+import { EntryFormScreen } from '../entries/EntryFormScreen';
 import { resolveTag } from '../entries/resolveTag';
 import {
   allowBlank,
   createEntryTime,
   EntryTimeField,
-  FormScreen,
   FormTextField,
   useFieldSchemas,
 } from '../forms';
@@ -30,7 +30,6 @@ export function WorkoutFormScreen({ workout }: { workout?: Workout }): ReactNode
   const { t } = useTranslation(['workouts', 'common']);
   const { createId } = useServices();
   const clock = useClock();
-  const saveRecords = useSaveRecords();
   const getWorkoutTypeLabel = useWorkoutTypeLabel();
   const { createTextSchema, createWholeNumberSchema, entryTimeSchema } = useFieldSchemas();
   const customTypes = useDatabaseQuery({
@@ -60,31 +59,17 @@ export function WorkoutFormScreen({ workout }: { workout?: Workout }): ReactNode
     },
   });
 
-  function saveWorkout({ time, ...fields }: z.output<typeof schema>): boolean {
-    const write = createUpsert('workout', {
+  function createWrite({ time, ...fields }: z.output<typeof schema>): RecordWrite {
+    return createUpsert('workout', {
       ...fields,
       id: workout?.id ?? createId(),
       loggedAt: time.instant,
       utcOffsetMinutes: time.utcOffsetMinutes,
     });
-    return saveRecords([write], { message: t('saved') });
-  }
-
-  function deleteWorkout(id: string): boolean {
-    return saveRecords([createDeletion('workout', id)], {
-      message: t('deleted'),
-      isUndoable: true,
-    });
   }
 
   return (
-    <FormScreen
-      title={t(workout ? 'edit' : 'add')}
-      form={form}
-      submitLabel={t('save')}
-      onSubmit={saveWorkout}
-      deletion={workout && { label: t('delete'), onDelete: () => deleteWorkout(workout.id) }}
-    >
+    <EntryFormScreen entity="workout" editedId={workout?.id} form={form} createWrite={createWrite}>
       <Card>
         <Controller
           control={form.control}
@@ -129,6 +114,6 @@ export function WorkoutFormScreen({ workout }: { workout?: Workout }): ReactNode
           )}
         />
       </Card>
-    </FormScreen>
+    </EntryFormScreen>
   );
 }
