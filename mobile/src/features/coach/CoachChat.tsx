@@ -57,13 +57,7 @@ export function CoachChat({ draft, onDraftChange }: CoachChatProps): ReactNode {
     >
       <ContextChip context={context} />
       <MessageList messages={messages} pendingQuestion={pendingQuestion}>
-        {isEmpty && (
-          <StatusCard
-            icon={MessageCircle}
-            title={t('empty.title')}
-            message={t(context.records.length > 0 ? 'empty.message' : 'empty.noRecords')}
-          />
-        )}
+        {isEmpty && <EmptyConversationCard hasRecords={context.records.length > 0} />}
         {draft === '' && (
           <SuggestedQuestions
             records={context.records}
@@ -73,6 +67,19 @@ export function CoachChat({ draft, onDraftChange }: CoachChatProps): ReactNode {
         )}
       </MessageList>
     </StackScreen>
+  );
+}
+
+function EmptyConversationCard({ hasRecords }: { hasRecords: boolean }): ReactNode {
+  const { t } = useTranslation(['coach', 'doseLog']);
+  const logAction = { label: t('doseLog:title'), onPress: (): void => router.push('/log-dose') };
+  return (
+    <StatusCard
+      icon={MessageCircle}
+      title={t('empty.title')}
+      message={t(hasRecords ? 'empty.message' : 'empty.noRecords')}
+      secondaryAction={hasRecords ? undefined : logAction}
+    />
   );
 }
 

@@ -1,23 +1,19 @@
 import type { CoachRecord } from '@halflight/core/api';
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Scale from 'lucide-react-native/icons/scale';
-import Smile from 'lucide-react-native/icons/smile';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../design';
+import { ListRow, type ColorPair } from '../../design';
 import { useFormatters } from '../../runtime';
+import { MOOD_ICONS } from '../checkIn/moodIcons';
+import { useCompounds } from '../compounds/useCompounds';
 import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useWorkoutColor } from '../workouts/useWorkoutColor';
 import { getWorkoutIcon } from '../workouts/workoutIcons';
 import { useRecordLabels } from './useRecordLabels';
-
-const KIND_ICONS = {
-  dose: Syringe,
-  untakenDose: CalendarX,
-  weight: Scale,
-  checkIn: Smile,
-};
 
 interface CoachRecordRowProps {
   record: CoachRecord;
@@ -28,14 +24,39 @@ export function CoachRecordRow({ record, onPress }: CoachRecordRowProps): ReactN
   const { t } = useTranslation('coach');
   const { formatDate } = useFormatters();
   const { name, lines } = useRecordLabels(record);
-  const workoutColor = useWorkoutColor();
+  const { icon, tone } = useRecordIcon(record);
   return (
     <ListRow
-      icon={record.kind === 'workout' ? getWorkoutIcon(record.type) : KIND_ICONS[record.kind]}
-      tone={record.kind === 'workout' ? workoutColor : 'accent'}
+      icon={icon}
+      tone={tone}
       title={t('records.title', { name, date: formatDate(record.date) })}
       description={lines.map(joinLabels).filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );
+}
+
+/** Returns the icon and color that `record` has in its own list. */
+function useRecordIcon(record: CoachRecord): { icon?: LucideIcon; tone?: ColorPair } {
+  const { usedCompoundIds, getCompound, getCompoundColor } = useCompounds();
+  const workoutColor = useWorkoutColor();
+
+  /** A CoachRecord has the name of its compound, but not the id. */
+  function findCompoundColor(name: string): ColorPair | undefined {
+    const compoundId = usedCompoundIds.find((id) => getCompound(id).name === name);
+    return compoundId === undefined ? undefined : getCompoundColor(compoundId);
+  }
+
+  switch (record.kind) {
+    case 'dose':
+      return { icon: Syringe, tone: findCompoundColor(record.compound) };
+    case 'untakenDose':
+      return { icon: CalendarX, tone: findCompoundColor(record.compound) };
+    case 'weight':
+      return { icon: Scale };
+    case 'checkIn':
+      return { icon: record.mood === null ? NotebookText : MOOD_ICONS[record.mood] };
+    case 'workout':
+      return { icon: getWorkoutIcon(record.type), tone: workoutColor };
+  }
 }

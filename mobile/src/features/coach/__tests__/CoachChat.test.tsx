@@ -42,6 +42,16 @@ function buildAnswerMessage(citedIds: string[]): CoachMessage {
   return buildCoachMessage({ ...ANSWER, role: 'assistant', citedIds, createdAt });
 }
 
+describe('an empty conversation', () => {
+  it('opens the dose form when the period has no records', async () => {
+    await renderCoach({ diary: {} });
+
+    await pressButton('Log dose');
+
+    expect(screen.getByRole('heading', { name: 'Log dose' })).toBeOnTheScreen();
+  });
+});
+
 describe('an answer', () => {
   it('shows its text, cited record, uncertainty and disclaimer', async () => {
     await renderCoach();

@@ -34,7 +34,9 @@ const CONSENT: DiaryRecords = { setting: [{ id: 'coachConsentedAt', value: 1 }] 
 interface CoachOptions {
   url?: string;
   hasConsent?: boolean;
-  /** Added to DIARY. */
+  /** Defaults to DIARY. */
+  diary?: DiaryRecords;
+  /** Added to `diary`. */
   records?: DiaryRecords;
 }
 
@@ -42,11 +44,12 @@ interface CoachOptions {
 export function renderCoach({
   url = '/coach',
   hasConsent = true,
+  diary = DIARY,
   records = {},
 }: CoachOptions = {}): Promise<RenderedApp> {
   return renderApp({
     url,
-    records: buildDiary(DIARY, hasConsent ? CONSENT : {}, records),
+    records: buildDiary(diary, hasConsent ? CONSENT : {}, records),
     prepare({ services }) {
       setServerEntitlement(services, PRO_ENTITLEMENT);
       services.httpTransport.intercept(COACH_ROUTE, () => ({ status: 200, data: ANSWER }));

@@ -56,7 +56,7 @@ export const coach = {
   },
   contextSummary_one: 'Last {{windowDays}} days · {{count}} record',
   contextSummary_other: 'Last {{windowDays}} days · {{count}} records',
-  truncatedSummary: 'Last {{windowDays}} days · newest {{sentCount}} records',
+  truncatedSummary: '{{windowDays}} days · newest {{sentCount}} records',
   questionLabel: 'Ask about your records',
   questionTooLong: 'Shorten your question to {{maxLength}} characters or fewer.',
   send: 'Send',

@@ -59,7 +59,7 @@ export const coach: Catalog['coach'] = {
   },
   contextSummary_one: 'Últimos {{windowDays}} días · {{count}} registro',
   contextSummary_other: 'Últimos {{windowDays}} días · {{count}} registros',
-  truncatedSummary: 'Últimos {{windowDays}} días · últimos {{sentCount}} registros',
+  truncatedSummary: '{{windowDays}} días · últimos {{sentCount}} registros',
   questionLabel: 'Pregunta sobre tu diario',
   questionTooLong: 'Acorta tu pregunta a {{maxLength}} caracteres o menos.',
   send: 'Enviar',

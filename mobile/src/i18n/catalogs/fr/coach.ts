@@ -62,7 +62,7 @@ export const coach: Catalog['coach'] = {
   },
   contextSummary_one: '{{windowDays}} derniers jours · {{count}} entrée',
   contextSummary_other: '{{windowDays}} derniers jours · {{count}} entrées',
-  truncatedSummary: '{{windowDays}} derniers jours · {{sentCount}} dernières entrées',
+  truncatedSummary: '{{windowDays}} jours · {{sentCount}} dernières entrées',
   questionLabel: 'Question sur vos données',
   questionTooLong: 'Limitez votre question à {{maxLength}} caractères.',
   send: 'Envoyer',

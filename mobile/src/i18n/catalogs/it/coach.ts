@@ -59,7 +59,7 @@ export const coach: Catalog['coach'] = {
   },
   contextSummary_one: 'Ultimi {{windowDays}} giorni · {{count}} voce',
   contextSummary_other: 'Ultimi {{windowDays}} giorni · {{count}} voci',
-  truncatedSummary: 'Ultimi {{windowDays}} giorni · ultime {{sentCount}} voci',
+  truncatedSummary: '{{windowDays}} giorni · ultime {{sentCount}} voci',
   questionLabel: 'Domanda sui tuoi dati',
   questionTooLong: 'Accorcia la domanda a un massimo di {{maxLength}} caratteri.',
   send: 'Invia',

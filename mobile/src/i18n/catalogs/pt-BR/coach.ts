@@ -59,7 +59,7 @@ export const coach: Catalog['coach'] = {
   },
   contextSummary_one: 'Últimos {{windowDays}} dias · {{count}} registro',
   contextSummary_other: 'Últimos {{windowDays}} dias · {{count}} registros',
-  truncatedSummary: 'Últimos {{windowDays}} dias · últimos {{sentCount}} registros',
+  truncatedSummary: '{{windowDays}} dias · últimos {{sentCount}} registros',
   questionLabel: 'Pergunte sobre seu diário',
   questionTooLong: 'Reduza sua pergunta para até {{maxLength}} caracteres.',
   send: 'Enviar',
