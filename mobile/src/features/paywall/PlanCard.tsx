@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
 } from '../../design';
 import { useFormatters } from '../../runtime';
 import type { BillingPlan } from '../../services/billing';
@@ -28,11 +29,13 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
   const { formatPercent } = useFormatters();
   const formatPrice = usePriceFormatter();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const name = t(`plans.${plan.id}.name`);
   const price = formatPrice(plan.price, plan.currencyCode);
   const description = t(`plans.${plan.id}.description`, {
     monthlyPrice: formatPrice(getMonthlyPrice(plan), plan.currencyCode),
   });
+  const priceText = <Text variant="cardTitle">{price}</Text>;
 
   return (
     <Touchable
@@ -44,22 +47,21 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
     >
       <RadioIndicator isSelected={isSelected} />
       <Column fill>
-        <Row wrap gap="sm" justify="space-between">
-          <Row wrap gap="sm" style={styles.name}>
-            <Text variant="bodyStrong">{name}</Text>
-            {savingRatio > 0 && (
-              <Badge
-                tone="success"
-                label={t('plans.saving', { percent: formatPercent(savingRatio) })}
-              />
-            )}
-          </Row>
-          <Text variant="cardTitle">{price}</Text>
+        <Row wrap style={styles.name}>
+          <Text variant="bodyStrong">{name}</Text>
+          {savingRatio > 0 && (
+            <Badge
+              tone="success"
+              label={t('plans.saving', { percent: formatPercent(savingRatio) })}
+            />
+          )}
         </Row>
+        {hasLargeText && priceText}
         <Text variant="caption" color="secondary">
           {description}
         </Text>
       </Column>
+      {!hasLargeText && priceText}
     </Touchable>
   );
 }
@@ -78,5 +80,5 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     ...elevation,
   },
   selectedCard: { borderColor: colors.accent },
-  name: { flexShrink: 1 },
+  name: { columnGap: spacing.sm },
 }));

@@ -16,6 +16,8 @@ export function PlansStatus({ plansQuery }: { plansQuery: UseQueryResult }): Rea
   if (plansQuery.isError) {
     return (
       <StatusCard
+        icon={Store}
+        tone="notice"
         title={t('plansFailed.title')}
         message={t('plansFailed.message')}
         action={{ label: t('common:retry'), onPress: () => void plansQuery.refetch() }}

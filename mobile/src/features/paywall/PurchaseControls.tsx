@@ -41,18 +41,24 @@ export function PurchaseControls({ plan }: { plan: BillingPlan | null }): ReactN
           isBusy={isRestoring}
           onPress={restorePurchases}
         />
-        {LINKED_DOCUMENTS.map((document) => (
-          <Button
-            key={document}
-            label={t(document)}
-            variant="text"
-            size="small"
-            onPress={() => router.push(`/legal/${document}`)}
-          />
-        ))}
+        {/* Nested, so that the two links wrap together. */}
+        <Row wrap justify="center" style={styles.documentLinks}>
+          {LINKED_DOCUMENTS.map((document) => (
+            <Button
+              key={document}
+              label={t(document)}
+              variant="text"
+              size="small"
+              onPress={() => router.push(`/legal/${document}`)}
+            />
+          ))}
+        </Row>
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ links: { columnGap: spacing.xl, marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  links: { columnGap: spacing.xl, marginVertical: -spacing.sm },
+  documentLinks: { flexShrink: 1, columnGap: spacing.xl },
+});

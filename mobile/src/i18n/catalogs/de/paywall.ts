@@ -10,7 +10,7 @@ export const paywall: Catalog['paywall'] = {
   },
   plans: {
     label: 'Abo',
-    saving: 'Spare {{percent}}',
+    saving: '−{{percent}}',
     annual: {
       name: 'Jährlich',
       description: '{{monthlyPrice}} pro Monat, jährlich abgerechnet',
@@ -69,7 +69,7 @@ export const paywall: Catalog['paywall'] = {
     activeUntil: 'Am {{date}} endet der aktuelle Abozeitraum.',
     included: 'In Pro enthalten',
     seePlans: 'Pro-Abos ansehen',
-    openStore: 'Im Store ändern oder kündigen',
+    openStore: 'Ändern oder kündigen',
     storeFailed:
       'Der Store konnte nicht geöffnet werden. Suche in der Store-App den Bereich für Abos.',
     storeNote: 'Wenn du die App oder dein Konto löschst, wird ein Abo nicht gekündigt.',
