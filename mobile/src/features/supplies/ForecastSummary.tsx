@@ -14,13 +14,14 @@ export function ForecastSummary({ inventory }: { inventory: Inventory }): ReactN
   const { forecast } = inventory;
 
   switch (forecast.kind) {
-    case 'runsOut':
+    case 'runsOut': {
+      const lowKey = forecast.doseCount === 0 ? 'forecast.insufficient' : 'forecast.low';
       return (
         <EqualColumns>
           <ForecastTile
             label={t('forecast.dosesLeft')}
             value={formatCount(forecast.doseCount)}
-            caption={t(isLow ? 'forecast.low' : 'forecast.asScheduled')}
+            caption={t(isLow ? lowKey : 'forecast.asScheduled')}
             isLow={isLow}
           />
           <ForecastTile
@@ -31,6 +32,7 @@ export function ForecastSummary({ inventory }: { inventory: Inventory }): ReactN
           />
         </EqualColumns>
       );
+    }
     case 'covered': {
       const message = t('forecast.covered', { count: forecast.doseCount, months: FORECAST_MONTHS });
       return <Banner tone="success" message={message} />;

@@ -31,6 +31,13 @@ describe('Supplies', () => {
     expect(screen.getByLabelText('Runs out, Feb 11, In 21 days')).toBeOnTheScreen();
   });
 
+  it('says when what is left does not cover the next dose', async () => {
+    const largeDosePlan = buildDuePlan({ amount: 2 });
+    await renderApp({ url: '/supplies', records: buildDiary(largeDosePlan, openPenRecords) });
+
+    expect(screen.getByLabelText('Doses left, 0, Not enough')).toBeOnTheScreen();
+  });
+
   it('includes a future stage change in the run-out date', async () => {
     const stages = [buildStage({ durationWeeks: 1 }), buildStage({ amount: 1 })];
     const titration = buildPlan({ startDate: '2027-01-21', stages });

@@ -47,6 +47,7 @@ export const supplies: Catalog['supplies'] = {
     dosesLeft: 'Dosen übrig',
     runsOut: 'Fehlt ab',
     low: 'Wird knapp',
+    insufficient: 'Reicht nicht',
     asScheduled: 'Laut Zeitplan',
     doseCount_one: '{{count}} Dosis übrig',
     doseCount_other: '{{count}} Dosen übrig',

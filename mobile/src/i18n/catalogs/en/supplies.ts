@@ -45,6 +45,7 @@ export const supplies = {
     dosesLeft: 'Doses left',
     runsOut: 'Runs out',
     low: 'Running low',
+    insufficient: 'Not enough',
     asScheduled: 'As scheduled',
     doseCount_one: '{{count}} dose left',
     doseCount_other: '{{count}} doses left',

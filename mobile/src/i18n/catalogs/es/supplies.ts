@@ -47,6 +47,7 @@ export const supplies: Catalog['supplies'] = {
     dosesLeft: 'Dosis restantes',
     runsOut: 'Se acaba el',
     low: 'Queda poco',
+    insufficient: 'No alcanza',
     asScheduled: 'Según el plan',
     doseCount_one: 'Queda {{count}} dosis',
     doseCount_other: 'Quedan {{count}} dosis',

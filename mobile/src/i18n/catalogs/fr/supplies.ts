@@ -48,6 +48,7 @@ export const supplies: Catalog['supplies'] = {
     dosesLeft: 'Doses restantes',
     runsOut: 'Fin du stock',
     low: 'Stock faible',
+    insufficient: 'Insuffisant',
     asScheduled: 'Selon le planning',
     doseCount_one: '{{count}} dose restante',
     doseCount_other: '{{count}} doses restantes',

@@ -47,6 +47,7 @@ export const supplies: Catalog['supplies'] = {
     dosesLeft: 'Dosi rimaste',
     runsOut: 'Fine scorte',
     low: 'In esaurimento',
+    insufficient: 'Non basta',
     asScheduled: 'Da programma',
     doseCount_one: '{{count}} dose rimasta',
     doseCount_other: '{{count}} dosi rimaste',

@@ -47,6 +47,7 @@ export const supplies: Catalog['supplies'] = {
     dosesLeft: 'Doses restantes',
     runsOut: 'Acaba em',
     low: 'Acabando',
+    insufficient: 'Insuficiente',
     asScheduled: 'Pelo plano',
     doseCount_one: '{{count}} dose restante',
     doseCount_other: '{{count}} doses restantes',
