@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS, type DiarySnapshot } from '@halflight/core/records';
 import { addMonths, getToday } from '@halflight/core/time';
+import { createI18n } from '@halflight/mobile/src/i18n/createI18n';
+import type { Page } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from '../directories';
 import { generateDiary } from '../sampleData/generateDiary';
 import { createSampleDiary } from '../sampleData/sampleDiary';
@@ -14,6 +16,14 @@ import { TEST_CLOCK } from '../testing/testClock';
 const TODAY = getToday(TEST_CLOCK);
 const COMPOUND_IDS = ['semaglutide', 'tirzepatide', 'dulaglutide', 'ipamorelin', 'somatropin'];
 const PAPER_LABELS = { a4: 'A4', letter: 'US Letter' };
+const LOCALES = [
+  { language: 'en', locale: 'en-US' },
+  { language: 'de', locale: 'de-DE' },
+  { language: 'es', locale: 'es-ES' },
+  { language: 'fr', locale: 'fr-FR' },
+  { language: 'it', locale: 'it-IT' },
+  { language: 'pt-BR', locale: 'pt-BR' },
+] as const;
 
 const CASES = [
   { name: '1-month', monthCount: 1, createDiary: () => createSampleDiary(TEST_CLOCK) },
@@ -23,7 +33,7 @@ const CASES = [
 ];
 
 for (const { name, monthCount, createDiary } of CASES) {
-  test(`report document, ${name}`, async ({ app, page, context }) => {
+  test(`report document, ${name}`, async ({ app, page }) => {
     await app.open({ records: createDiary(), path: '/report' });
     await app.pressButton(/^From,/);
     await app.pickDateTime(addMonths(TODAY, -monthCount));
@@ -33,26 +43,44 @@ for (const { name, monthCount, createDiary } of CASES) {
     for (const [paperSize, label] of Object.entries(PAPER_LABELS)) {
       await app.pressButton(/^Paper size/);
       await page.getByRole('radio', { name: label }).click();
-      const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        app.pressButton('Share PDF'),
-      ]);
 
-      const outputPath = path.join(OUTPUT_DIRECTORY, 'screenshots/report', `${name}.${paperSize}`);
-      const printPage = await context.newPage();
-      await printPage.setContent(await readFile(await download.path(), 'utf8'));
-      const pageElements = printPage.locator('.page');
-      await pageElements.first().screenshot({ path: `${outputPath}.png` });
-      const pdf = await printPage.pdf({ path: `${outputPath}.pdf`, preferCSSPageSize: true });
-
-      const heights = await pageElements.evaluateAll((elements) =>
-        elements.map(({ clientHeight }) => clientHeight),
-      );
-      expect.soft(new Set(heights).size, 'no page grows beyond its height').toBe(1);
-      expect.soft(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(heights.length);
-      await printPage.close();
+      for (const { language, locale } of LOCALES) {
+        await setDeviceLocale(page, locale);
+        const [download] = await Promise.all([
+          page.waitForEvent('download'),
+          app.pressButton(createI18n(language).t('share', { ns: 'report' })),
+        ]);
+        const html = await readFile(await download.path(), 'utf8');
+        const printPage = await page.context().newPage();
+        await printDocument(printPage, html, `${name}.${language}.${paperSize}`);
+        await printPage.close();
+      }
+      await setDeviceLocale(page, 'en-US');
     }
   });
+}
+
+async function setDeviceLocale(page: Page, locale: string): Promise<void> {
+  await page.evaluate((settings) => window.halflight.deviceSettings.setRegionalSettings(settings), {
+    locale,
+    languageCodes: [locale.slice(0, 2)],
+  });
+}
+
+/** Writes the PDF and an image of its first page, and fails the test when a page overflows. */
+async function printDocument(page: Page, html: string, fileName: string): Promise<void> {
+  const outputPath = path.join(OUTPUT_DIRECTORY, 'screenshots/report', fileName);
+  await page.setContent(html);
+  const pageElements = page.locator('.page');
+  await pageElements.first().screenshot({ path: `${outputPath}.png` });
+  const pdf = await page.pdf({ path: `${outputPath}.pdf`, preferCSSPageSize: true });
+
+  const heights = await pageElements.evaluateAll((elements) =>
+    elements.map(({ clientHeight }) => clientHeight),
+  );
+  const printedPageCount = pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
+  expect.soft([...new Set(heights)], `page heights of ${fileName}`).toHaveLength(1);
+  expect.soft(printedPageCount, `page count of ${fileName}`).toBe(heights.length);
 }
 
 /** Each compound starts four months after the previous one. The fourth and fifth are daily. */

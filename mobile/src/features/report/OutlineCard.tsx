@@ -3,7 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportOutline } from '../../db/reportRepository';
-import { Banner, Card, Column, Row, Text, useHasLargeText, useTheme } from '../../design';
+import { Banner, Card, Column, Row, Text, useTheme } from '../../design';
+import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { PageIllustration } from './PageIllustration';
@@ -16,7 +17,7 @@ export function OutlineCard({ compounds, weightCount, checkInCount }: ReportOutl
   const { colors } = useTheme();
   const { formatCount } = useFormatters();
   const { getCompound } = useCompounds();
-  const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const logCount = sumBy(compounds, (compound) => compound.logCount);
   const hasLevels = compounds.some(
@@ -51,7 +52,7 @@ export function OutlineCard({ compounds, weightCount, checkInCount }: ReportOutl
             </Row>
           ))}
         </Column>
-        {!hasLargeText && <PageIllustration />}
+        {!isNarrowScreen && <PageIllustration />}
       </Row>
       {logCount > LONG_REPORT_LOG_COUNT && <Banner message={t('longReport')} />}
     </Card>

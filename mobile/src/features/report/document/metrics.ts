@@ -9,7 +9,7 @@ export const SECTION_GAP = 15;
 export const HEADING_HEIGHT = 19.5;
 export const CELL_PADDING = { horizontal: 4.5, vertical: 2.25 };
 export const RULE_WIDTH = 0.75;
-export const MASTHEAD_HEIGHT = 51;
+export const REPORT_HEADER_HEIGHT = 51;
 export const FIGURE = { gap: 6, padding: 7.5, valueHeight: 22.5 };
 /** The column to the left of every chart, which holds its name and its value axis. */
 export const CHART_LABEL_WIDTH = 120;

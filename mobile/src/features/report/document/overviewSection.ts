@@ -11,7 +11,7 @@ import type { Report } from '../readReport';
 import { createRatioCell, formatOmissions, formatTakenFraction } from './cells';
 import type { DocumentContext } from './context';
 import { html } from './html';
-import { estimateTextHeight, FIGURE, MASTHEAD_HEIGHT } from './metrics';
+import { estimateTextHeight, FIGURE, REPORT_HEADER_HEIGHT } from './metrics';
 import type { Block, Section } from './pagination';
 import { createCaption } from './section';
 import { NO_VALUE } from './table';
@@ -35,7 +35,7 @@ export function createOverviewSection(report: Report, context: DocumentContext):
   return {
     headerHeight: 0,
     blocks: [
-      createMasthead(report, context),
+      createReportHeader(report, context),
       createCaption(context.t('document.notice'), context),
       createFigureRow(figures, context),
     ],
@@ -43,10 +43,10 @@ export function createOverviewSection(report: Report, context: DocumentContext):
   };
 }
 
-function createMasthead({ range }: Report, context: DocumentContext): Block {
+function createReportHeader({ range }: Report, context: DocumentContext): Block {
   const { t, appName, personName, clock, formatFullDate, formatFullRange } = context;
   return {
-    height: MASTHEAD_HEIGHT,
+    height: REPORT_HEADER_HEIGHT,
     content: html`<header>
       <div>
         <h1>${t('document.title')}</h1>

@@ -10,7 +10,7 @@ import {
   FOOTER_HEIGHT,
   HEADING_HEIGHT,
   LINE_HEIGHT,
-  MASTHEAD_HEIGHT,
+  REPORT_HEADER_HEIGHT,
   PAGE_MARGIN,
   RULE_WIDTH,
   SECTION_GAP,
@@ -107,7 +107,7 @@ const OVERVIEW_STYLES = html`<style>
   header {
     display: flex;
     justify-content: space-between;
-    min-height: ${MASTHEAD_HEIGHT - 3}pt;
+    min-height: ${REPORT_HEADER_HEIGHT - 3}pt;
     margin-bottom: 3pt;
     border-bottom: 1.5pt solid ${colors.accent};
   }
