@@ -1,17 +1,19 @@
+import { RECORD_LIMIT_MESSAGE } from '@halflight/core/api';
 import type { Page, Route } from '@playwright/test';
 import { createSampleDiary } from '../sampleData/sampleDiary';
 import { expect, test } from '../testing/browser/fixtures';
 import { logUnscheduledDose } from '../testing/browser/logUnscheduledDose';
 import { convertToWrites } from '../testing/diaryBuilders';
 import { buildPushRefusal } from '../testing/pushRefusal';
+import { buildCheckIn } from '../testing/recordBuilders';
 import { TEST_CLOCK } from '../testing/testClock';
 
 async function setOnline(page: Page, isOnline: boolean): Promise<void> {
   await page.evaluate((value) => window.halflight.connectivity.setOnline(value), isOnline);
 }
 
-async function refusePush(route: Route): Promise<void> {
-  const { status, data } = buildPushRefusal(route.request().postData() ?? '');
+async function refusePush(route: Route, message?: string): Promise<void> {
+  const { status, data } = buildPushRefusal(route.request().postData() ?? '', message);
   await route.fulfill({ status, json: data });
 }
 
@@ -23,6 +25,18 @@ async function sendUnknownEntity(route: Route): Promise<void> {
 test('sync status', async ({ app, page, captureScreen }) => {
   await app.open({ records: createSampleDiary(TEST_CLOCK), path: '/sync' });
   await captureScreen('sync-up-to-date');
+
+  const pendingPull = new Promise<Route>((resolve) => {
+    void page.route('**/sync/pull*', resolve, { times: 1 });
+  });
+  await app.pressButton('Sync now');
+  await captureScreen('sync-syncing');
+  await (await pendingPull).continue();
+  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+
+  await page.route('**/sync/pull*', (route) => route.fulfill({ json: {} }));
+  await app.pressButton('Sync now');
+  await captureScreen('sync-did-not-finish');
 
   await page.route('**/sync/pull*', (route) => route.abort());
   await app.pressButton('Sync now');
@@ -47,7 +61,7 @@ test('unsynced changes', async ({ app, page, captureScreen }) => {
   await app.pressButton(/^Sync/);
   await captureScreen('sync-offline');
 
-  await page.route('**/sync/push', refusePush);
+  await page.route('**/sync/push', (route) => refusePush(route));
   await setOnline(page, true);
   await captureScreen('sync-failed-changes');
   await page
@@ -59,6 +73,25 @@ test('unsynced changes', async ({ app, page, captureScreen }) => {
   await app.pressButton('Back');
   await app.pressButton('Back');
   await captureScreen('sync-failed-changes-home');
+});
+
+test('full storage', async ({ app, page, server, captureScreen }) => {
+  await app.open({ path: '/sync' });
+  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+  await page.evaluate(() => window.halflight.setStorageFull(true));
+  const { sessionToken } = await server.signIn('empty');
+  await server.pushWrites(sessionToken, convertToWrites({ checkIn: [buildCheckIn()] }));
+  await app.pressButton('Sync now');
+  await captureScreen('sync-storage-full');
+});
+
+test('full account', async ({ app, page, captureScreen }) => {
+  await app.open({ records: createSampleDiary(TEST_CLOCK) });
+  await page.route('**/sync/push', (route) => refusePush(route, RECORD_LIMIT_MESSAGE));
+  await logUnscheduledDose(app, '0.25');
+  await app.navigateTo('/sync');
+  await expect(page.getByText(/reached its limit/)).toBeVisible();
+  await captureScreen('sync-account-full');
 });
 
 test('first pull', async ({ app, page, server, captureScreen }) => {

@@ -2,16 +2,7 @@ import type { Change } from '@halflight/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-  useConfirmation,
-  type Action,
-} from '../../design';
+import { Button, Card, Column, Row, RowContent, useConfirmation, type Action } from '../../design';
 import { useAttemptWrite, useRuntime } from '../../runtime';
 import { discardFailedChange, retryFailedChange } from '../../sync/failedChanges';
 import { ENTITY_ICONS } from './entityIcons';
@@ -37,13 +28,12 @@ export function FailedChangeCard({ change }: { change: Change }): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={ENTITY_ICONS[change.entity]} tone="notice" />
-        <Column fill>
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="caption" color="secondary">
-            {details}
-          </Text>
-        </Column>
+        <RowContent
+          icon={ENTITY_ICONS[change.entity]}
+          tone="notice"
+          title={name}
+          description={details}
+        />
       </Row>
       <Row wrap gap="sm">
         {openEditor && (
