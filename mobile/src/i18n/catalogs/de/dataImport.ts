@@ -160,7 +160,7 @@ export const dataImport: Catalog['dataImport'] = {
     title: 'Vorschau',
     confirm: 'Ins Tagebuch übernehmen',
     nothingNew: 'Keine neuen Einträge',
-    changeMapping: 'Ändern, wie die Datei gelesen wird',
+    changeMapping: 'Zuordnung ändern',
     diaryChanged: 'Dein Tagebuch hat sich geändert. Prüfe die Vorschau noch einmal.',
     firstPullPending:
       'Dein Tagebuch ist noch nicht ganz auf dieses Gerät geladen. Manche Duplikate werden daher eventuell nicht erkannt.',
