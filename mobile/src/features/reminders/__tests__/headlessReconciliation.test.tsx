@@ -8,7 +8,7 @@ import { createRuntimeLoader } from '../../../runtime';
 import { registerReminderController } from '../reminderController';
 import {
   buildThursdayPlan,
-  deliverNext,
+  deliverNextNotification,
   listAlarmTimes,
   queuePulledWrites,
   sendResponse,
@@ -30,7 +30,7 @@ describe('without a React tree', () => {
   it('schedules one more notification after a delivery', async () => {
     const services = await startHeadlessProcess(plan);
 
-    await deliverNext(services);
+    await deliverNextNotification(services);
 
     expect(listAlarmTimes(services)).toHaveLength(50);
   });
@@ -48,7 +48,7 @@ describe('without a React tree', () => {
     const services = await startHeadlessProcess(buildDiary(plan, secondPlan));
     queuePulledWrites(services, [logWrite]);
 
-    await deliverNext(services);
+    await deliverNextNotification(services);
 
     expect(await services.notifications.listDisplayed()).toMatchObject([
       { doseIds: [getDoseId(secondPlan, '2027-01-21')] },
@@ -58,7 +58,7 @@ describe('without a React tree', () => {
   it('hides the details of a displayed reminder when another device turns them off', async () => {
     const setting = [{ id: 'reminderDetailsOn', value: true }];
     const services = await startHeadlessProcess({ ...plan, setting });
-    await deliverNext(services);
+    await deliverNextNotification(services);
     queuePulledWrites(services, [createSettingWrite('reminderDetailsOn', false)]);
 
     await runAction(services.backgroundTask.runTask);
@@ -71,7 +71,7 @@ describe('without a React tree', () => {
   async function deliverAfterWestwardTravel() {
     const services = await startHeadlessProcess(plan);
     services.deviceSettings.setRegionalSettings({ timeZone: 'America/New_York' });
-    await deliverNext(services);
+    await deliverNextNotification(services);
     return services;
   }
 
@@ -100,7 +100,7 @@ describe('without a React tree', () => {
 
   it('stores a snooze that survives the next launch', async () => {
     const services = await startHeadlessProcess(plan);
-    await sendResponse(services, 'snooze', await deliverNext(services));
+    await sendResponse(services, 'snooze', await deliverNextNotification(services));
     expect(listAlarmTimes(services)[0]).toBe('2027-01-21T10:30');
 
     await launchApp(services);

@@ -10,7 +10,7 @@ import { updateSyncCheckpoint } from '../../../sync/syncCheckpoint';
 import {
   buildThursdayPlan,
   changeSystemSettings,
-  deliverNext,
+  deliverNextNotification,
   listAlarmTimes,
   queuePulledWrites,
   resumeApp,
@@ -104,7 +104,7 @@ describe('reconciliation', () => {
 
   it('removes the displayed reminder of a dose that the user skips', async () => {
     const { services } = await renderApp({ records: plan });
-    await deliverNext(services);
+    await deliverNextNotification(services);
     expect(await services.notifications.listDisplayed()).toHaveLength(1);
 
     await pressButton(/^Skip/);
@@ -139,7 +139,7 @@ describe('reconciliation', () => {
   it.each(['signOut', 'deleteAccount'])('cancels every notification after %s', async (method) => {
     const { services, runtime } = await renderApp({ records: plan });
     services.httpTransport.intercept('DELETE /account', () => ({ status: 204 }));
-    await deliverNext(services);
+    await deliverNextNotification(services);
 
     await runAction(runtime.session[method]);
 

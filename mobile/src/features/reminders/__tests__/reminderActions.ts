@@ -22,7 +22,9 @@ export function listAlarmTimes({ notifications }: TestServices): LocalDateTime[]
 }
 
 /** Moves the clock to the next pending notification and delivers it. */
-export async function deliverNext({ notifications }: TestServices): Promise<LocalNotification> {
+export async function deliverNextNotification({
+  notifications,
+}: TestServices): Promise<LocalNotification> {
   const [notification] = notifications.state.getState().pending;
   jest.setSystemTime(notification.triggerAt);
   await runAction(notifications.deliverDueNotifications);

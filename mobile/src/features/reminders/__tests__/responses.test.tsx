@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { writeDeviceValue } from '../../../db/deviceValueRepository';
 import { LOCK_ON } from '../../lock/lockController';
-import { buildThursdayPlan, deliverNext, sendResponse } from './reminderActions';
+import { buildThursdayPlan, deliverNextNotification, sendResponse } from './reminderActions';
 
 const plan = buildThursdayPlan();
 const planWithFollowUp = { ...plan, setting: [{ id: 'reminderFollowUpOn', value: true }] };
@@ -20,7 +20,7 @@ describe('a tap on a reminder', () => {
   it('acceptance check 3: logs the dose, which Calendar shows as taken and History lists', async () => {
     const { services } = await renderApp({ url: '/calendar', records: plan });
 
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
     await saveDose();
 
     expect(screen.getByRole('button', { name: /January 21, 1 dose taken$/ })).toBeOnTheScreen();
@@ -32,14 +32,14 @@ describe('a tap on a reminder', () => {
     const records = buildDiary(plan, buildThursdayPlan('tirzepatide'));
     const { services } = await renderApp({ records });
 
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
 
     expect(screen.getByRole('button', { name: 'Save 2 doses' })).toBeOnTheScreen();
   });
 
   it('opens the pre-filled form from a cold start', async () => {
     const { services } = await renderApp({ records: plan });
-    const notification = await deliverNext(services);
+    const notification = await deliverNextNotification(services);
     screen.unmount();
     services.notifications.forceStop();
 
@@ -56,7 +56,7 @@ describe('a tap on a reminder', () => {
     });
     services.localAuthentication.setResult('cancelled');
     await runAction(() => services.appLifecycle.setState('background'));
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
     await runAction(() => services.appLifecycle.setState('active'));
     expect(screen).toHavePathname('/');
 
@@ -68,7 +68,7 @@ describe('a tap on a reminder', () => {
 
   it('is ignored when the system reports it again at a later launch', async () => {
     const { services } = await renderApp({ records: plan });
-    const notification = await deliverNext(services);
+    const notification = await deliverNextNotification(services);
     await sendResponse(services, 'open', notification);
     screen.unmount();
     await launchApp(services);
@@ -80,9 +80,9 @@ describe('a tap on a reminder', () => {
 
   it('opens no second form for the same dose', async () => {
     const { services } = await renderApp({ records: planWithFollowUp });
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
 
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
     await saveDose();
 
     expect(screen).toHavePathname('/');
@@ -90,7 +90,7 @@ describe('a tap on a reminder', () => {
 
   it('opens the log of a dose that is already logged, and adds no second one', async () => {
     const { services, listRecords } = await renderApp({ records: plan });
-    const notification = await deliverNext(services);
+    const notification = await deliverNextNotification(services);
     await pressButton('Log dose');
     await saveDose();
 
@@ -106,7 +106,7 @@ describe('a tap on a notice', () => {
     const records = buildPlan({ stages: [buildStage({ durationWeeks: 3 })] });
     const { services } = await renderApp({ records });
 
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
 
     expect(screen).toHavePathname(`/protocols/${records.protocol[0].id}`);
   });
