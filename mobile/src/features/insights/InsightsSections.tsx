@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InsightsReport } from '../../db/insightsRepository';
-import { Column, EqualColumns, Text } from '../../design';
-import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
+import { Column, EqualColumns, Text, useIsNarrowLayout } from '../../design';
 import { WeightChartCard } from '../weight/WeightChartCard';
 import { AdherenceCard } from './AdherenceCard';
 import { DaysSinceDoseSection } from './DaysSinceDoseSection';
@@ -12,10 +11,13 @@ import { StageSection } from './StageSection';
 import { WeekSection } from './WeekSection';
 import { WorkoutMinutesCard } from './WorkoutMinutesCard';
 
+/** The window width at which a half-width card holds "100%" beside its ring. */
+const MIN_TWO_COLUMN_WIDTH = 390;
+
 export function InsightsSections({ report }: { report: InsightsReport }): ReactNode {
   const { t } = useTranslation('insights');
   const { range, weightEntries, weightTrend, stages, adherence, weeks, daysSinceDose } = report;
-  const SummaryLayout = useIsNarrowScreen() ? Column : EqualColumns;
+  const SummaryLayout = useIsNarrowLayout(MIN_TWO_COLUMN_WIDTH) ? Column : EqualColumns;
   return (
     <>
       <WeightChartCard

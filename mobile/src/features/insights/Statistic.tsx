@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Text } from '../../design';
-import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
+import { createThemedStyles, radii, spacing, Text, useIsNarrowLayout } from '../../design';
 
 export interface StatisticProps {
   label: string;
@@ -13,13 +12,13 @@ export interface StatisticProps {
 
 export function Statistic({ label, value, isMissing = false, caption }: StatisticProps): ReactNode {
   const styles = useStyles();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <View
       accessible
       role="group"
       aria-label={[label, value, caption].filter(Boolean).join(', ')}
-      style={[styles.tile, isNarrowScreen && styles.narrowTile]}
+      style={[styles.tile, isNarrowLayout && styles.narrowTile]}
     >
       <Text variant="caption" color="secondary">
         {label}

@@ -3,8 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportOutline } from '../../db/reportRepository';
-import { Banner, Card, Column, Row, Text, useTheme } from '../../design';
-import { useIsNarrowScreen } from '../../design/useIsNarrowScreen';
+import { Banner, Card, Column, Row, Text, useTheme, useIsNarrowLayout } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { PageIllustration } from './PageIllustration';
@@ -17,7 +16,7 @@ export function OutlineCard({ compounds, weightCount, checkInCount }: ReportOutl
   const { colors } = useTheme();
   const { formatCount } = useFormatters();
   const { getCompound } = useCompounds();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrowLayout = useIsNarrowLayout();
 
   const logCount = sumBy(compounds, (compound) => compound.logCount);
   const hasLevels = compounds.some(
@@ -52,7 +51,7 @@ export function OutlineCard({ compounds, weightCount, checkInCount }: ReportOutl
             </Row>
           ))}
         </Column>
-        {!isNarrowScreen && <PageIllustration />}
+        {!isNarrowLayout && <PageIllustration />}
       </Row>
       {logCount > LONG_REPORT_LOG_COUNT && <Banner message={t('longReport')} />}
     </Card>

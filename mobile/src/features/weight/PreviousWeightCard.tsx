@@ -37,7 +37,7 @@ export function PreviousWeightCard({
         icon={Scale}
         title={t('previousEntry')}
         description={getEntryLabel(previousEntry)}
-        trailing={
+        badge={
           enteredKg !== null && (
             <Badge tone="accent" label={getChangeLabel(previousEntry.valueKg, enteredKg)} />
           )

@@ -5,9 +5,10 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listWorkouts } from '../../db/workoutRepository';
-import { ListRow, StatusCard } from '../../design';
+import { ListRow, StatusCard, useIsNarrowLayout } from '../../design';
 import { useDatabaseQuery, useFormatters } from '../../runtime';
 import { EntryListScreen } from '../entries/EntryListScreen';
+import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useWorkoutColor } from './useWorkoutColor';
 import { useWorkoutTypeLabel } from './useWorkoutTypeLabel';
 import { getWorkoutIcon } from './workoutIcons';
@@ -19,6 +20,7 @@ export function WorkoutListScreen(): ReactNode {
     tableNames: ['workout'],
     read: listWorkouts,
   });
+  const workoutColor = useWorkoutColor();
   const addAction = { label: t('add'), onPress: (): void => router.push('/workouts/new') };
 
   return (
@@ -30,6 +32,7 @@ export function WorkoutListScreen(): ReactNode {
       emptyState={
         <StatusCard
           icon={Dumbbell}
+          tone={workoutColor}
           title={t('emptyTitle')}
           message={t('emptyMessage')}
           action={addAction}
@@ -45,15 +48,18 @@ function WorkoutRow({ workout }: { workout: Workout }): ReactNode {
   const { formatDayAndTime } = useFormatters();
   const getWorkoutTypeLabel = useWorkoutTypeLabel();
   const workoutColor = useWorkoutColor();
+  const isNarrowLayout = useIsNarrowLayout();
+  const dayAndTime = formatDayAndTime(convertToLocalDateTimeAtOffset(loggedAt, utcOffsetMinutes));
   const duration = t('duration', { minutes });
+  const figures = sets === null ? [duration] : [duration, t('setCount', { count: sets })];
 
   return (
     <ListRow
       icon={getWorkoutIcon(type)}
       tone={workoutColor}
       title={getWorkoutTypeLabel(type)}
-      description={formatDayAndTime(convertToLocalDateTimeAtOffset(loggedAt, utcOffsetMinutes))}
-      value={sets === null ? duration : `${duration}\n${t('setCount', { count: sets })}`}
+      description={isNarrowLayout ? `${dayAndTime}\n${joinLabels(figures)}` : dayAndTime}
+      value={isNarrowLayout ? undefined : figures.join('\n')}
       onPress={() => router.push(`/workouts/${id}`)}
     />
   );
