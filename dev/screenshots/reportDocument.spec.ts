@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS, type DiarySnapshot } from '@halflight/core/records';
 import { addMonths, getToday } from '@halflight/core/time';
-import { createI18n } from '@halflight/mobile/src/i18n/createI18n';
 import type { Page } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from '../directories';
 import { generateDiary } from '../sampleData/generateDiary';
@@ -16,14 +15,14 @@ import { TEST_CLOCK } from '../testing/testClock';
 const TODAY = getToday(TEST_CLOCK);
 const COMPOUND_IDS = ['semaglutide', 'tirzepatide', 'dulaglutide', 'ipamorelin', 'somatropin'];
 const PAPER_LABELS = { a4: 'A4', letter: 'US Letter' };
-const LOCALES = [
-  { language: 'en', locale: 'en-US' },
-  { language: 'de', locale: 'de-DE' },
-  { language: 'es', locale: 'es-ES' },
-  { language: 'fr', locale: 'fr-FR' },
-  { language: 'it', locale: 'it-IT' },
-  { language: 'pt-BR', locale: 'pt-BR' },
-] as const;
+const SHARE_LABELS = {
+  'en-US': 'Share PDF',
+  'de-DE': 'PDF teilen',
+  'es-ES': 'Compartir PDF',
+  'fr-FR': 'Partager le PDF',
+  'it-IT': 'Condividi PDF',
+  'pt-BR': 'Compartilhar PDF',
+};
 
 const CASES = [
   { name: '1-month', monthCount: 1, createDiary: () => createSampleDiary(TEST_CLOCK) },
@@ -44,15 +43,15 @@ for (const { name, monthCount, createDiary } of CASES) {
       await app.pressButton(/^Paper size/);
       await page.getByRole('radio', { name: label }).click();
 
-      for (const { language, locale } of LOCALES) {
+      for (const [locale, shareLabel] of Object.entries(SHARE_LABELS)) {
         await setDeviceLocale(page, locale);
         const [download] = await Promise.all([
           page.waitForEvent('download'),
-          app.pressButton(createI18n(language).t('share', { ns: 'report' })),
+          app.pressButton(shareLabel),
         ]);
         const html = await readFile(await download.path(), 'utf8');
         const printPage = await page.context().newPage();
-        await printDocument(printPage, html, `${name}.${language}.${paperSize}`);
+        await printDocument(printPage, html, `${name}.${locale}.${paperSize}`);
         await printPage.close();
       }
       await setDeviceLocale(page, 'en-US');
