@@ -5,7 +5,7 @@ import { pressButton } from '@halflight/dev/testing/screenActions';
 import { buildDuePlan } from '@halflight/dev/testing/supplyBuilders';
 import { screen } from '@testing-library/react-native';
 import {
-  deliverNext,
+  deliverNextNotification,
   listAlarmTimes,
   resumeApp,
   sendResponse,
@@ -29,11 +29,11 @@ describe('supply notifications', () => {
 
   it('are each sent once', async () => {
     const { services } = await renderApp({ records });
-    await deliverNext(services);
+    await deliverNextNotification(services);
     await resumeApp(services);
     expect(listAlarmTimes(services)).toEqual(['2027-03-01T09:00']);
 
-    await deliverNext(services);
+    await deliverNextNotification(services);
     await resumeApp(services);
     expect(listAlarmTimes(services)).toEqual([]);
   });
@@ -56,7 +56,7 @@ describe('supply notifications', () => {
   it('open Supplies when tapped', async () => {
     const { services } = await renderApp({ records });
 
-    await sendResponse(services, 'open', await deliverNext(services));
+    await sendResponse(services, 'open', await deliverNextNotification(services));
 
     expect(screen).toHavePathname('/supplies');
   });
