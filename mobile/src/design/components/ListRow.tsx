@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useTheme } from '../themeContext';
 import type { ColorPair, Tone } from '../themes';
 import { spacing } from '../tokens';
@@ -76,9 +77,11 @@ export function ListRow({
   );
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;
 
-  const defaultLabel = [contentProps.title, contentProps.description, value]
-    .filter(Boolean)
-    .join(', ');
+  const defaultLabel = joinAccessibilityLabels([
+    contentProps.title,
+    contentProps.description,
+    value,
+  ]);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? defaultLabel}

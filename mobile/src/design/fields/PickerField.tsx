@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { Column } from '../components/Layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -34,7 +35,7 @@ export function PickerField({
   return (
     <FieldContainer error={error} hint={hint}>
       <Touchable
-        aria-label={[label, text].join(', ')}
+        aria-label={joinAccessibilityLabels([label, text])}
         accessibilityHint={error ?? hint}
         onPress={onPress}
         style={[

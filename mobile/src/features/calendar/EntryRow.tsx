@@ -24,12 +24,12 @@ import {
   useHasLargeText,
   useTheme,
 } from '../../design';
+import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters, useRecordQuery, useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
 import { openLogForm } from '../doseActions/doseNavigation';
 import { useDoseTitle } from '../doseActions/useDoseTitle';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import type { CalendarEntry } from './calendarDays';
 
@@ -160,7 +160,7 @@ function DoseRow({
   const rowProps = {
     title,
     onPress,
-    accessibilityLabel: [title, description, statusLabel].join(', '),
+    accessibilityLabel: joinAccessibilityLabels([title, description, statusLabel]),
   };
 
   return hasLargeText ? (

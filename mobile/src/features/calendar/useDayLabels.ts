@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 import { DOSE_STATUSES, type CalendarDay } from './calendarDays';
 
@@ -14,7 +15,7 @@ interface DayLabels {
 export function useDayLabels({ date, statuses }: CalendarDay): DayLabels {
   const { t } = useTranslation(['calendar', 'common']);
   const { formatCount, formatDate } = useFormatters();
-  const todayLabels = date === useToday() ? [t('common:today')] : [];
+  const todayLabel = date === useToday() && t('common:today');
   const statusLabels = DOSE_STATUSES.flatMap((status) => {
     const count = statuses.filter((entry) => entry === status).length;
     return count > 0 ? t(`statusCount.${status}`, { count }) : [];
@@ -22,6 +23,10 @@ export function useDayLabels({ date, statuses }: CalendarDay): DayLabels {
 
   return {
     dayOfMonth: formatCount(Number(date.slice(-2))),
-    accessibilityLabel: [...todayLabels, formatDate(date, 'long'), ...statusLabels].join(', '),
+    accessibilityLabel: joinAccessibilityLabels([
+      todayLabel,
+      formatDate(date, 'long'),
+      ...statusLabels,
+    ]),
   };
 }

@@ -1,8 +1,9 @@
 import type { DoseLog } from '@halflight/core/records';
 import type { ScheduledDose } from '@halflight/core/schedule';
 import { useTranslation } from 'react-i18next';
+import { joinLabels } from '../../i18n/labels';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
 
 /** Returns a function that formats "Semaglutide 0.5 mg". A conflicting amount is never stated. */
 export function useDoseTitle(): (dose: ScheduledDose | DoseLog) => string {

@@ -7,10 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, spacing, Text, Touchable, useTheme } from '../../design';
+import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 
 interface DoseLogRowProps {
@@ -40,9 +41,13 @@ export function DoseLogRow({ log, isPossibleDuplicate = false }: DoseLogRowProps
 
   return (
     <Touchable
-      aria-label={[title, description, extraLabel, duplicateLabel, log.note]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinAccessibilityLabels([
+        title,
+        description,
+        extraLabel,
+        duplicateLabel,
+        log.note,
+      ])}
       onPress={() => router.push(`/dose-logs/${log.id}`)}
     >
       <Row gap="md" style={styles.row}>

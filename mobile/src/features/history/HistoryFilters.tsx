@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listRecords } from '../../db/recordRepository';
 import { Chip, OptionSheet, Row } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useDatabaseQuery } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import type { HistoryFilter } from './historyPage';
@@ -71,7 +72,7 @@ function FilterChip({
       <Chip
         icon={ChevronDown}
         label={label}
-        accessibilityLabel={[title, label].join(', ')}
+        accessibilityLabel={joinAccessibilityLabels([title, label])}
         isSelected={selectedId !== null}
         onPress={() => setIsOpen(true)}
       />

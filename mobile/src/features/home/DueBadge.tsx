@@ -5,8 +5,8 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useClock, useFormatters } from '../../runtime';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 
 export function DueBadge({ dose }: { dose: ScheduledDose }): ReactNode {
   const { t } = useTranslation('home');

@@ -8,9 +8,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listLatestDoseLogs } from '../../db/doseLogRepository';
 import { Text } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useDatabaseQuery, useFormatters, useToday } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 
 interface LastTakenCaptionProps {

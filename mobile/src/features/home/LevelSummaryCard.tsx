@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, EqualColumns, Figure, Text, Touchable } from '../../design';
 import { Sparkline } from '../../design/charts';
+import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { EstimateBadge } from '../levels/EstimateBadge';
 import { listChartSeries } from '../levels/levelChartSeries';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import type { LevelSummary } from './homeData';
 
 export function LevelSummaryCard({ summaries }: { summaries: readonly LevelSummary[] }): ReactNode {
@@ -54,7 +54,11 @@ function LevelRow({ compoundId, title, estimate }: LevelRowProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={[title, t('estimatedAmount', { value, unit }), t('estimateLabel')].join(', ')}
+      aria-label={joinAccessibilityLabels([
+        title,
+        t('estimatedAmount', { value, unit }),
+        t('estimateLabel'),
+      ])}
       onPress={openLevels}
     >
       <EqualColumns>

@@ -6,11 +6,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import { formatCellText } from './formatCellText';
 

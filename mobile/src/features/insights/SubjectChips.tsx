@@ -1,8 +1,8 @@
 import type { SubjectOption } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
 import { ChipSelector } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 
 interface SubjectChipsProps {
   subjects: readonly SubjectOption[];

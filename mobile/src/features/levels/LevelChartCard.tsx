@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Figure, Row, spacing, Text, type ColorPair } from '../../design';
 import { LineSwatch, TimeChart } from '../../design/charts';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings } from '../../runtime';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { EstimateBadge } from './EstimateBadge';
 import { LINE_VARIANTS, listChartSeries, type LevelLine } from './levelChartSeries';
 

@@ -6,11 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCompoundLevels } from '../../db/levelRepository';
 import { Banner, SegmentedControl, StatusCard } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { openCompoundLogForm } from '../doseActions/doseNavigation';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { LevelChartCard } from './LevelChartCard';
 import { openHalfLifeForm } from './openHalfLifeForm';
 

@@ -20,10 +20,11 @@ import {
   StatusCard,
   Text,
 } from '../../design';
+import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 import { useDoseText } from '../doseLog/useDoseText';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
-import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
 import { SubtractDosesSwitch } from '../supplies/SubtractDosesSwitch';
 import { readMissedDoses } from './missedDoses';
 import { useMissedDoseSelection } from './useMissedDoseSelection';
@@ -152,7 +153,7 @@ function MissedDoseRow({ dose, isSelected, onChange }: MissedDoseRowProps): Reac
     <CheckboxRow
       title={title}
       description={description}
-      accessibilityLabel={[title, description].join(', ')}
+      accessibilityLabel={joinAccessibilityLabels([title, description])}
       value={isSelected}
       onChange={onChange}
     />

@@ -6,9 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, spacing, useTheme } from '../../design';
+import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { StageMarker } from '../schedule/StageMarker';
-import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
 
 interface CollapsedStageProps {
   number: number;
@@ -45,7 +46,11 @@ export function CollapsedStage({
         title={title}
         description={description}
         trailing={<ChevronDown size={20} color={colors.text} />}
-        accessibilityLabel={[t('stage.title', { number }), title, description].join(', ')}
+        accessibilityLabel={joinAccessibilityLabels([
+          t('stage.title', { number }),
+          title,
+          description,
+        ])}
         onPress={onExpand}
       />
     </View>

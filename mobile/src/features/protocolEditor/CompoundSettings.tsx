@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { formatHalfLife } from '../compounds/formatHalfLife';
 import { HalfLifeFields } from '../compounds/HalfLifeFields';
 import { useHalfLifeSchema } from '../compounds/halfLifeForm';
 import { CompoundHeader } from '../schedule/CompoundHeader';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import type { ProtocolFormApi } from './protocolValues';
 
 interface CompoundSettingsProps {

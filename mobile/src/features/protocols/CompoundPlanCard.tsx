@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Row, spacing, Text, type Tone } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { CompoundHeader } from '../schedule/CompoundHeader';
@@ -100,7 +101,7 @@ function StageRow({
       gap="md"
       accessible
       role="group"
-      aria-label={[name, title, period, rest].filter(Boolean).join(', ')}
+      aria-label={joinAccessibilityLabels([name, title, period, rest])}
     >
       <StageMarker number={number} state={state} />
       <Column fill>

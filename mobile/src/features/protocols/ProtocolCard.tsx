@@ -8,6 +8,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider, IconTile, Row, Text, TouchableCard, useTheme } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { StageProgressBar } from '../schedule/StageProgressBar';
@@ -59,7 +60,7 @@ export function ProtocolCard({ summary }: { summary: ProtocolSummary }): ReactNo
 
   return (
     <TouchableCard
-      accessibilityLabel={[protocol.name, subtitle, ...compoundLabels].filter(Boolean).join(', ')}
+      accessibilityLabel={joinAccessibilityLabels([protocol.name, subtitle, ...compoundLabels])}
       onPress={() => router.push(`/protocols/${protocol.id}`)}
     >
       <Row gap="md">

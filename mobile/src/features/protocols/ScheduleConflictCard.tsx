@@ -21,12 +21,13 @@ import {
   Row,
   Text,
 } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { GapBanner } from '../schedule/ChangePreview';
 import { useCurrentScheduleRecordsQuery } from '../schedule/scheduleQueries';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
-import { joinLabels, useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
 
 function createResolution(revision: ScheduleRevision): CreateWrites {
   return (records, context) => resolveConflict(records, revision, context);

@@ -10,9 +10,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ListCard, Row, SegmentedControl, spacing, SwitchRow, Text } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings, useSaveRecords } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useReminderState } from './ReminderProvider';
 import type { CompoundReminder } from './reminderQueries';
 

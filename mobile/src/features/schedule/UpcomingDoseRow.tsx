@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, createThemedStyles, ListRow, radii, spacing, Text } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useScheduleFormatters } from './useScheduleFormatters';
 
@@ -35,9 +36,12 @@ export function UpcomingDoseRow({
       title={title}
       description={t('dayAndTime', { day: formatDate(dose.date, 'weekday'), time })}
       badge={badgeLabel && <Badge label={badgeLabel} tone="accent" />}
-      accessibilityLabel={[title, formatDate(dose.date, 'long'), time, badgeLabel]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinAccessibilityLabels([
+        title,
+        formatDate(dose.date, 'long'),
+        time,
+        badgeLabel,
+      ])}
       onPress={onPress}
     />
   );

@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK, type LocalDate } from '@halflight/core/time';
 import type { DoseUnit } from '@halflight/core/units';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
+import { joinLabels } from '../../i18n/labels';
 
 type PlannedAmount = Pick<ScheduledDose, 'amount' | 'unit' | 'equivalentMg'>;
 
@@ -19,11 +20,6 @@ export interface ScheduleFormatters {
   formatRest: (stage: Stage) => string | null;
   /** "Stage 2 of 3 · week 3 of 4" */
   formatProgress: (progress: StageProgress) => string;
-}
-
-/** Joins independent labels with a middle dot, omitting absent ones. */
-export function joinLabels(labels: readonly (string | null | false)[]): string {
-  return labels.filter(Boolean).join(' · ');
 }
 
 export function createScheduleFormatters(

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Row, spacing, Text, Touchable, typography, type ColorName } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { BodyFigure, type SiteAppearance } from './BodyFigure';
 import { MIDDLE_TARGET_WIDTH, SITE_REGIONS, type BodyView, type SiteRegion } from './bodyGeometry';
 
@@ -92,7 +93,7 @@ function SiteTarget({ region, scale, appearance, onSelect }: SiteTargetProps): R
       <View
         accessible
         role="img"
-        aria-label={[siteName, appearance.caption].join(', ')}
+        aria-label={joinAccessibilityLabels([siteName, appearance.caption])}
         style={style}
       >
         {label}

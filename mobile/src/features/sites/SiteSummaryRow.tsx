@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, createThemedStyles, radii, Row, spacing, Text } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import type { SiteSummary } from './siteSummaries';
 
@@ -28,7 +29,7 @@ export function SiteSummaryRow({ summary, relativeFrequency }: SiteSummaryRowPro
     <Row
       accessible
       role="group"
-      aria-label={[name, countText, recencyText, zoneText].filter(Boolean).join(', ')}
+      aria-label={joinAccessibilityLabels([name, countText, recencyText, zoneText])}
       gap="md"
       style={styles.row}
     >

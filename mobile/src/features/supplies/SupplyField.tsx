@@ -7,8 +7,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, SelectField, type Option } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings } from '../../runtime';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { LabelCheckBanner } from './labelCheck';
 import { readSupplyOptions, resolveSupplyId, type LogKey, type SupplyChoice } from './supplyChoice';
 import { useSupplyQuery } from './supplyQueries';

@@ -1,8 +1,8 @@
 import type { Supply } from '@halflight/core/records';
 import { sumRemainingAmounts, type SupplyState } from '@halflight/core/supplies';
 import { useTranslation } from 'react-i18next';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 
 interface SupplyFormatters {
   /** "2 mg" */

@@ -2,10 +2,10 @@ import type { Change } from '@halflight/core/records';
 import { convertToLocalDateTime } from '@halflight/core/time';
 import { useTranslation } from 'react-i18next';
 import { readPlanRecords } from '../../db/scheduleRepository';
+import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
-import { joinLabels } from '../schedule/useScheduleFormatters';
 import { useWorkoutTypeLabel } from '../workouts/useWorkoutTypeLabel';
 import { describeRecord } from './describeRecord';
 

@@ -1,6 +1,6 @@
 import { calculateAdherence, roundRatio, type Adherence } from '@halflight/core/insights';
 import type { ScheduledDose } from '@halflight/core/schedule';
-import { joinLabels } from '../../schedule/scheduleFormatters';
+import { joinLabels } from '../../../i18n/labels';
 import type { ReportStage } from '../readReport';
 import type { DocumentContext } from './context';
 import { NO_VALUE, type Cell } from './table';

@@ -5,7 +5,7 @@ import {
 } from '@halflight/core/insights';
 import { getToday } from '@halflight/core/time';
 import { DECAY_CURVE_PATH, DROP_PATH } from '../../../design/logoPaths';
-import { joinLabels } from '../../schedule/scheduleFormatters';
+import { joinLabels } from '../../../i18n/labels';
 import { calculateDisplayedChangeKg } from '../../weight/displayedChange';
 import type { Report } from '../readReport';
 import { createRatioCell, formatOmissions, formatTakenFraction } from './cells';

@@ -2,7 +2,7 @@ import { sortBy } from '@halflight/core/collections';
 import type { Protocol, ProtocolStatus, ProtocolStatusChange } from '@halflight/core/records';
 import { getProtocolStatus } from '@halflight/core/schedule';
 import { getDatePart, isDateInRange, type LocalDate } from '@halflight/core/time';
-import { joinLabels } from '../../schedule/scheduleFormatters';
+import { joinLabels } from '../../../i18n/labels';
 import type { CompoundReport, Report } from '../readReport';
 import { createAdherenceCell, formatPlan } from './cells';
 import type { DocumentContext } from './context';

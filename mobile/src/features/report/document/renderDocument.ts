@@ -1,5 +1,5 @@
 import { sumBy } from '@halflight/core/collections';
-import { joinLabels } from '../../schedule/scheduleFormatters';
+import { joinLabels } from '../../../i18n/labels';
 import type { Report } from '../readReport';
 import { createCheckInNoteSection, createSideEffectSection } from './checkInSections';
 import type { DocumentContext } from './context';

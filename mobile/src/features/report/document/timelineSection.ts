@@ -1,7 +1,7 @@
 import { sumBy } from '@halflight/core/collections';
 import { calculateWeightTrend, type StageBand } from '@halflight/core/insights';
 import type { ChartGeometry } from '../../../design/charts/chartGeometry';
-import { joinLabels } from '../../schedule/scheduleFormatters';
+import { joinLabels } from '../../../i18n/labels';
 import { convertToDomain, createWeightPoint, getMiddayTime } from '../../weight/weightChartPoints';
 import type { Report } from '../readReport';
 import { createChart, createDateAxis, createLane } from './chart';
