@@ -2,11 +2,11 @@ import { LIMITS, type DoseLog } from '../records';
 import {
   generateScheduledDoses,
   listStageDateRanges,
+  selectCompoundRecords,
   type ScheduledDose,
   type ScheduleRecords,
   type StageDateRange,
 } from '../schedule';
-import { selectCompoundRecords } from '../schedule/generateScheduledDoses';
 import { addDays, type Clock, type DateRange } from '../time';
 import type { InsightSubject } from './subjects';
 

@@ -1,6 +1,5 @@
 import { sortBy } from '../collections';
-import type { ScheduledDose, StageDateRange } from '../schedule';
-import { getPatternDays } from '../schedule/cadence';
+import { getPatternDays, type ScheduledDose, type StageDateRange } from '../schedule';
 import { convertToEpochDay, DAYS_PER_WEEK } from '../time';
 import { getEffectiveQuantity, type Quantity } from '../units';
 import type { DoseHistory } from './doseHistory';

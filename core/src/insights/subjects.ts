@@ -1,6 +1,5 @@
 import { indexById, sortBy } from '../collections';
-import type { PlanRecords } from '../schedule';
-import { buildSchedules, isRemoved } from '../schedule/compoundSchedule';
+import { buildSchedules, isRunning, type PlanRecords } from '../schedule';
 
 /** The doses that Insights describes: a protocol compound, or a compound that only has logs. */
 export interface InsightSubject {
@@ -19,9 +18,7 @@ export function listSubjectOptions(
   loggedCompoundIds: readonly string[],
 ): SubjectOption[] {
   const protocolsById = indexById(records.protocol);
-  const schedules = sortBy(buildSchedules(records), (schedule) =>
-    schedule.status === 'active' && !isRemoved(schedule) ? 0 : 1,
-  );
+  const schedules = sortBy(buildSchedules(records), (schedule) => (isRunning(schedule) ? 0 : 1));
   const scheduledOptions = schedules.map(
     ({ protocolCompound: { id, compoundId, protocolId } }) => ({
       id,

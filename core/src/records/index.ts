@@ -1,6 +1,7 @@
 export * from './checkIn';
 export * from './coachMessage';
 export * from './compound';
+export * from './creationOrder';
 export * from './doseLog';
 export * from './entities';
 export * from './fields';

@@ -1,13 +1,6 @@
 import { groupBy } from '../collections';
-import type { CompoundSchedule } from '../schedule/compoundSchedule';
-import { findStagePeriod } from '../schedule/stagePeriods';
-import {
-  convertFromEpochDay,
-  convertToInstant,
-  joinDateTime,
-  type Instant,
-  type LocalDate,
-} from '../time';
+import { findDateAfterLastStage, type CompoundSchedule } from '../schedule';
+import { convertToInstant, joinDateTime, type Instant, type LocalDate } from '../time';
 import { formatNotificationId } from './notificationId';
 import type { PlanEndedNotification } from './types';
 
@@ -39,11 +32,4 @@ export function listPlanEndedNotices(
 
 export function getNoticeInstant(date: LocalDate, timeZone: string): Instant {
   return convertToInstant(joinDateTime(date, NOTICE_TIME), timeZone);
-}
-
-/** Returns null for a schedule that repeats, is ongoing or has no stages. */
-function findDateAfterLastStage({ latestRevision }: CompoundSchedule): LocalDate | null {
-  if (latestRevision.isRepeating) return null;
-  const endDay = findStagePeriod(latestRevision, Infinity)?.endDay ?? Infinity;
-  return Number.isFinite(endDay) ? convertFromEpochDay(endDay) : null;
 }

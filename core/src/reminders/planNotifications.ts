@@ -1,7 +1,5 @@
 import { sortBy } from '../collections';
-import type { ScheduleRecords } from '../schedule';
-import { buildSchedules } from '../schedule/compoundSchedule';
-import { listUpcomingDoses } from '../schedule/currentDoses';
+import { buildSchedules, listUpcomingDoses, type ScheduleRecords } from '../schedule';
 import type { Clock } from '../time';
 import { listDoseNotifications } from './doseNotifications';
 import { listPlanEndedNotices } from './notices';

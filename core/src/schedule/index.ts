@@ -1,20 +1,35 @@
-export { getAmountWarning } from './amountWarning';
-export { applyWrites } from './applyWrites';
-export { canChangeAmount, changeAmount } from './changeAmount';
+// In this module, a name that ends in "Day" is an epoch day (see convertToEpochDay).
+
+export type * from './types';
+
+// When doses are planned, from revisions and status changes alone.
+export { getPatternDays } from './plan/cadence';
+export {
+  buildSchedules,
+  findDateAfterLastStage,
+  isRunning,
+  type CompoundSchedule,
+} from './plan/compoundSchedule';
+export { getProtocolStatus } from './plan/protocolStatus';
+export { formatScheduledDoseId, parseScheduledDoseId } from './plan/scheduledDoseId';
+
+// The status of each dose, from logs, skips and the clock.
+export { getAmountWarning } from './doses/amountWarning';
 export {
   buildDoseAgenda,
   listLatestDoseDates,
   listNextDoses,
+  listUpcomingDoses,
   type DoseAgenda,
-} from './currentDoses';
-export { createPlannedLog, createSkipWrite } from './doseRecords';
+} from './doses/currentDoses';
+export { createPlannedLog, createSkipWrite } from './doses/doseRecords';
 export {
   generateScheduledDose,
   generateScheduledDoses,
   MISSED_AFTER_MS,
   RANGE_MARGIN_DAYS,
-} from './generateScheduledDoses';
-export { listRecentScheduleIds } from './initialRevision';
+  selectCompoundRecords,
+} from './doses/generateScheduledDoses';
 export {
   createLinkFields,
   createManualLinkFields,
@@ -22,34 +37,48 @@ export {
   proposeLink,
   type LinkProposal,
   type LinkRequest,
-} from './linkProposal';
-export { findMovableDoseIds, getMoveRange, moveDose } from './moveDose';
-export {
-  listAmountChanges,
-  listChangedCompounds,
-  previewChange,
-  previewStageOutlines,
-  type CreateWrites,
-} from './previewChange';
-export {
-  canChangeStartDate,
-  getFirstDueDateRange,
-  type CompoundDraft,
-  type ProtocolDraft,
-} from './protocolDraft';
-export { deleteProtocol, endProtocol, pauseProtocol, resumeProtocol } from './protocolLifecycle';
-export { getProtocolStatus } from './protocolStatus';
+} from './doses/linkProposal';
+
+// Progress and stage dates, for display.
 export {
   listScheduleConflicts,
   summarizeProtocols,
   type CompoundSummary,
   type ProtocolSummary,
   type ScheduleConflict,
-} from './protocolSummaries';
-export { resolveConflict } from './resolveConflict';
-export { findPastDoses, saveProtocol, type PastDoseChoice, type PastDoses } from './saveProtocol';
-export { formatScheduledDoseId, parseScheduledDoseId } from './scheduledDoseId';
-export { listStageDateRanges, type StageDateRange } from './stageDateRanges';
-export { listStageOutlines, type StageOutline } from './stageOutlines';
-export type { StageProgress } from './stageProgress';
-export type * from './types';
+} from './summaries/protocolSummaries';
+export { listStageDateRanges, type StageDateRange } from './summaries/stageDateRanges';
+export { listStageOutlines, type StageOutline } from './summaries/stageOutlines';
+export type { StageProgress } from './summaries/stageProgress';
+
+// The writes that a user's change to a protocol produces.
+export { applyWrites } from './changes/applyWrites';
+export { canChangeAmount, changeAmount } from './changes/changeAmount';
+export { listRecentScheduleIds } from './changes/initialRevision';
+export { findMovableDoseIds, getMoveRange, moveDose } from './changes/moveDose';
+export {
+  listAmountChanges,
+  listChangedCompounds,
+  previewChange,
+  previewStageOutlines,
+  type CreateWrites,
+} from './changes/previewChange';
+export {
+  canChangeStartDate,
+  getFirstDueDateRange,
+  type CompoundDraft,
+  type ProtocolDraft,
+} from './changes/protocolDraft';
+export {
+  deleteProtocol,
+  endProtocol,
+  pauseProtocol,
+  resumeProtocol,
+} from './changes/protocolLifecycle';
+export { resolveConflict } from './changes/resolveConflict';
+export {
+  findPastDoses,
+  saveProtocol,
+  type PastDoseChoice,
+  type PastDoses,
+} from './changes/saveProtocol';

@@ -1,6 +1,11 @@
-import { generateScheduledDoses, type ScheduledDose, type ScheduleRecords } from '../schedule';
-import { buildSchedules } from '../schedule/compoundSchedule';
-import { MISSED_AFTER_MS, selectCompoundRecords } from '../schedule/generateScheduledDoses';
+import {
+  buildSchedules,
+  generateScheduledDoses,
+  MISSED_AFTER_MS,
+  selectCompoundRecords,
+  type ScheduledDose,
+  type ScheduleRecords,
+} from '../schedule';
 import {
   addDays,
   addMonths,

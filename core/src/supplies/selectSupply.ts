@@ -1,6 +1,5 @@
 import { sortBy } from '../collections';
-import type { DoseLog, Supply } from '../records';
-import { sortByCreation } from '../schedule/creationOrder';
+import { sortByCreation, type DoseLog, type Supply } from '../records';
 import {
   convertToLocalDate,
   convertToLocalDateAtOffset,

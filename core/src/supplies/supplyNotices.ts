@@ -1,7 +1,6 @@
 import { groupBy } from '../collections';
 import type { Supply } from '../records';
-import type { PlanRecords } from '../schedule';
-import { buildSchedules } from '../schedule/compoundSchedule';
+import { buildSchedules, type PlanRecords } from '../schedule';
 import { addDays, type LocalDate } from '../time';
 import { isVolumeUnit, type DoseUnit } from '../units';
 import type { Inventory } from './types';

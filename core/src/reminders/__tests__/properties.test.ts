@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { REMINDER_LEAD_MINUTES } from '../../records';
+import { generateScheduledDoses } from '../../schedule';
 import {
   advanceClock,
   applyAction,
@@ -9,7 +10,6 @@ import {
   scenarioArbitrary,
 } from '../../schedule/__tests__/scenarios';
 import type { TestDiary } from '../../schedule/__tests__/TestDiary';
-import { generateScheduledDoses } from '../../schedule/generateScheduledDoses';
 import { addDays, convertToLocalDate, MS_PER_MINUTE } from '../../time';
 import type { InstantsByNotificationId } from '../types';
 import { buildReminderPlan, createDiary, listDoseIds, listPending, listPlanned } from './fixtures';

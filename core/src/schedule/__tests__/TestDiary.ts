@@ -7,16 +7,16 @@ import {
   type Stage,
 } from '../../records';
 import type { Clock } from '../../time';
-import { applyWrites } from '../applyWrites';
-import { changeAmount } from '../changeAmount';
-import { buildSchedules } from '../compoundSchedule';
-import { createSkipWrite } from '../doseRecords';
-import { generateScheduledDoses } from '../generateScheduledDoses';
-import { proposeLink, type LinkProposal, type LinkRequest } from '../linkProposal';
-import { moveDose } from '../moveDose';
-import type { CompoundDraft, ProtocolDraft } from '../protocolDraft';
-import { endProtocol, pauseProtocol, resumeProtocol } from '../protocolLifecycle';
-import { saveProtocol, type PastDoseChoice } from '../saveProtocol';
+import { applyWrites } from '../changes/applyWrites';
+import { changeAmount } from '../changes/changeAmount';
+import { moveDose } from '../changes/moveDose';
+import type { CompoundDraft, ProtocolDraft } from '../changes/protocolDraft';
+import { endProtocol, pauseProtocol, resumeProtocol } from '../changes/protocolLifecycle';
+import { saveProtocol, type PastDoseChoice } from '../changes/saveProtocol';
+import { createSkipWrite } from '../doses/doseRecords';
+import { generateScheduledDoses } from '../doses/generateScheduledDoses';
+import { proposeLink, type LinkProposal, type LinkRequest } from '../doses/linkProposal';
+import { buildSchedules } from '../plan/compoundSchedule';
 import type { ScheduledDose, ScheduleRecords, WriteContext } from '../types';
 import { createClock, expandDate, getDose, getFirst } from './fixtures';
 

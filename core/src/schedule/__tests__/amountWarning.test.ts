@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getAmountWarning } from '../amountWarning';
+import { getAmountWarning } from '../doses/amountWarning';
 
 describe('getAmountWarning for a planned 0.35 mg', () => {
   it.each([

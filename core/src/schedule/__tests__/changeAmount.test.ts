@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { canChangeAmount } from '../changeAmount';
+import { canChangeAmount } from '../changes/changeAmount';
 import { buildCycleDiary, buildScheduleDiary, buildTitrationDiary, formatDoses } from './fixtures';
 import { TestDiary } from './TestDiary';
 

@@ -1,10 +1,10 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import { buildDoseAgenda, listNextDoses } from '../currentDoses';
-import { summarizeProtocols, type CompoundSummary } from '../protocolSummaries';
-import { listStageDateRanges } from '../stageDateRanges';
-import { listStageOutlines } from '../stageOutlines';
+import { buildDoseAgenda, listNextDoses } from '../doses/currentDoses';
+import { summarizeProtocols, type CompoundSummary } from '../summaries/protocolSummaries';
+import { listStageDateRanges } from '../summaries/stageDateRanges';
+import { listStageOutlines } from '../summaries/stageOutlines';
 import {
   buildScheduleDiary,
   buildTitrationDiary,

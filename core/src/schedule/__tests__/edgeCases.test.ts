@@ -2,7 +2,7 @@ import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../records';
-import { listNextDoses } from '../currentDoses';
+import { listNextDoses } from '../doses/currentDoses';
 import { buildScheduleDiary, createClock, formatDoses } from './fixtures';
 import { TestDiary } from './TestDiary';
 

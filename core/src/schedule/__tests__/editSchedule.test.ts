@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createManualLinkFields } from '../linkProposal';
-import { getFirstDueDateRange } from '../protocolDraft';
-import { saveProtocol } from '../saveProtocol';
+import { getFirstDueDateRange } from '../changes/protocolDraft';
+import { saveProtocol } from '../changes/saveProtocol';
+import { createManualLinkFields } from '../doses/linkProposal';
 import {
   buildScheduleDiary,
   buildTitrationDiary,

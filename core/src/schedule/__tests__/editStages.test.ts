@@ -1,6 +1,6 @@
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import { summarizeProtocols } from '../protocolSummaries';
+import { summarizeProtocols } from '../summaries/protocolSummaries';
 import {
   buildCycleDiary,
   buildScheduleDiary,

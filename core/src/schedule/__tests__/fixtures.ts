@@ -2,7 +2,7 @@ import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import type { DiarySnapshot, Stage } from '../../records';
 import { convertToInstant, type Clock, type Instant } from '../../time';
-import { generateScheduledDoses } from '../generateScheduledDoses';
+import { generateScheduledDoses } from '../doses/generateScheduledDoses';
 import type { ScheduledDose, ScheduleRecords } from '../types';
 
 // Dates in these tests are MM-DD in 2027, in which January 4 is a Monday.

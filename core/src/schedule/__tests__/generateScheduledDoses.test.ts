@@ -2,7 +2,7 @@ import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildScheduleRevision, buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { MS_PER_HOUR } from '../../time';
-import { generateScheduledDose, generateScheduledDoses } from '../generateScheduledDoses';
+import { generateScheduledDose, generateScheduledDoses } from '../doses/generateScheduledDoses';
 import type { ScheduleRecords } from '../types';
 import {
   buildScheduleDiary,

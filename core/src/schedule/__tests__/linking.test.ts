@@ -1,7 +1,7 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { describe, expect, it } from 'vitest';
 import { createDeletion } from '../../records';
-import { createLinkFields, createManualLinkFields } from '../linkProposal';
+import { createLinkFields, createManualLinkFields } from '../doses/linkProposal';
 import { buildScheduleDiary, formatDoses, getDose, getFirst, parseInstant } from './fixtures';
 import { TestDiary } from './TestDiary';
 

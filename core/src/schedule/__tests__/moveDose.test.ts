@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findMovableDoseIds, getMoveRange } from '../moveDose';
+import { findMovableDoseIds, getMoveRange } from '../changes/moveDose';
 import { buildScheduleDiary, buildTitrationDiary, formatDoses, getDose } from './fixtures';
 import { TestDiary } from './TestDiary';
 

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { groupBy } from '../../collections';
 import { countDaysBetween } from '../../time';
-import { getMinimumGapDays } from '../cadence';
-import { buildSchedules } from '../compoundSchedule';
-import { generateScheduledDoses } from '../generateScheduledDoses';
-import { findMovableDoseIds } from '../moveDose';
-import { findPlannedDose, type PlannedDose } from '../plannedDoses';
-import { canChangeStartDate } from '../protocolDraft';
+import { findMovableDoseIds } from '../changes/moveDose';
+import { canChangeStartDate } from '../changes/protocolDraft';
+import { generateScheduledDoses } from '../doses/generateScheduledDoses';
+import { getMinimumGapDays } from '../plan/cadence';
+import { buildSchedules } from '../plan/compoundSchedule';
+import { findPlannedDose, type PlannedDose } from '../plan/plannedDoses';
 import type { ScheduledDose } from '../types';
 import { formatDoses, getFirst } from './fixtures';
 import {

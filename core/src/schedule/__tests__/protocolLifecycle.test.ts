@@ -1,8 +1,8 @@
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { createUpsert } from '../../records';
-import { deleteProtocol } from '../protocolLifecycle';
-import { getProtocolStatus } from '../protocolStatus';
+import { deleteProtocol } from '../changes/protocolLifecycle';
+import { getProtocolStatus } from '../plan/protocolStatus';
 import { buildScheduleDiary, buildTitrationDiary, formatDoses, parseInstant } from './fixtures';
 import { TestDiary } from './TestDiary';
 

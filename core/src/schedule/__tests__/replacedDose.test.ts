@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { Stage } from '../../records';
-import { listNextDoses } from '../currentDoses';
+import { listNextDoses } from '../doses/currentDoses';
 import { buildScheduleDiary, formatDoses, getFirst } from './fixtures';
 import { TestDiary } from './TestDiary';
 

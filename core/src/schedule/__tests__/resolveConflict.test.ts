@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createUpsert } from '../../records';
-import { listScheduleConflicts } from '../protocolSummaries';
-import { resolveConflict } from '../resolveConflict';
+import { resolveConflict } from '../changes/resolveConflict';
+import { listScheduleConflicts } from '../summaries/protocolSummaries';
 import { buildScheduleDiary, formatDoses, getFirst } from './fixtures';
 import { TestDiary } from './TestDiary';
 

@@ -1,8 +1,12 @@
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
 import { buildStage, createTestId } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import { canChangeStartDate, type CompoundDraft, type ProtocolDraft } from '../protocolDraft';
-import { findPastDoses } from '../saveProtocol';
+import {
+  canChangeStartDate,
+  type CompoundDraft,
+  type ProtocolDraft,
+} from '../changes/protocolDraft';
+import { findPastDoses } from '../changes/saveProtocol';
 import { expandDate, formatDoses, getFirst, parseInstant } from './fixtures';
 import { TestDiary } from './TestDiary';
 

@@ -3,12 +3,12 @@ import { buildStage } from '@halflight/dev/testing/recordBuilders';
 import fc from 'fast-check';
 import type { Stage } from '../../records';
 import { addDays, DAYS_PER_WEEK, MS_PER_HOUR } from '../../time';
-import { canChangeAmount, changeAmount } from '../changeAmount';
-import { listNextDoses } from '../currentDoses';
-import { createSkipWrite } from '../doseRecords';
-import { createManualLinkFields } from '../linkProposal';
-import { findMovableDoseIds, getMoveRange, moveDose } from '../moveDose';
-import { getProtocolStatus } from '../protocolStatus';
+import { canChangeAmount, changeAmount } from '../changes/changeAmount';
+import { findMovableDoseIds, getMoveRange, moveDose } from '../changes/moveDose';
+import { listNextDoses } from '../doses/currentDoses';
+import { createSkipWrite } from '../doses/doseRecords';
+import { createManualLinkFields } from '../doses/linkProposal';
+import { getProtocolStatus } from '../plan/protocolStatus';
 import { getFirst } from './fixtures';
 import { TestDiary } from './TestDiary';
 
