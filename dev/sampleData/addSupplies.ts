@@ -1,6 +1,10 @@
 import { groupBy, splitIntoChunks } from '@halflight/core/collections';
-import type { DiarySnapshot, DoseLog, Supply } from '@halflight/core/records';
-import { convertToLocalDateAtOffset, type LocalDate } from '@halflight/core/time';
+import {
+  getDoseLogDate,
+  type DiarySnapshot,
+  type DoseLog,
+  type Supply,
+} from '@halflight/core/records';
 import { buildDiary } from '../testing/diaryBuilders';
 import { buildSupply } from '../testing/recordBuilders';
 
@@ -37,7 +41,7 @@ export function addSupplies(
       const isFinishedEarly = !isCurrent && chunk.length < dosesPerSupply;
       const supplyId = addSupply(lastLog, {
         totalAmount: lastLog.amount * dosesPerSupply,
-        finishedDate: isFinishedEarly ? getLogDate(lastLog) : null,
+        finishedDate: isFinishedEarly ? getDoseLogDate(lastLog) : null,
       });
       for (const log of chunk) supplyIdsByLogId.set(log.id, supplyId);
       if (isCurrent) unopenedAmounts.forEach((totalAmount) => addSupply(lastLog, { totalAmount }));
@@ -49,8 +53,4 @@ export function addSupplies(
     supplyId: supplyIdsByLogId.get(log.id) ?? null,
   }));
   return buildDiary({ ...diary, doseLog, supply: supplies });
-}
-
-function getLogDate({ takenAt, utcOffsetMinutes }: DoseLog): LocalDate {
-  return convertToLocalDateAtOffset(takenAt, utcOffsetMinutes);
 }

@@ -1,7 +1,13 @@
 import type { CoachRecord } from '../api';
 import { sortBy } from '../collections';
-import { getWeightDate, getWorkoutDate } from '../insights';
-import type { CheckIn, DoseLog, WeightEntry, Workout } from '../records';
+import {
+  getWeightDate,
+  getWorkoutDate,
+  type CheckIn,
+  type DoseLog,
+  type WeightEntry,
+  type Workout,
+} from '../records';
 import type { ScheduledDose } from '../schedule';
 import {
   convertToLocalDateTimeAtOffset,

@@ -1,6 +1,4 @@
 const CM_PER_METER = 100;
-const CM_PER_INCH = 2.54;
-export const INCHES_PER_FOOT = 12;
 
 interface GoalWeights {
   startKg: number;
@@ -15,11 +13,6 @@ interface GoalProgress {
   remainingKg: number;
 }
 
-interface ImperialHeight {
-  feet: number;
-  inches: number;
-}
-
 export function calculateBmi(weightKg: number, heightCm: number): number {
   return weightKg / (heightCm / CM_PER_METER) ** 2;
 }
@@ -30,18 +23,4 @@ export function calculateGoalProgress({ startKg, currentKg, goalKg }: GoalWeight
   const isPassed = (goalKg - startKg) * (goalKg - currentKg) < 0;
   if (isPassed || remainingKg === 0) return { ratio: 1, remainingKg: 0 };
   return { ratio: Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg)), remainingKg };
-}
-
-export function convertToCm({ feet, inches }: ImperialHeight): number {
-  return (feet * INCHES_PER_FOOT + inches) * CM_PER_INCH;
-}
-
-/** Rounds to 0.1 in before splitting, so that `inches` is always below 12. */
-export function convertFromCm(heightCm: number): ImperialHeight {
-  const tenthCount = Math.round((heightCm / CM_PER_INCH) * 10);
-  const tenthsPerFoot = INCHES_PER_FOOT * 10;
-  return {
-    feet: Math.floor(tenthCount / tenthsPerFoot),
-    inches: (tenthCount % tenthsPerFoot) / 10,
-  };
 }

@@ -1,5 +1,12 @@
 import { sortBy } from '../collections';
-import type { CheckIn, WeightEntry, Workout } from '../records';
+import {
+  getDoseLogDate,
+  getWeightDate,
+  getWorkoutDate,
+  type CheckIn,
+  type WeightEntry,
+  type Workout,
+} from '../records';
 import type { ScheduleRecords } from '../schedule';
 import { getToday, type Clock, type DateRange } from '../time';
 import { calculateAdherence, type Adherence } from './adherence';
@@ -7,7 +14,7 @@ import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
 import { groupByDaysSinceDose, type DaysSinceDoseGroup } from './daysSinceDose';
 import { buildDoseHistory, type DoseHistory } from './doseHistory';
 import { listWeekRanges } from './periods';
-import { createRangeLookup, getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
+import { createRangeLookup } from './rangeLookup';
 import { listStageBands, type StageBand } from './stageBands';
 import type { InsightSubject } from './subjects';
 import { summarizeWeeks, type RecordLookups, type WeeklySummary } from './weeklySummaries';

@@ -1,8 +1,7 @@
 import { groupBy, sortBy } from '../collections';
-import { LIMITS, type CheckIn, type DoseLog } from '../records';
+import { getDoseLogDate, LIMITS, type CheckIn, type DoseLog } from '../records';
 import { convertToEpochDay } from '../time';
 import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
-import { getDoseLogDate } from './recordDates';
 
 /** The last group holds the check-ins from this many days after a dose onward. */
 export const MAX_DAYS_SINCE_DOSE = 7;

@@ -1,9 +1,9 @@
 import { sortBy } from '../collections';
+import { getDoseLogDate } from '../records';
 import { getPatternDays, type ScheduledDose, type StageDateRange } from '../schedule';
 import { convertToEpochDay, DAYS_PER_WEEK } from '../time';
 import { getEffectiveQuantity, type Quantity } from '../units';
 import type { DoseHistory } from './doseHistory';
-import { getDoseLogDate } from './recordDates';
 
 /** The days that one logged dose accounts for. Days are epoch days, and `endDay` is exclusive. */
 export interface DoseSpan {

@@ -1,11 +1,5 @@
 export { calculateAdherence, roundRatio, type Adherence } from './adherence';
-export {
-  calculateBmi,
-  calculateGoalProgress,
-  convertFromCm,
-  convertToCm,
-  INCHES_PER_FOOT,
-} from './bodyFigures';
+export { calculateBmi, calculateGoalProgress } from './bodyFigures';
 export {
   calculateInsights,
   type InsightRecords,
@@ -20,7 +14,6 @@ export {
 export { MAX_DAYS_SINCE_DOSE, type DaysSinceDoseGroup } from './daysSinceDose';
 export { buildDoseHistory, LOG_MARGIN_DAYS } from './doseHistory';
 export { getPeriodRange, PERIODS, type Period } from './periods';
-export { getDoseLogDate, getWeightDate, getWorkoutDate } from './recordDates';
 export { listRequirements, type Requirement } from './requirements';
 export { listStageBands, type StageBand } from './stageBands';
 export type { Average } from './statistics';

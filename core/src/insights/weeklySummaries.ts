@@ -3,7 +3,7 @@ import type { ScheduledDose } from '../schedule';
 import type { DateRange } from '../time';
 import { calculateAdherence, type Adherence } from './adherence';
 import { calculateCheckInFigures, type CheckInFigures } from './checkInFigures';
-import type { RangeLookup } from './recordDates';
+import type { RangeLookup } from './rangeLookup';
 import { calculateAverage, type Average } from './statistics';
 import { calculateWorkoutFigures, type WorkoutFigures } from './workoutFigures';
 

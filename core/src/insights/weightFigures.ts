@@ -1,7 +1,6 @@
 import { groupBy, sortBy, sumBy } from '../collections';
-import type { WeightEntry } from '../records';
+import { getWeightDate, type WeightEntry } from '../records';
 import { convertToEpochDay, DAYS_PER_WEEK, type LocalDate } from '../time';
-import { getWeightDate } from './recordDates';
 import { fitLine, type Point } from './statistics';
 
 export const MIN_RATE_WEIGHT_COUNT = 3;

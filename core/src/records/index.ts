@@ -8,6 +8,7 @@ export * from './fields';
 export * from './limits';
 export * from './parseRecordWrite';
 export * from './protocol';
+export * from './recordDates';
 export * from './recordWrite';
 export * from './scheduleRevision';
 export * from './setting';

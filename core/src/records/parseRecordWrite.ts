@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { memoize } from '../memoize';
 import { ENTITY_SCHEMAS, isEntity, type Entity, type RecordData } from './entities';
 import { ID_PATTERN } from './fields';
 import type { RecordWrite } from './recordWrite';
@@ -13,7 +14,8 @@ interface UnvalidatedWrite {
 /** `message` names the invalid fields and never contains their values, which are health data. */
 type WriteParseResult = { success: true; write: RecordWrite } | { success: false; message: string };
 
-const compiledSchemas: Partial<Record<Entity, (typeof ENTITY_SCHEMAS)[Entity]>> = {};
+/** Compiles on first use, not at launch. Where it cannot generate code, zod returns the schema. */
+const getCompiledSchema = memoize((entity: Entity) => z.compile(ENTITY_SCHEMAS[entity]));
 
 /** Validates and sanitizes a write. Local writes, pushes and pulls all pass through it. */
 export function parseRecordWrite({ entity, id, data }: UnvalidatedWrite): WriteParseResult {
@@ -28,11 +30,6 @@ export function parseRecordWrite({ entity, id, data }: UnvalidatedWrite): WriteP
   return message === null
     ? { success: true, write: { entity, id, data: result.data } }
     : { success: false, message };
-}
-
-/** Compiles on first use, not at launch. Where it cannot generate code, zod returns the schema. */
-function getCompiledSchema(entity: Entity): (typeof ENTITY_SCHEMAS)[Entity] {
-  return (compiledSchemas[entity] ??= z.compile(ENTITY_SCHEMAS[entity]));
 }
 
 /** Checks the entities whose id constrains their data. */

@@ -18,6 +18,13 @@ export interface Change<E extends Entity = Entity> extends RecordWrite<E> {
   deleted: boolean;
 }
 
+export type RecordReference = Pick<RecordWrite, 'entity' | 'id'>;
+
+/** An id is unique only within its entity. This key is unique within a diary. */
+export function getRecordKey({ entity, id }: RecordReference): string {
+  return `${entity}/${id}`;
+}
+
 /** Accepts a stored record too; its `updatedAt` is dropped because the write path assigns a new one. */
 export function createUpsert<E extends Entity>(
   entity: E,

@@ -1,6 +1,6 @@
 import { sortBy } from '../collections';
-import type { DoseLog, InjectionSite } from '../records';
-import { convertToLocalDateAtOffset, countDaysBetween, type LocalDate } from '../time';
+import { getDoseLogDate, type DoseLog, type InjectionSite } from '../records';
+import { countDaysBetween, type LocalDate } from '../time';
 
 export const RECENT_SITE_DAYS = 7;
 const LAST_SITE_COUNT = 3;
@@ -19,7 +19,7 @@ export function isAbdomenSite(site: InjectionSite): site is 'abdomenL' | 'abdome
  * previous dose of a weekly plan is recent at any time of day. "other" is not one location.
  */
 export function isRecentUse(use: SiteUse, date: LocalDate): boolean {
-  const usedDate = convertToLocalDateAtOffset(use.takenAt, use.utcOffsetMinutes);
+  const usedDate = getDoseLogDate(use);
   return use.site !== 'other' && countDaysBetween(usedDate, date) <= RECENT_SITE_DAYS;
 }
 

@@ -1,8 +1,7 @@
 import { sortBy } from '../collections';
-import { sortByCreation, type DoseLog, type Supply } from '../records';
+import { getDoseLogDate, sortByCreation, type DoseLog, type Supply } from '../records';
 import {
   convertToLocalDate,
-  convertToLocalDateAtOffset,
   getEarlierDate,
   joinDateTime,
   type LocalDate,
@@ -89,7 +88,7 @@ export function assignSupplies(
 ): DoseLog[] {
   let queue = createSupplyQueue(states, timeZone);
   return sortBy(logs, ({ takenAt }) => takenAt).map((log) => {
-    const dose = { ...log, date: convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes) };
+    const dose = { ...log, date: getDoseLogDate(log) };
     const compoundQueue = queue.filter(({ supply }) => supply.compoundId === log.compoundId);
     const entry = selectEntry(compoundQueue, dose);
     if (entry) queue = drawDose(queue, entry, dose);

@@ -47,6 +47,14 @@ export function getMonthRange(date: LocalDate): DateRange {
   };
 }
 
+/** Adds `dayCount` days to both ends of `range`. */
+export function expandDateRange(range: DateRange, dayCount: number): DateRange {
+  return {
+    startDate: addDays(range.startDate, -dayCount),
+    endDate: addDays(range.endDate, dayCount),
+  };
+}
+
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_, index) => addDays(startDate, index));

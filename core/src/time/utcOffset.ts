@@ -1,24 +1,40 @@
+import { memoize } from '../memoize';
 import { MS_PER_DAY, MS_PER_MINUTE } from './durations';
 import type { Instant } from './types';
 
 interface TimeZoneCache {
   formatter: Intl.DateTimeFormat;
-  /** UTC offset in minutes at 00:00 UTC, by epoch day. */
-  midnightOffsets: Map<number, number>;
+  /** Returns the UTC offset in minutes at 00:00 UTC. */
+  getMidnightOffset: (epochDay: number) => number;
 }
 
-const cachesByTimeZone = new Map<string, TimeZoneCache>();
+const getTimeZoneCache = memoize((timeZone: string): TimeZoneCache => {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    second: 'numeric',
+  });
+  return {
+    formatter,
+    getMidnightOffset: memoize((epochDay: number) => readOffset(formatter, epochDay * MS_PER_DAY)),
+  };
+});
 
 /**
  * Returns the minutes by which `timeZone` is ahead of UTC at `instant`.
  * Throws a RangeError when the runtime does not know `timeZone`.
  */
 export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
-  const cache = getTimeZoneCache(timeZone);
+  const { formatter, getMidnightOffset } = getTimeZoneCache(timeZone);
   const epochDay = Math.floor(instant / MS_PER_DAY);
-  const dayStartOffset = getMidnightOffset(cache, epochDay);
-  const hasTransition = dayStartOffset !== getMidnightOffset(cache, epochDay + 1);
-  return hasTransition ? readOffset(cache.formatter, instant) : dayStartOffset;
+  const dayStartOffset = getMidnightOffset(epochDay);
+  const hasTransition = dayStartOffset !== getMidnightOffset(epochDay + 1);
+  return hasTransition ? readOffset(formatter, instant) : dayStartOffset;
 }
 
 export function isKnownTimeZone(timeZone: string): boolean {
@@ -40,37 +56,6 @@ export function verifyTimeZoneConversion(): void {
       `Expected a UTC offset of -240 minutes for America/New_York, computed ${offsetMinutes}`,
     );
   }
-}
-
-function getTimeZoneCache(timeZone: string): TimeZoneCache {
-  let cache = cachesByTimeZone.get(timeZone);
-  if (!cache) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-    cache = { formatter, midnightOffsets: new Map() };
-    cachesByTimeZone.set(timeZone, cache);
-  }
-  return cache;
-}
-
-function getMidnightOffset(
-  { formatter, midnightOffsets }: TimeZoneCache,
-  epochDay: number,
-): number {
-  let offset = midnightOffsets.get(epochDay);
-  if (offset === undefined) {
-    offset = readOffset(formatter, epochDay * MS_PER_DAY);
-    midnightOffsets.set(epochDay, offset);
-  }
-  return offset;
 }
 
 /** Parses the digits of `format()`, because Hermes on iOS mislabels the output of `formatToParts`. */

@@ -1,3 +1,4 @@
 export * from './doseUnits';
+export * from './heightUnits';
 export * from './parseDecimal';
 export * from './weightUnits';

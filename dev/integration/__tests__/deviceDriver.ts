@@ -1,6 +1,6 @@
 import { indexById } from '@halflight/core/collections';
 import { createDeletion, createUpsert, ENTITIES } from '@halflight/core/records';
-import { outbox, tombstones } from '@halflight/mobile/src/db/deviceTables';
+import { outbox, tombstones } from '@halflight/mobile/src/db/schema/deviceTables';
 import {
   dropRequest,
   dropResponse,

@@ -2,10 +2,10 @@ import type { Change, Entity } from '@halflight/core/records';
 import type { Instant } from '@halflight/core/time';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
-import { tombstones } from './deviceTables';
-import { ENTITY_TABLES } from './entityTables';
-import { matchIds } from './recordRepository';
-import { replaceRows } from './replaceRows';
+import { tombstones } from './schema/deviceTables';
+import { ENTITY_TABLES } from './schema/entityTables';
+import { matchIds } from './sql/matchIds';
+import { replaceRows } from './sql/replaceRows';
 
 /** Returns the `updatedAt` of each of `ids` that has a record or a tombstone. */
 export function getUpdatedAtById(

@@ -2,8 +2,8 @@ import { isCommonSideEffect, type CheckIn } from '@halflight/core/records';
 import type { DateRange } from '@halflight/core/time';
 import { between, desc, sql } from 'drizzle-orm';
 import type { Database } from './database';
-import { checkIns } from './entityTables';
 import { listRecords } from './recordRepository';
+import { checkIns } from './schema/entityTables';
 
 /** Newest first. */
 export function listCheckIns(database: Database): CheckIn[] {

@@ -7,10 +7,10 @@ import {
 import type { Clock, DateRange } from '@halflight/core/time';
 import { listCheckInsInRange } from './checkInRepository';
 import type { Database } from './database';
-import { coachMessages, doseLogs } from './entityTables';
-import { matchDateRange } from './matchDateRange';
+import { matchDoseLogDates } from './doseLogRepository';
 import { listRecords } from './recordRepository';
 import { listScheduledDoses, SCHEDULE_TABLE_NAMES } from './scheduleRepository';
+import { coachMessages } from './schema/entityTables';
 import { findSetting } from './settingRepository';
 import { listWeightEntriesInRange } from './weightEntryRepository';
 import { listWorkoutsInRange } from './workoutRepository';
@@ -30,7 +30,7 @@ export function listCoachRecords(
   options: CoachRecordOptions,
   clock: Clock,
 ): CoachRecord[] {
-  const logCondition = matchDateRange(doseLogs.takenAt, doseLogs.utcOffsetMinutes, range);
+  const logCondition = matchDoseLogDates(range);
   const sources = {
     doseLogs: listRecords(database, 'doseLog', logCondition),
     scheduledDoses: listScheduledDoses(database, range, clock),

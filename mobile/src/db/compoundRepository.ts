@@ -2,8 +2,8 @@ import { mergeCompounds } from '@halflight/core/compounds';
 import type { Compound } from '@halflight/core/records';
 import { eq, min, sql } from 'drizzle-orm';
 import type { Database } from './database';
-import { doseLogs, protocolCompounds } from './entityTables';
 import { listRecords } from './recordRepository';
+import { doseLogs, protocolCompounds } from './schema/entityTables';
 
 /** Returns the bundled catalog merged with the user's compounds and overrides. */
 export function getCompoundsById(database: Database): Map<string, Compound> {

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Database } from './database';
-import { deviceValues } from './deviceTables';
 import type { LocalStore } from './localStore';
-import { replaceRows } from './replaceRows';
+import { deviceValues } from './schema/deviceTables';
+import { replaceRows } from './sql/replaceRows';
 
 /** Describes a value that stays on this device. The module that owns the value declares it. */
 export interface DeviceValue<Value> {

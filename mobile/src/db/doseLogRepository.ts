@@ -3,9 +3,9 @@ import type { SiteSelection, SiteUse } from '@halflight/core/sites';
 import type { DateRange, Instant } from '@halflight/core/time';
 import { and, count, desc, eq, gt, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
-import { doseLogs } from './entityTables';
-import { matchDateRange } from './matchDateRange';
-import { matchIds } from './recordRepository';
+import { doseLogs } from './schema/entityTables';
+import { matchDateRange } from './sql/matchDateRange';
+import { matchIds } from './sql/matchIds';
 
 const { id, scheduledDoseId, site, siteZone, takenAt, utcOffsetMinutes } = doseLogs;
 
@@ -48,6 +48,14 @@ export function listDoseLogs(
 
 export function matchCompound(compoundId: string): SQL {
   return eq(doseLogs.compoundId, compoundId);
+}
+
+export function matchDoseLogDates(range: DateRange): SQL {
+  return matchDateRange(takenAt, utcOffsetMinutes, range);
+}
+
+export function findFirstDoseLog(database: Database): DoseLog | null {
+  return database.select().from(doseLogs).orderBy(takenAt).limit(1).get() ?? null;
 }
 
 export function findLatestDoseLog(database: Database, compoundId: string): DoseLog | null {
@@ -102,7 +110,7 @@ export function countSiteUses(database: Database, range: DateRange | null): Site
   return database
     .select({ site, siteZone, doseCount: count() })
     .from(doseLogs)
-    .where(range ? matchDateRange(takenAt, utcOffsetMinutes, range) : undefined)
+    .where(range ? matchDoseLogDates(range) : undefined)
     .groupBy(site, siteZone)
     .all();
 }

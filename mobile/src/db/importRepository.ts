@@ -1,25 +1,15 @@
 import { groupBy } from '@halflight/core/collections';
 import { planImport, type ImportPlan, type ParsedImport } from '@halflight/core/import';
-import type { Entity, RecordWrite } from '@halflight/core/records';
+import { getRecordKey, type RecordReference, type RecordWrite } from '@halflight/core/records';
 import type { Clock, Instant } from '@halflight/core/time';
-import { count, sql, sum } from 'drizzle-orm';
 import * as z from 'zod';
 import { getUpdatedAtById } from './changeRepository';
 import type { Database } from './database';
 import { readDeviceValue, writeDeviceValue, type DeviceValue } from './deviceValueRepository';
-import { ENTITY_TABLES } from './entityTables';
 import type { LocalStore } from './localStore';
 import { listRecords, readDiarySnapshot } from './recordRepository';
 import { createUndoWrites } from './undoWrites';
 import { writeRecords } from './writeRecords';
-
-/** Keeps a sum of timestamps within the range of exact integers. */
-const CHECKSUM_MODULUS = 2 ** 31 - 1;
-
-interface RecordReference {
-  entity: Entity;
-  id: string;
-}
 
 /** What undoImport needs to revert one import. */
 export interface ImportReceipt {
@@ -55,17 +45,6 @@ export function createImportPlan(
     createId,
     clock,
   });
-}
-
-/** Returns a value that changes whenever a record is added, edited or deleted. */
-export function readDiaryVersion(database: Database): string {
-  const totals = Object.values(ENTITY_TABLES).map((table) =>
-    database
-      .select({ rowCount: count(), checksum: sum(sql`${table.updatedAt} % ${CHECKSUM_MODULUS}`) })
-      .from(table)
-      .get(),
-  );
-  return JSON.stringify(totals);
 }
 
 /** Stores all of `writes` or none. */
@@ -150,8 +129,4 @@ function getUpdatedAtByKey(
     });
   }
   return updatedAtByKey;
-}
-
-function getRecordKey({ entity, id }: RecordReference): string {
-  return `${entity}/${id}`;
 }

@@ -1,10 +1,7 @@
 import {
   calculateInsights,
   LOG_MARGIN_DAYS,
-  getDoseLogDate,
   getPeriodRange,
-  getWeightDate,
-  getWorkoutDate,
   listRequirements,
   listSubjectOptions,
   type InsightRecords,
@@ -13,26 +10,26 @@ import {
   type Requirement,
   type SubjectOption,
 } from '@halflight/core/insights';
-import type { DoseLog } from '@halflight/core/records';
+import { getDoseLogDate } from '@halflight/core/records';
 import type { PlanRecords } from '@halflight/core/schedule';
 import {
-  addDays,
-  getEarlierDate,
+  expandDateRange,
   getToday,
   type Clock,
   type DateRange,
   type LocalDate,
 } from '@halflight/core/time';
-import { and, count, eq, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { findFirstCheckIn, listCheckInsInRange } from './checkInRepository';
+import { and, eq } from 'drizzle-orm';
+import { listCheckInsInRange } from './checkInRepository';
 import type { Database } from './database';
-import { doseLogs, weightEntries } from './entityTables';
-import { matchDateRange } from './matchDateRange';
+import { getFirstRecordDate } from './diaryRepository';
+import { findFirstDoseLog, matchDoseLogDates } from './doseLogRepository';
 import { listRecords } from './recordRepository';
 import { readPlanRecords, SCHEDULE_TABLE_NAMES } from './scheduleRepository';
-import { findFirstWeightEntry, listWeightEntriesInRange } from './weightEntryRepository';
-import { findFirstWorkout, listWorkoutsInRange } from './workoutRepository';
+import { doseLogs, weightEntries } from './schema/entityTables';
+import { countRows } from './sql/countRows';
+import { listWeightEntriesInRange } from './weightEntryRepository';
+import { listWorkoutsInRange } from './workoutRepository';
 
 /** The tables that readInsights reads. */
 export const INSIGHTS_TABLE_NAMES = [
@@ -94,14 +91,8 @@ function readEntries(
   compoundId: string,
   range: DateRange,
 ): Omit<InsightRecords, keyof PlanRecords> {
-  const logRange = {
-    startDate: addDays(range.startDate, -LOG_MARGIN_DAYS),
-    endDate: addDays(range.endDate, LOG_MARGIN_DAYS),
-  };
-  const logCondition = and(
-    eq(doseLogs.compoundId, compoundId),
-    matchDateRange(doseLogs.takenAt, doseLogs.utcOffsetMinutes, logRange),
-  );
+  const logRange = expandDateRange(range, LOG_MARGIN_DAYS);
+  const logCondition = and(eq(doseLogs.compoundId, compoundId), matchDoseLogDates(logRange));
   return {
     doseLog: listRecords(database, 'doseLog', logCondition),
     doseSkip: listRecords(database, 'doseSkip'),
@@ -111,30 +102,7 @@ function readEntries(
   };
 }
 
-/** Returns `today` when no record is earlier. */
-export function getFirstRecordDate(database: Database, today: LocalDate): LocalDate {
-  const log = findFirstDoseLog(database);
-  const weightEntry = findFirstWeightEntry(database);
-  const workout = findFirstWorkout(database);
-  const dates = [
-    ...listRecords(database, 'protocol').map(({ startDate }) => startDate),
-    log && getDoseLogDate(log),
-    weightEntry && getWeightDate(weightEntry),
-    workout && getWorkoutDate(workout),
-    findFirstCheckIn(database)?.date ?? null,
-  ];
-  return dates.filter((date) => date !== null).reduce(getEarlierDate, today);
-}
-
-function findFirstDoseLog(database: Database): DoseLog | null {
-  return database.select().from(doseLogs).orderBy(doseLogs.takenAt).limit(1).get() ?? null;
-}
-
 function listLoggedCompoundIds(database: Database): string[] {
   const rows = database.selectDistinct({ compoundId: doseLogs.compoundId }).from(doseLogs).all();
   return rows.map(({ compoundId }) => compoundId);
-}
-
-export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
-  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }

@@ -1,16 +1,12 @@
+import { getDoseLogDate } from '@halflight/core/records';
 import type { ScheduleRecords } from '@halflight/core/schedule';
 import { forecastSupplies, sortByDrawOrder, type Inventory } from '@halflight/core/supplies';
-import {
-  convertToLocalDateAtOffset,
-  type Clock,
-  type Instant,
-  type LocalDate,
-} from '@halflight/core/time';
+import type { Clock, Instant, LocalDate } from '@halflight/core/time';
 import { max, min, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { findLatestDoseLog } from './doseLogRepository';
-import { supplies } from './entityTables';
 import { readCurrentScheduleRecords, SCHEDULE_TABLE_NAMES } from './scheduleRepository';
+import { supplies } from './schema/entityTables';
 import { listActiveSupplies } from './supplyRepository';
 
 /** The tables that `listInventories` reads. */
@@ -67,6 +63,6 @@ function hasUntrackedSupply(
 ): boolean {
   const log = findLatestDoseLog(database, compoundId);
   if (!log || log.supplyId !== null) return false;
-  const logDate = convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes);
+  const logDate = getDoseLogDate(log);
   return lastFinishedDate === null || logDate > lastFinishedDate;
 }

@@ -13,9 +13,9 @@ import type { ScheduledDose } from '@halflight/core/schedule';
 import { getToday, type Clock, type Instant } from '@halflight/core/time';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Database } from './database';
-import { doseLogs } from './entityTables';
-import { matchIds } from './recordRepository';
 import { listScheduledDoses } from './scheduleRepository';
+import { doseLogs } from './schema/entityTables';
+import { matchIds } from './sql/matchIds';
 
 interface CompoundLevels {
   /** One per unit. Empty for a compound without a half-life. */

@@ -1,7 +1,7 @@
 import { ENTITIES, type Entity } from '@halflight/core/records';
 import type { Database } from './database';
-import { deviceValues, outbox, tombstones } from './deviceTables';
-import { ENTITY_TABLES } from './entityTables';
+import { deviceValues, outbox, tombstones } from './schema/deviceTables';
+import { ENTITY_TABLES } from './schema/entityTables';
 
 /** A table that queries can depend on. */
 export type TableName = Entity | 'outbox' | 'deviceValue';

@@ -2,9 +2,9 @@ import { groupBy, indexById } from '@halflight/core/collections';
 import { createUpsert, ENTITIES, type Change } from '@halflight/core/records';
 import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
-import { outbox, tombstones } from './deviceTables';
-import { ENTITY_TABLES } from './entityTables';
 import { listRecordsByIds } from './recordRepository';
+import { outbox, tombstones } from './schema/deviceTables';
+import { ENTITY_TABLES } from './schema/entityTables';
 
 /** Identifies one version of a record. An edit replaces the record's outbox entry with a new one. */
 export type RecordVersion = Pick<Change, 'entity' | 'id' | 'updatedAt'>;

@@ -6,8 +6,8 @@ import {
   type PlanRecords,
 } from '@halflight/core/schedule';
 import {
-  addDays,
   convertToLocalDate,
+  expandDateRange,
   getDatePart,
   getLaterDate,
   getToday,
@@ -16,10 +16,9 @@ import {
 } from '@halflight/core/time';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from './database';
-import { listDoseLogs, type DoseLogQuery } from './doseLogRepository';
-import { doseLogs } from './entityTables';
-import { matchDateRange } from './matchDateRange';
+import { listDoseLogs, matchDoseLogDates, type DoseLogQuery } from './doseLogRepository';
 import { readPlanRecords, readScheduleRecords } from './scheduleRepository';
+import { doseLogs } from './schema/entityTables';
 
 /**
  * Like listDoseLogs, for the logs of one protocol. A log that is linked when read does not store
@@ -49,11 +48,7 @@ export function listProtocolDoseLogs(
   };
   const isLinkable = and(
     eq(doseLogs.isExtra, false),
-    matchDateRange(
-      doseLogs.takenAt,
-      doseLogs.utcOffsetMinutes,
-      addMargin(getActiveRange(plan, protocol, clock)),
-    ),
+    matchDoseLogDates(expandDateRange(getActiveRange(plan, protocol, clock), RANGE_MARGIN_DAYS)),
   );
   const condition = and(
     query.condition,
@@ -87,10 +82,11 @@ function readProtocolCompoundIds(
   const oldestLog = newestFirstLogs.at(-1);
   if (!newestLog || !oldestLog) return new Map();
 
-  const range = addMargin({
+  const logRange = {
     startDate: convertToLocalDate(oldestLog.takenAt, clock.timeZone),
     endDate: convertToLocalDate(newestLog.takenAt, clock.timeZone),
-  });
+  };
+  const range = expandDateRange(logRange, RANGE_MARGIN_DAYS);
   const doses = generateScheduledDoses(readScheduleRecords(database, range, plan), range, clock);
   return new Map(
     doses.flatMap(({ log, protocolCompoundId }) => (log ? [[log.id, protocolCompoundId]] : [])),
@@ -105,11 +101,4 @@ function getActiveRange(plan: PlanRecords, { id, startDate }: Protocol, clock: C
     .map(({ effectiveAt }) => getDatePart(effectiveAt))
     .reduce(getLaterDate, startDate);
   return { startDate, endDate };
-}
-
-function addMargin({ startDate, endDate }: DateRange): DateRange {
-  return {
-    startDate: addDays(startDate, -RANGE_MARGIN_DAYS),
-    endDate: addDays(endDate, RANGE_MARGIN_DAYS),
-  };
 }

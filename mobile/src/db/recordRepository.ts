@@ -4,16 +4,12 @@ import {
   type Entity,
   type StoredRecord,
 } from '@halflight/core/records';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database';
-import { ENTITY_TABLES } from './entityTables';
-import { listTableColumns } from './listTableColumns';
-
-/** Like `inArray`, but binds one parameter, so `ids` is not subject to SQLite's parameter limit. */
-export function matchIds(column: Column, ids: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
-}
+import { ENTITY_TABLES } from './schema/entityTables';
+import { listTableColumns } from './sql/listTableColumns';
+import { matchIds } from './sql/matchIds';
 
 /** Returns the records of `entity` in no particular order. */
 export function listRecords<E extends Entity>(

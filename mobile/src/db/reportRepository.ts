@@ -3,10 +3,11 @@ import type { DateRange } from '@halflight/core/time';
 import { between, count } from 'drizzle-orm';
 import { listUsedCompoundIds } from './compoundRepository';
 import type { Database } from './database';
-import { checkIns, doseLogs, weightEntries } from './entityTables';
-import { countRows } from './insightsRepository';
-import { matchDateRange } from './matchDateRange';
+import { matchDoseLogDates } from './doseLogRepository';
 import { readPlanRecords } from './scheduleRepository';
+import { checkIns, doseLogs, weightEntries } from './schema/entityTables';
+import { countRows } from './sql/countRows';
+import { matchDateRange } from './sql/matchDateRange';
 
 export interface CompoundOutline {
   compoundId: string;
@@ -27,7 +28,7 @@ export function readReportOutline(database: Database, range: DateRange): ReportO
   const logCounts = database
     .select({ compoundId: doseLogs.compoundId, logCount: count() })
     .from(doseLogs)
-    .where(matchDateRange(doseLogs.takenAt, doseLogs.utcOffsetMinutes, range))
+    .where(matchDoseLogDates(range))
     .groupBy(doseLogs.compoundId)
     .all();
   const compounds = listUsedCompoundIds(database).map((compoundId) => ({

@@ -31,8 +31,9 @@ import {
 } from '@halflight/core/time';
 import { and, between, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
-import { doseLogs, doseSkips } from './entityTables';
-import { listRecords, matchIds } from './recordRepository';
+import { listRecords } from './recordRepository';
+import { doseLogs, doseSkips } from './schema/entityTables';
+import { matchIds } from './sql/matchIds';
 
 /** The tables that the functions of this module read. */
 export const SCHEDULE_TABLE_NAMES = [

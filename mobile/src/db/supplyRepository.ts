@@ -28,9 +28,11 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from './database';
-import { doseLogs, supplies } from './entityTables';
-import { matchDateRange } from './matchDateRange';
-import { listRecords, matchIds } from './recordRepository';
+import { matchDoseLogDates } from './doseLogRepository';
+import { listRecords } from './recordRepository';
+import { doseLogs, supplies } from './schema/entityTables';
+import { countRows } from './sql/countRows';
+import { matchIds } from './sql/matchIds';
 
 /** The tables that the functions of this module read. */
 export const SUPPLY_TABLE_NAMES = ['supply', 'doseLog'] as const;
@@ -73,7 +75,7 @@ export function findLatestSupply(database: Database, compoundId: string): Supply
 }
 
 export function countSupplies(database: Database): number {
-  return database.select({ supplyCount: count() }).from(supplies).get()?.supplyCount ?? 0;
+  return countRows(database, supplies);
 }
 
 export function listSupplyLogs(database: Database, supplyId: string): DoseLog[] {
@@ -89,7 +91,7 @@ export function listLogsWithoutSupply(
   const supplyIds = database.select({ id: supplies.id }).from(supplies);
   const condition = and(
     eq(doseLogs.compoundId, compoundId),
-    matchDateRange(doseLogs.takenAt, doseLogs.utcOffsetMinutes, range),
+    matchDoseLogDates(range),
     or(isNull(doseLogs.supplyId), notInArray(doseLogs.supplyId, supplyIds)),
   );
   return listRecords(database, 'doseLog', condition);

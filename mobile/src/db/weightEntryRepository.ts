@@ -2,8 +2,8 @@ import type { WeightEntry } from '@halflight/core/records';
 import type { DateRange, Instant } from '@halflight/core/time';
 import { and, desc, lte, ne, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
-import { weightEntries } from './entityTables';
-import { matchDateRange } from './matchDateRange';
+import { weightEntries } from './schema/entityTables';
+import { matchDateRange } from './sql/matchDateRange';
 
 const { id, measuredAt, updatedAt, utcOffsetMinutes } = weightEntries;
 

@@ -2,9 +2,9 @@ import { COMMON_WORKOUT_TYPES, type Workout } from '@halflight/core/records';
 import type { DateRange } from '@halflight/core/time';
 import { desc, max, notInArray } from 'drizzle-orm';
 import type { Database } from './database';
-import { workouts } from './entityTables';
-import { matchDateRange } from './matchDateRange';
 import { listRecords } from './recordRepository';
+import { workouts } from './schema/entityTables';
+import { matchDateRange } from './sql/matchDateRange';
 
 /** Newest first. */
 export function listWorkouts(database: Database): Workout[] {

@@ -2,9 +2,9 @@ import { groupBy, indexById } from '@halflight/core/collections';
 import { parseRecordWrite, type Change, type RecordWrite } from '@halflight/core/records';
 import type { Instant } from '@halflight/core/time';
 import { getUpdatedAtById, storeChanges } from './changeRepository';
-import { outbox } from './deviceTables';
 import type { LocalStore } from './localStore';
-import { replaceRows } from './replaceRows';
+import { outbox } from './schema/deviceTables';
+import { replaceRows } from './sql/replaceRows';
 
 /**
  * The only write path for the user's records: validates `writes`, then stores them with their

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { MS_PER_DAY, MS_PER_HOUR, type Instant } from '@halflight/core/time';
 import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
-import { memoize } from '../db/memoize';
+import { memoizeWeakly } from '../db/memoizeWeakly';
 import { deletedAccountTokens, sessions } from '../db/tables';
 import { hashToken } from './hashToken';
 
@@ -19,7 +19,7 @@ export interface ActiveSession {
 
 export type Session = ActiveSession | { status: 'invalid' | 'accountDeleted' };
 
-const prepareSessionQuery = memoize((database: QueryExecutor) =>
+const prepareSessionQuery = memoizeWeakly((database: QueryExecutor) =>
   database
     .select()
     .from(sessions)

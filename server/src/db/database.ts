@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { checkConnection } from './checkConnection';
-import { memoize } from './memoize';
+import { memoizeWeakly } from './memoizeWeakly';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 /** Releases the row locks of an instance that vanishes during a transaction. */
@@ -12,7 +12,7 @@ export type QueryExecutor = Omit<NodePgDatabase, 'transaction'>;
 export type Database = QueryExecutor & { $client: pg.Pool };
 
 /** One executor per connection lets memoized prepared statements outlive a transaction. */
-const getConnection = memoize((client: pg.PoolClient) => drizzle(client));
+const getConnection = memoizeWeakly((client: pg.PoolClient) => drizzle(client));
 
 /** Opens and checks a connection pool. A dropped connection is reported and replaced on demand. */
 export async function openDatabase(

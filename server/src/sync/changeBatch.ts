@@ -1,5 +1,5 @@
 import { parseChange, type ChangeEnvelope, type RejectedChange } from '@halflight/core/api';
-import type { Change } from '@halflight/core/records';
+import { getRecordKey, type Change } from '@halflight/core/records';
 import { createChangesRejectedError } from './changesRejectedError';
 
 /** Validates every change. Throws a 422 that lists the invalid ones. */
@@ -28,8 +28,4 @@ export function deduplicateChanges(changes: readonly Change[]): Change[] {
     if (!previous || change.updatedAt > previous.updatedAt) changesByKey.set(key, change);
   }
   return [...changesByKey.values()];
-}
-
-export function getRecordKey({ entity, id }: Pick<Change, 'entity' | 'id'>): string {
-  return `${entity}/${id}`;
 }

@@ -2,7 +2,7 @@ import { ERROR_CODES, type PullResponse } from '@halflight/core/api';
 import { eq, sql } from 'drizzle-orm';
 import { createAccountDeletedError } from '../auth/authentication';
 import type { QueryExecutor } from '../db/database';
-import { memoize } from '../db/memoize';
+import { memoizeWeakly } from '../db/memoizeWeakly';
 import { records, users } from '../db/tables';
 import { ApiError } from '../http/apiError';
 import { formatCursor, type Cursor } from './cursor';
@@ -16,7 +16,7 @@ type PageRow = Omit<typeof records.$inferSelect, 'userId'>;
  * planner reads the version index in order. Given a constant, it assumes an account of average size
  * and sorts all remaining records for every page.
  */
-const preparePageQuery = memoize((database: QueryExecutor) =>
+const preparePageQuery = memoizeWeakly((database: QueryExecutor) =>
   database
     .select({
       epoch: users.syncEpoch,

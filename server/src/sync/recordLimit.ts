@@ -1,9 +1,8 @@
 import { MAX_ACCOUNT_RECORD_COUNT, RECORD_LIMIT_MESSAGE } from '@halflight/core/api';
-import type { Change } from '@halflight/core/records';
+import { getRecordKey, type Change } from '@halflight/core/records';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import { records } from '../db/tables';
-import { getRecordKey } from './changeBatch';
 import { createChangesRejectedError } from './changesRejectedError';
 
 /**

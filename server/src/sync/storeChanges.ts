@@ -1,14 +1,14 @@
 import type { Change } from '@halflight/core/records';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
-import { memoize } from '../db/memoize';
+import { memoizeWeakly } from '../db/memoizeWeakly';
 import { records, users } from '../db/tables';
 
 /**
  * The update locks the user's row until the commit, so versions become visible in ascending order
  * and a pull cannot skip one. Each column is one array parameter, so one statement serves every size.
  */
-const prepareStoreStatement = memoize((database: QueryExecutor) => {
+const prepareStoreStatement = memoizeWeakly((database: QueryExecutor) => {
   const changeCount = sql.placeholder('changeCount');
   const lastVersion = sql`${users.lastVersion} + ${changeCount}`;
   const allocation = database

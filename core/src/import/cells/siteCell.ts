@@ -1,5 +1,6 @@
 import type { InjectionSite, SiteZone } from '../../records';
-import { createSynonymLookup, splitWords } from './text';
+import { createSynonymLookup } from '../vocabulary/synonymLookup';
+import { splitWords } from './text';
 
 export interface SiteCell {
   site: InjectionSite;

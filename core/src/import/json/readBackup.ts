@@ -61,7 +61,7 @@ export function readBackup(json: unknown): { backup: Change[]; rowErrors: RowErr
     rows.forEach((row: unknown, index) => {
       const fields = isJsonObject(row) ? row : {};
       if (!isRestored(entity, fields)) return;
-      const change = parseChange(entity, fields);
+      const change = parseBackupRow(entity, fields);
       if (change) {
         backup.push(change);
       } else if (SCHEDULE_HISTORY_ENTITIES.includes(entity)) {
@@ -86,7 +86,7 @@ function isRestored(entity: Entity, { id, updatedAt }: JsonObject): boolean {
   return !isKnownSetting || IS_RESTORED_BY_SETTING[id];
 }
 
-function parseChange(entity: Entity, fields: JsonObject): Change | null {
+function parseBackupRow(entity: Entity, fields: JsonObject): Change | null {
   // Exported rows also carry computed fields, which the strict schemas reject.
   const data: JsonObject = {};
   for (const name in ENTITY_SCHEMAS[entity].shape) data[name] = fields[name];

@@ -1,8 +1,13 @@
 import { groupBy, indexById } from '../../collections';
-import { createUpsert, type DoseLog, type RecordWrite, type WeightEntry } from '../../records';
+import {
+  createUpsert,
+  getWeightDate,
+  type DoseLog,
+  type RecordWrite,
+  type WeightEntry,
+} from '../../records';
 import { createLinkFields } from '../../schedule';
 import {
-  convertToLocalDateAtOffset,
   convertToLocalDateTimeAtOffset,
   getTimePart,
   MS_PER_HOUR,
@@ -99,10 +104,7 @@ export function findMatchingWeights(
   const matcher = createMatcher(importedWeights, existingWeights);
   const getMinuteKey = (entry: WeightEntry): number => Math.floor(entry.measuredAt / MS_PER_MINUTE);
   matcher.applyRule({ getKey: getMinuteKey, isMatch: hasSameWeight });
-  matcher.applyRule({
-    getKey: (entry) => convertToLocalDateAtOffset(entry.measuredAt, entry.utcOffsetMinutes),
-    isMatch: hasSameWeight,
-  });
+  matcher.applyRule({ getKey: getWeightDate, isMatch: hasSameWeight });
   matcher.applyRule({ getKey: getMinuteKey });
   return matcher.matchedItems;
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collections';
-import type { DoseLog } from '../../records';
+import { getDoseLogDate, type DoseLog } from '../../records';
 import {
   createLinkFields,
   generateScheduledDoses,
@@ -7,7 +7,12 @@ import {
   type ScheduledDose,
   type ScheduleRecords,
 } from '../../schedule';
-import { addDays, convertToLocalDateAtOffset, type Clock, type DateRange } from '../../time';
+import {
+  convertToLocalDateAtOffset,
+  expandDateRange,
+  type Clock,
+  type DateRange,
+} from '../../time';
 
 export interface LinkContext {
   records: ScheduleRecords;
@@ -52,7 +57,7 @@ function linkUntimedLogs(
 }
 
 export function getCompoundDateKey(log: DoseLog): string {
-  return `${log.compoundId} ${convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes)}`;
+  return `${log.compoundId} ${getDoseLogDate(log)}`;
 }
 
 export function findDosesByLogId(
@@ -72,8 +77,9 @@ export function getLogDateRange(logs: readonly DoseLog[]): DateRange | null {
   if (logs.length === 0) return null;
   const earliestAt = logs.reduce((instant, log) => Math.min(instant, log.takenAt), Infinity);
   const latestAt = logs.reduce((instant, log) => Math.max(instant, log.takenAt), -Infinity);
-  return {
-    startDate: addDays(convertToLocalDateAtOffset(earliestAt, 0), -RANGE_MARGIN_DAYS),
-    endDate: addDays(convertToLocalDateAtOffset(latestAt, 0), RANGE_MARGIN_DAYS),
+  const utcRange = {
+    startDate: convertToLocalDateAtOffset(earliestAt, 0),
+    endDate: convertToLocalDateAtOffset(latestAt, 0),
   };
+  return expandDateRange(utcRange, RANGE_MARGIN_DAYS);
 }

@@ -1,6 +1,7 @@
 import { createUserCompound, normalizeCompoundName } from '../../compounds';
+import { memoize } from '../../memoize';
 import { createUpsert, type Compound, type DoseLog } from '../../records';
-import { memoizeParser, truncateNote } from '../cells/text';
+import { truncateNote } from '../notes';
 import type { ImportedDose } from '../types';
 import { createDuplicateLogWrite, findDuplicateLogs } from './duplicates';
 import { linkLogs } from './links';
@@ -51,7 +52,7 @@ function createCompoundResolver({ diary, createId }: PlanContext): {
   newCompounds: Compound[];
   resolveCompoundId: (dose: ImportedDose) => string;
 } {
-  const normalizeName = memoizeParser(normalizeCompoundName);
+  const normalizeName = memoize(normalizeCompoundName);
   const idsByName = new Map(diary.compound.map(({ id, name }) => [normalizeName(name), id]));
   const newCompounds: Compound[] = [];
   function resolveCompoundId({ compoundId, compoundName }: ImportedDose): string {

@@ -7,7 +7,7 @@ import {
   type WeightEntry,
 } from '../../records';
 import { getToday } from '../../time';
-import { joinNotes, truncateNote } from '../cells/text';
+import { joinNotes, truncateNote } from '../notes';
 import type { RowError } from '../rowErrors';
 import type { ImportedCheckIn, ImportedWeight, ParsedImport } from '../types';
 import { findDuplicateWeights } from './duplicates';

@@ -1,12 +1,13 @@
 import { groupBy } from '../../collections';
-import type { Entity, EntityRecord, RecordData, RecordWrite } from '../../records';
 import {
-  convertToLocalDateAtOffset,
-  getEarlierDate,
-  getLaterDate,
-  type DateRange,
-  type LocalDate,
-} from '../../time';
+  getDoseLogDate,
+  getWeightDate,
+  type Entity,
+  type EntityRecord,
+  type RecordData,
+  type RecordWrite,
+} from '../../records';
+import { getEarlierDate, getLaterDate, type DateRange, type LocalDate } from '../../time';
 
 const ENTRY_ENTITIES = ['doseLog', 'weightEntry', 'checkIn'] as const;
 const PREFERRED_SAMPLE_COUNT = 6;
@@ -54,6 +55,5 @@ export function getWrittenDateRange(writes: readonly RecordWrite[]): DateRange |
 
 function getEntryDate({ entity, data }: ImportEntry): LocalDate {
   if (entity === 'checkIn') return data.date;
-  const instant = entity === 'doseLog' ? data.takenAt : data.measuredAt;
-  return convertToLocalDateAtOffset(instant, data.utcOffsetMinutes);
+  return entity === 'doseLog' ? getDoseLogDate(data) : getWeightDate(data);
 }

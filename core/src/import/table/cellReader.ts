@@ -1,10 +1,11 @@
 import { groupBy } from '../../collections';
 import { unescapeFormula } from '../../export';
+import { memoize } from '../../memoize';
 import { parseCompoundCell, parseCompoundName, type CompoundCell } from '../cells/compoundCell';
 import { parseDateCell, type DateCell } from '../cells/dateCell';
 import { parseQuantityCell, parseWeightCell, type QuantityCell } from '../cells/quantityCell';
 import { parseSiteCell, type SiteCell } from '../cells/siteCell';
-import { isBlank, memoizeParser, splitByDose } from '../cells/text';
+import { isBlank, splitByDose } from '../cells/text';
 import { parseTimeCell, type TimeCell } from '../cells/timeCell';
 import {
   findFlag,
@@ -18,7 +19,10 @@ import type { Cell, DoseStatus } from './drafts';
 
 type CellParser<Value> = (text: string) => Cell<Value>;
 
-/** Access to the cells of one table by role, with parsers that cache their results for that table. */
+/**
+ * Access to the cells of one table by role. The parsers cache their results for that table,
+ * because most columns repeat a few values over thousands of rows.
+ */
 export interface CellReader {
   listColumns: (role: ColumnRole) => readonly Column[];
   /** Joins the cells of `role` that are not blank. The result is not trimmed. */
@@ -50,7 +54,7 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
         return joinedText + (joinedText === '' ? '' : separator) + unescapeFormula(text);
       }, '');
     },
-    splitByDose: memoizeParser((text) => (isOwnExport ? [text] : splitByDose(text))),
+    splitByDose: memoize((text) => (isOwnExport ? [text] : splitByDose(text))),
     parseDate: createCellParser(parseDateCell),
     parseTime: createCellParser(parseTimeCell),
     parseCompound: createCellParser(isOwnExport ? parseCompoundName : parseCompoundCell),
@@ -60,12 +64,12 @@ export function createCellReader(columns: readonly Column[], isOwnExport: boolea
     parseSkippedStatus: createCellParser(findSkippedStatus),
     parseFreeTextStatus: createCellParser(findFreeTextStatus),
     parseFlag: createCellParser(findFlag),
-    parseSite: memoizeParser((text) => parseSiteCell(text.trim())),
+    parseSite: memoize((text) => parseSiteCell(text.trim())),
   };
 }
 
 function createCellParser<Value>(parse: (text: string) => Value | null): CellParser<Value> {
-  return memoizeParser((text) =>
+  return memoize((text) =>
     isBlank(text) ? { text: '', value: null } : { text: text.trim(), value: parse(text) },
   );
 }

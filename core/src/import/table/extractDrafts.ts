@@ -1,5 +1,6 @@
-import { isBlank, joinNotes } from '../cells/text';
+import { isBlank } from '../cells/text';
 import { appendMeridiem } from '../cells/timeCell';
+import { joinNotes } from '../notes';
 import { createCellReader, type CellReader } from './cellReader';
 import type { Column } from './columns';
 import type { CheckInDraft, DatedDraft, RowDrafts, WeightDraft } from './drafts';

@@ -1,7 +1,7 @@
 import { sortBy } from '../../collections';
+import { memoize } from '../../memoize';
 import type { LocalDate } from '../../time';
 import { parseCompoundName } from '../cells/compoundCell';
-import { memoizeParser } from '../cells/text';
 import { isQuestionAnswered, type ImportQuestion } from '../questions';
 import { collectRowError, type RowError } from '../rowErrors';
 import {
@@ -77,8 +77,8 @@ function createReadContext(
       decimalSeparator: answers.decimalSeparator ?? decimalSeparator.value,
       hasDateCellTimes: dateCells.some(hasClockTime),
       answeredCompound: parseCompoundName(answers.compoundName ?? ''),
-      findDoseUnit: memoizeParser(findDoseUnit),
-      findWeightUnit: memoizeParser(findWeightUnit),
+      findDoseUnit: memoize(findDoseUnit),
+      findWeightUnit: memoize(findWeightUnit),
     },
   };
 }

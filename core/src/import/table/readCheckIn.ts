@@ -1,7 +1,8 @@
 import { LIMITS, nameSchema, ratingSchema } from '../../records';
 import { convertToLocalDateAtOffset } from '../../time';
 import { convertToNumber, parseQuantityCell } from '../cells/quantityCell';
-import { isBlank, joinNotes } from '../cells/text';
+import { isBlank } from '../cells/text';
+import { joinNotes } from '../notes';
 import { CellError } from '../rowErrors';
 import type { ImportedCheckIn } from '../types';
 import { findSeverity } from '../vocabulary/flags';

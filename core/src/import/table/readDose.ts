@@ -2,7 +2,7 @@ import { amountSchema } from '../../records';
 import { isVolumeUnit } from '../../units';
 import type { CompoundCell } from '../cells/compoundCell';
 import { convertToNumber, type QuantityCell } from '../cells/quantityCell';
-import { joinNotes } from '../cells/text';
+import { joinNotes } from '../notes';
 import { CellError } from '../rowErrors';
 import type { ImportedDose } from '../types';
 import type { Cell, DoseDraft } from './drafts';

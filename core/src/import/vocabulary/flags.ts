@@ -1,4 +1,4 @@
-import { createSynonymLookup } from '../cells/text';
+import { createSynonymLookup } from './synonymLookup';
 
 const YES =
   'yes, y, true, 1, x, ✓, ✔, ✔️, ✅, sí, sim, ja, oui, verdadero, verdadeiro, wahr, vrai, vero';

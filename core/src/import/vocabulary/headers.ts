@@ -1,4 +1,4 @@
-import { createSynonymLookup } from '../cells/text';
+import { createSynonymLookup } from './synonymLookup';
 
 export const COLUMN_ROLES = [
   'ignored',

@@ -1,5 +1,5 @@
 import type { CommonSideEffect } from '../../records';
-import { createSynonymLookup } from '../cells/text';
+import { createSynonymLookup } from './synonymLookup';
 
 export const findCommonSideEffect = createSynonymLookup<CommonSideEffect>({
   nausea: 'nausea, nauseous, náuseas, enjoo, Übelkeit, nausée, nausées',

@@ -1,5 +1,5 @@
 import type { DoseUnit, WeightUnit } from '../../units';
-import { createSynonymLookup } from '../cells/text';
+import { createSynonymLookup } from './synonymLookup';
 
 export const findDoseUnit = createSynonymLookup<DoseUnit>({
   mg: 'mg, mgs, milligram, milligrams, miligramos, miligramas, Milligramm, milligrammes, milligrammi',

@@ -2,7 +2,7 @@ import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildProtocolStatusChange } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { roundRatio } from '../adherence';
-import { calculateBmi, calculateGoalProgress, convertFromCm, convertToCm } from '../bodyFigures';
+import { calculateBmi, calculateGoalProgress } from '../bodyFigures';
 import { getPeriodRange } from '../periods';
 import { listRequirements } from '../requirements';
 import { listSubjectOptions } from '../subjects';
@@ -133,13 +133,4 @@ describe('body figures', () => {
       expect(calculateGoalProgress(weights)).toEqual({ ratio, remainingKg });
     },
   );
-
-  it('converts feet and inches to centimeters', () => {
-    // 70 in * 2.54
-    expect(convertToCm({ feet: 5, inches: 10 })).toBeCloseTo(177.8, 9);
-  });
-
-  it('carries rounded inches into feet', () => {
-    expect(convertFromCm(182.8)).toEqual({ feet: 6, inches: 0 });
-  });
 });

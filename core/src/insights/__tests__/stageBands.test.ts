@@ -6,9 +6,8 @@ import {
 } from '@halflight/dev/testing/recordBuilders';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { ProtocolStatus, ProtocolStatusChange } from '../../records';
+import { getDoseLogDate, type ProtocolStatus, type ProtocolStatusChange } from '../../records';
 import { listDates } from '../../time';
-import { getDoseLogDate } from '../recordDates';
 import { buildLogs, calculateForRange, getMorningInstant } from './fixtures';
 
 const stage = buildStage({ amount: 0.5 });

@@ -1,10 +1,9 @@
 import { sortBy } from '../../collections';
-import { LIMITS, type DoseLog } from '../../records';
+import { getDoseLogDate, LIMITS, type DoseLog } from '../../records';
 import {
   convertFromEpochDay,
   convertToEpochDay,
   convertToLocalDate,
-  convertToLocalDateAtOffset,
   type Clock,
   type DateRange,
   type Instant,
@@ -176,8 +175,5 @@ function listDosesWithoutEditedLog(
 function isStoredLinkKept(log: DoseLog, { compoundId, takenAt }: LinkRequest): boolean {
   if (log.compoundId !== compoundId) return false;
   if (!log.isLinkManual) return log.takenAt === takenAt;
-  return (
-    convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes) ===
-    convertToLocalDateAtOffset(takenAt, log.utcOffsetMinutes)
-  );
+  return getDoseLogDate(log) === getDoseLogDate({ ...log, takenAt });
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { convertAmount, convertToKg, getDefaultWeightUnit, getEffectiveQuantity } from '..';
+import { convertFromCm, convertToCm } from '../heightUnits';
 
 describe('convertAmount', () => {
   it('converts mg to mcg without floating-point error', () => {
@@ -32,5 +33,16 @@ describe('weight units', () => {
     ['en', 'kg'],
   ])('defaults in %s to %s', (locale, expected) => {
     expect(getDefaultWeightUnit(locale)).toBe(expected);
+  });
+});
+
+describe('height units', () => {
+  it('converts feet and inches to centimeters', () => {
+    // 70 in * 2.54
+    expect(convertToCm({ feet: 5, inches: 10 })).toBeCloseTo(177.8, 9);
+  });
+
+  it('carries rounded inches into feet', () => {
+    expect(convertFromCm(182.8)).toEqual({ feet: 6, inches: 0 });
   });
 });

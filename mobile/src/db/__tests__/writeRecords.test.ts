@@ -17,8 +17,8 @@ import {
   buildWorkout,
 } from '@halflight/dev/testing/recordBuilders';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { outbox, tombstones } from '../deviceTables';
 import { findRecord, listRecords, readDiarySnapshot } from '../recordRepository';
+import { outbox, tombstones } from '../schema/deviceTables';
 import { createUndoWrites } from '../undoWrites';
 import { writeRecords } from '../writeRecords';
 

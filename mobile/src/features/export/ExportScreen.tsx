@@ -5,7 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countRecordsByEntity } from '../../db/exportRepository';
+import { countRecordsByEntity } from '../../db/diaryRepository';
 import { Banner, Button, ListCard, RadioList, SectionHeader, StackScreen } from '../../design';
 import { useDatabaseQuery, useDeviceValueQuery, useRuntime } from '../../runtime';
 import { LOCK_ON } from '../lock/lockController';

@@ -10,7 +10,8 @@ import {
 import type { RecordWrite } from '@halflight/core/records';
 import type { Clock } from '@halflight/core/time';
 import type { Database } from '../../db/database';
-import { createImportPlan, readDiaryVersion, type ImportReceipt } from '../../db/importRepository';
+import { readDiaryVersion } from '../../db/diaryRepository';
+import { createImportPlan, type ImportReceipt } from '../../db/importRepository';
 
 export interface ImportContext {
   database: Database;

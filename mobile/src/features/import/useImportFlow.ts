@@ -3,12 +3,8 @@ import type { RecordWrite } from '@halflight/core/records';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  commitImport,
-  readDiaryVersion,
-  undoImport,
-  type ImportReceipt,
-} from '../../db/importRepository';
+import { readDiaryVersion } from '../../db/diaryRepository';
+import { commitImport, undoImport, type ImportReceipt } from '../../db/importRepository';
 import { useToast } from '../../design';
 import { useAttemptWrite, useRegionalSettings, useRuntime } from '../../runtime';
 import { useBlockingTask } from '../export/useBlockingTask';

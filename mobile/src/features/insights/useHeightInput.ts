@@ -1,5 +1,5 @@
-import { convertFromCm, convertToCm, INCHES_PER_FOOT } from '@halflight/core/insights';
 import { createNumberSchema, LIMITS } from '@halflight/core/records';
+import { convertFromCm, convertToCm, INCHES_PER_FOOT } from '@halflight/core/units';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useFormatters, useLocalePreferences } from '../../runtime';

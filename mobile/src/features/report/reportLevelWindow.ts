@@ -1,6 +1,5 @@
-import { getDoseLogDate } from '@halflight/core/insights';
 import type { LevelWindow } from '@halflight/core/levels';
-import type { DoseLog } from '@halflight/core/records';
+import { getDoseLogDate, type DoseLog } from '@halflight/core/records';
 import { convertToInstant, joinDateTime, type Clock, type DateRange } from '@halflight/core/time';
 
 /** More peaks than this merge into a solid block at the width of a page. */

@@ -1,7 +1,8 @@
 import { getPeriodRange, type Period } from '@halflight/core/insights';
 import type { DateRange } from '@halflight/core/time';
 import { useState } from 'react';
-import { getFirstRecordDate, INSIGHTS_TABLE_NAMES } from '../../db/insightsRepository';
+import { getFirstRecordDate } from '../../db/diaryRepository';
+import { INSIGHTS_TABLE_NAMES } from '../../db/insightsRepository';
 import { useDatabaseQuery, useToday } from '../../runtime';
 
 export interface ReportPeriod {

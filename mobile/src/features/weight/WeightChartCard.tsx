@@ -1,5 +1,4 @@
-import { getWeightDate } from '@halflight/core/insights';
-import type { WeightEntry } from '@halflight/core/records';
+import { getWeightDate, type WeightEntry } from '@halflight/core/records';
 import { convertFromKg } from '@halflight/core/units';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

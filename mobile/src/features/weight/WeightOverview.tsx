@@ -1,9 +1,5 @@
-import {
-  calculateWeightTrend,
-  getPeriodRange,
-  getWeightDate,
-  type Period,
-} from '@halflight/core/insights';
+import { calculateWeightTrend, getPeriodRange, type Period } from '@halflight/core/insights';
+import { getWeightDate } from '@halflight/core/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findFirstWeightEntry, listWeightEntriesInRange } from '../../db/weightEntryRepository';

@@ -1,5 +1,4 @@
-import { getWeightDate } from '@halflight/core/insights';
-import type { WeightEntry } from '@halflight/core/records';
+import { getWeightDate, type WeightEntry } from '@halflight/core/records';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../runtime';
 

@@ -1,3 +1,4 @@
+import { memoize } from '@halflight/core/memoize';
 import type { SiteSelection } from '@halflight/core/sites';
 import type { Clock, DateRange, LocalDate } from '@halflight/core/time';
 import type { WeightUnit } from '@halflight/core/units';
@@ -11,7 +12,6 @@ import {
 import { formatSite } from '../../sites/formatSite';
 import type { DoseEntry } from '../doseEntries';
 import { PAPERS, type Paper, type PaperSize } from '../paper';
-import { memoizeFormatter } from './memoizeFormatter';
 import { FOOTER_HEIGHT, PAGE_MARGIN } from './metrics';
 
 export interface DocumentOptions {
@@ -54,10 +54,9 @@ export function createDocumentContext(
 ): DocumentContext {
   const paper = PAPERS[paperSize];
   const t = i18n.getFixedT(null, 'report');
-  const formatAmount = memoizeFormatter(
-    formatters.formatAmount,
-    ({ amount, unit }) => `${amount} ${unit}`,
-  );
+  // The dose table repeats a few texts over thousands of rows, and i18next and Intl are slow
+  // without a JIT.
+  const formatAmount = memoize(formatters.formatAmount, ({ amount, unit }) => `${amount} ${unit}`);
   return {
     ...formatters,
     ...createScheduleFormatters(
@@ -75,20 +74,14 @@ export function createDocumentContext(
     paper,
     contentWidth: paper.widthPoints - 2 * PAGE_MARGIN,
     contentHeight: paper.heightPoints - 2 * PAGE_MARGIN - FOOTER_HEIGHT,
-    formatTime: memoizeFormatter(formatters.formatTime, String),
-    formatFullDate: memoizeFormatter(
-      (date: LocalDate) => formatters.formatDate(date, 'yearMonthDay'),
-      String,
-    ),
+    formatTime: memoize(formatters.formatTime),
+    formatFullDate: memoize((date: LocalDate) => formatters.formatDate(date, 'yearMonthDay')),
     formatFullRange: (range) => formatters.formatDateRange(range, 'yearMonthDay'),
-    formatSite: memoizeFormatter(
+    formatSite: memoize(
       (selection) => formatSite(i18n.getFixedT(null, 'sites'), selection),
       ({ site, siteZone }) => `${site} ${siteZone ?? ''}`,
     ),
-    formatDoseStatus: memoizeFormatter(
-      (status: DoseEntry['status']) => t(`doses.${status}`),
-      String,
-    ),
+    formatDoseStatus: memoize((status: DoseEntry['status']) => t(`doses.${status}`)),
     formatSideEffect: (sideEffect) => formatSideEffect(i18n.getFixedT(null, 'checkIn'), sideEffect),
   };
 }

@@ -1,5 +1,6 @@
 import { groupBy, indexById, sortBy } from '@halflight/core/collections';
-import { calculateAdherence, getWeightDate } from '@halflight/core/insights';
+import { calculateAdherence } from '@halflight/core/insights';
+import { getWeightDate } from '@halflight/core/records';
 import { getDatePart, getTimePart, type LocalDate } from '@halflight/core/time';
 import { convertAmount, getEffectiveQuantity } from '@halflight/core/units';
 import type { DoseEntry, LoggedEntry } from '../doseEntries';

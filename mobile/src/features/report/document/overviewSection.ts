@@ -1,8 +1,5 @@
-import {
-  calculateAdherence,
-  calculateCheckInFigures,
-  getWeightDate,
-} from '@halflight/core/insights';
+import { calculateAdherence, calculateCheckInFigures } from '@halflight/core/insights';
+import { getWeightDate } from '@halflight/core/records';
 import { getToday } from '@halflight/core/time';
 import { DECAY_CURVE_PATH, DROP_PATH } from '../../../design/logoPaths';
 import { joinLabels } from '../../../i18n/labels';

@@ -1,5 +1,5 @@
-/** Caches one value per key object for as long as that object exists. */
-export function memoize<Key extends object, Value>(
+/** Caches one value per key object in a WeakMap, so that closed connections are garbage collected. */
+export function memoizeWeakly<Key extends object, Value>(
   createValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();

@@ -2,7 +2,7 @@ import { splitIntoChunks } from '@halflight/core/collections';
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SQLiteBindValue } from 'expo-sqlite';
-import type { Database } from './database';
+import type { Database } from '../database';
 import { listTableColumns } from './listTableColumns';
 
 /** Keeps a statement on the widest table below SQLite's limit of 32,766 parameters. */

@@ -1,25 +1,5 @@
 import { groupBy } from '../collections';
-import type { DoseLog, WeightEntry, Workout } from '../records';
-import {
-  convertToEpochDay,
-  convertToLocalDateAtOffset,
-  type DateRange,
-  type LocalDate,
-} from '../time';
-
-// A record's date comes from its own UTC offset, so travel never moves it to another day.
-
-export function getDoseLogDate(log: DoseLog): LocalDate {
-  return convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes);
-}
-
-export function getWeightDate(entry: WeightEntry): LocalDate {
-  return convertToLocalDateAtOffset(entry.measuredAt, entry.utcOffsetMinutes);
-}
-
-export function getWorkoutDate(workout: Workout): LocalDate {
-  return convertToLocalDateAtOffset(workout.loggedAt, workout.utcOffsetMinutes);
-}
+import { convertToEpochDay, type DateRange, type LocalDate } from '../time';
 
 /** Returns the items of a range in date order, in time proportional to the length of the range. */
 export type RangeLookup<Item> = (range: DateRange) => Item[];
