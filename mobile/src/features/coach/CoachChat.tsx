@@ -70,15 +70,16 @@ export function CoachChat({ draft, onDraftChange }: CoachChatProps): ReactNode {
   );
 }
 
+/** There is no shortcut to log a dose, because using a feature must not prompt one. */
 function EmptyConversationCard({ hasRecords }: { hasRecords: boolean }): ReactNode {
-  const { t } = useTranslation(['coach', 'doseLog']);
-  const logAction = { label: t('doseLog:title'), onPress: (): void => router.push('/log-dose') };
+  const { t } = useTranslation(['coach', 'weight']);
+  const addAction = { label: t('weight:add'), onPress: (): void => router.push('/weights/new') };
   return (
     <StatusCard
       icon={MessageCircle}
       title={t('empty.title')}
       message={t(hasRecords ? 'empty.message' : 'empty.noRecords')}
-      secondaryAction={hasRecords ? undefined : logAction}
+      secondaryAction={hasRecords ? undefined : addAction}
     />
   );
 }

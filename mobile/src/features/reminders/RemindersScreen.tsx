@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, SectionHeader, spacing, StackScreen, StatusCard, Text } from '../../design';
 import { useDeviceValueQuery, useSaveDeviceValue } from '../../runtime';
-import { FirstPullCard } from '../sync/FirstPullCard';
-import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
+import { FirstPullGate } from '../sync/FirstPullGate';
 import { CompoundReminderCard } from './CompoundReminderCard';
 import { DEVICE_REMINDERS_ON } from './deviceValues';
 import { NextReminderCard } from './NextReminderCard';
@@ -21,7 +20,6 @@ import {
 
 export function RemindersScreen(): ReactNode {
   const { t } = useTranslation('reminders');
-  const isFirstPullPending = useIsFirstPullPending();
   const isDeviceOn = useDeviceValueQuery(DEVICE_REMINDERS_ON);
   const saveDeviceValue = useSaveDeviceValue();
   const problem = useReminderProblem();
@@ -41,11 +39,9 @@ export function RemindersScreen(): ReactNode {
           }}
         />
       )}
-      {isFirstPullPending ? (
-        <FirstPullCard />
-      ) : (
+      <FirstPullGate>
         <ReminderList canNotify={isDeviceOn && !isBlockingProblem(problem)} />
-      )}
+      </FirstPullGate>
       <SectionHeader title={t('options.title')} />
       <ReminderOptionsCard />
     </StackScreen>

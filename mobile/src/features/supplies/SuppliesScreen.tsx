@@ -15,6 +15,7 @@ import {
   Text,
   useTheme,
 } from '../../design';
+import { FirstPullGate } from '../sync/FirstPullGate';
 import { InventoryCard } from './InventoryCard';
 import { GaugeDrawing } from './SupplyGauge';
 import { openNewSupplyForm } from './supplyNavigation';
@@ -33,33 +34,35 @@ export function SuppliesScreen(): ReactNode {
       title={t('title')}
       headerAction={hasInventories ? <IconButton {...addAction} variant="primary" /> : undefined}
     >
-      {!hasInventories && (
-        <StatusCard
-          illustration={<EmptyIllustration />}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={addAction}
-        />
-      )}
-      {inventories.map((inventory) => (
-        <InventoryCard key={inventory.compoundId} inventory={inventory} />
-      ))}
-      {finishedCount > 0 && (
-        <ListCard>
-          <ListRow
-            icon={Archive}
-            tone="neutral"
-            title={t('finished.title')}
-            description={t('finished.count', { count: finishedCount })}
-            onPress={() => router.push('/supplies/finished')}
+      <FirstPullGate>
+        {!hasInventories && (
+          <StatusCard
+            illustration={<EmptyIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addAction}
           />
-        </ListCard>
-      )}
-      {hasInventories && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('forecast.explanation')}
-        </Text>
-      )}
+        )}
+        {inventories.map((inventory) => (
+          <InventoryCard key={inventory.compoundId} inventory={inventory} />
+        ))}
+        {finishedCount > 0 && (
+          <ListCard>
+            <ListRow
+              icon={Archive}
+              tone="neutral"
+              title={t('finished.title')}
+              description={t('finished.count', { count: finishedCount })}
+              onPress={() => router.push('/supplies/finished')}
+            />
+          </ListCard>
+        )}
+        {hasInventories && (
+          <Text variant="caption" color="secondary" align="center">
+            {t('forecast.explanation')}
+          </Text>
+        )}
+      </FirstPullGate>
     </StackScreen>
   );
 }

@@ -11,12 +11,14 @@ import {
   buildCoachMessage,
   buildWorkout,
 } from '@halflight/dev/testing/recordBuilders';
+import { renderApp } from '@halflight/dev/testing/renderApp';
 import {
   advanceTime,
   enterText,
   pressButton,
   runAction,
 } from '@halflight/dev/testing/screenActions';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import type { TestServices } from '@halflight/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
 import {
@@ -43,12 +45,12 @@ function buildAnswerMessage(citedIds: string[]): CoachMessage {
 }
 
 describe('an empty conversation', () => {
-  it('opens the dose form when the period has no records', async () => {
+  it('opens the weight form when the period has no records', async () => {
     await renderCoach({ diary: {} });
 
-    await pressButton('Log dose');
+    await pressButton('Add weight');
 
-    expect(screen.getByRole('heading', { name: 'Log dose' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Add weight' })).toBeOnTheScreen();
   });
 });
 
@@ -142,6 +144,20 @@ describe('a question', () => {
     await pressButton('Did I miss any doses?');
 
     expect(listCoachRequests(app)).toMatchObject([{ question: 'Did I miss any doses?' }]);
+  });
+
+  it('cannot be asked about part of a diary during the first pull', async () => {
+    await renderApp({
+      url: '/coach',
+      records: { setting: [{ id: 'coachConsentedAt', value: 1 }] },
+      prepare(device) {
+        setServerEntitlement(device.services, PRO_ENTITLEMENT);
+        suspendFirstPull(device);
+      },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(QUESTION_LABEL)).not.toBeOnTheScreen();
   });
 
   it('is sent once while its answer is pending', async () => {

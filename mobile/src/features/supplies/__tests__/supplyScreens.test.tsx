@@ -3,6 +3,7 @@ import { buildStage, buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { pressButton } from '@halflight/dev/testing/screenActions';
 import { buildDuePlan, buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
+import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { screen } from '@testing-library/react-native';
 
 const LABEL_CHECK_TITLE = 'Check your plan against the label';
@@ -29,6 +30,13 @@ describe('Supplies', () => {
     expect(screen.getByText('1.5 mg left')).toBeOnTheScreen();
     expect(screen.getByLabelText('Doses left, 3, As scheduled')).toBeOnTheScreen();
     expect(screen.getByLabelText('Runs out, Feb 11, In 21 days')).toBeOnTheScreen();
+  });
+
+  it('shows no forecast from part of a diary during the first pull', async () => {
+    await renderApp({ url: '/supplies', records, prepare: suspendFirstPull });
+
+    expect(screen.getByRole('heading', { name: 'Getting your diary' })).toBeOnTheScreen();
+    expect(screen.queryByText('Doses left')).toBeNull();
   });
 
   it('says when what is left does not cover the next dose', async () => {
