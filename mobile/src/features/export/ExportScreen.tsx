@@ -2,18 +2,17 @@ import { FREE_ENTITLEMENT } from '@halflight/core/api';
 import { ENTITIES } from '@halflight/core/records';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countRecordsByEntity } from '../../db/diaryRepository';
-import { Banner, Button, ListCard, RadioList, SectionHeader, StackScreen } from '../../design';
+import { Banner, ListCard, RadioList, SectionHeader, StackScreen } from '../../design';
 import { useDatabaseQuery, useDeviceValueQuery, useRuntime } from '../../runtime';
 import { LOCK_ON } from '../lock/lockController';
 import { CACHED_ENTITLEMENT } from '../paywall/useEntitlement';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { createExportFile, EXPORT_FORMATS, type ExportFormat } from './createExportFile';
 import { RecordCountsCard } from './RecordCountsCard';
-import { useBlockingTask } from './useBlockingTask';
+import { ShareControls } from './ShareControls';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation('dataExport');
@@ -26,9 +25,7 @@ export function ExportScreen(): ReactNode {
     tableNames: ENTITIES,
     read: countRecordsByEntity,
   });
-  const { isBusy, runTask } = useBlockingTask();
   const [format, setFormat] = useState<ExportFormat>('json');
-  const [hasFailed, setHasFailed] = useState(false);
   const formatOptions = EXPORT_FORMATS.map((value) => ({
     value,
     label: t(`${value}.title`),
@@ -44,26 +41,17 @@ export function ExportScreen(): ReactNode {
     await services.fileSystem.shareFile(file);
   }
 
-  function startExport(): void {
-    setHasFailed(false);
-    runTask(shareExport).catch(() => setHasFailed(true));
-  }
-
   return (
     <StackScreen
       title={t('title')}
       footer={
-        <Button
-          label={isBusy ? t('busy') : t(`${format}.action`)}
-          icon={Share}
-          isBusy={isBusy}
-          onPress={startExport}
+        <ShareControls
+          namespace="dataExport"
+          label={t(`${format}.action`)}
+          shareFile={shareExport}
         />
       }
     >
-      {hasFailed && (
-        <Banner tone="danger" title={t('failure.title')} message={t('failure.message')} />
-      )}
       {isFirstPullPending && <Banner message={t('firstPullPending')} />}
       <RecordCountsCard
         icon={BookOpen}

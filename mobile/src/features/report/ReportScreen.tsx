@@ -1,13 +1,13 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { INSIGHTS_TABLE_NAMES } from '../../db/insightsRepository';
 import { readReportOutline } from '../../db/reportRepository';
-import { Banner, Button, StackScreen, StatusCard } from '../../design';
+import { Banner, StackScreen, StatusCard } from '../../design';
 import { useDatabaseQuery, useRegionalSettings } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
+import { ShareControls } from '../export/ShareControls';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { CompoundsSection } from './CompoundsSection';
 import type { DocumentOptions } from './document/context';
@@ -23,7 +23,7 @@ export function ReportScreen(): ReactNode {
   const { locale } = useRegionalSettings();
   const { getCompound } = useCompounds();
   const isFirstPullPending = useIsFirstPullPending();
-  const { isBusy, hasFailed, shareReport } = useShareReport();
+  const shareReport = useShareReport();
   const period = useReportPeriod();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [options, setOptions] = useState<DocumentOptions>({
@@ -44,24 +44,12 @@ export function ReportScreen(): ReactNode {
   const hasContent = includedCompounds.length + outline.weightCount + outline.checkInCount > 0;
   const wholeDiaryAction = { label: t('empty.action'), onPress: () => period.selectPeriod('all') };
 
-  function shareSelection(): void {
+  function shareSelection(): Promise<void> {
     const compounds = includedCompounds.map(({ compoundId }) => getCompound(compoundId));
-    shareReport({ ...options, range, compounds });
+    return shareReport({ ...options, range, compounds });
   }
 
-  const footer = (
-    <>
-      {hasFailed && (
-        <Banner tone="danger" title={t('failure.title')} message={t('failure.message')} />
-      )}
-      <Button
-        label={isBusy ? t('busy') : t('share')}
-        icon={Share}
-        isBusy={isBusy}
-        onPress={shareSelection}
-      />
-    </>
-  );
+  const footer = <ShareControls namespace="report" label={t('share')} shareFile={shareSelection} />;
 
   return (
     <StackScreen title={t('title')} footer={hasContent ? footer : undefined}>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useFormatters,
@@ -6,40 +5,20 @@ import {
   useRegionalSettings,
   useRuntime,
 } from '../../runtime';
-import { useBlockingTask } from '../export/useBlockingTask';
 import { createReportPdf, type ReportRequest } from './createReportPdf';
 
-interface ReportSharing {
-  isBusy: boolean;
-  hasFailed: boolean;
-  shareReport: (request: ReportRequest) => void;
-}
-
-export function useShareReport(): ReportSharing {
+export function useShareReport(): (request: ReportRequest) => Promise<void> {
   const { i18n } = useTranslation();
   const { store, environment, services } = useRuntime();
   const formatters = useFormatters();
   const { weightUnit } = useLocalePreferences();
   const { firstWeekday } = useRegionalSettings();
-  const { isBusy, runTask } = useBlockingTask();
-  const [hasFailed, setHasFailed] = useState(false);
 
-  function sharePdf(request: ReportRequest): Promise<void> {
+  return (request) => {
     const clock = environment.readClock();
+    const documentEnvironment = { i18n, formatters, clock, weightUnit, firstWeekday };
     return services.fileSystem.sharePdf(
-      createReportPdf(store.database, request, {
-        i18n,
-        formatters,
-        clock,
-        weightUnit,
-        firstWeekday,
-      }),
+      createReportPdf(store.database, request, documentEnvironment),
     );
-  }
-
-  function shareReport(request: ReportRequest): void {
-    setHasFailed(false);
-    runTask(() => sharePdf(request)).catch(() => setHasFailed(true));
-  }
-  return { isBusy, hasFailed, shareReport };
+  };
 }
