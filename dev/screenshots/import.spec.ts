@@ -37,7 +37,6 @@ const REFUSED_FILES = [
     'on its own',
   ],
   ['too-many-rows', 'log.csv', `Date,kg\n${'2026-10-19,90\n'.repeat(100_001)}`, 'too many rows'],
-  ['too-large', 'log.csv', Buffer.alloc(31 * 1024 * 1024), 'too large'],
 ] as const;
 
 test('import', async ({ app, page, captureScreen }) => {
@@ -111,4 +110,12 @@ test('import refusals', async ({ app, page, captureScreen }) => {
   await pickFile(page, 'withings.csv');
   await page.getByText('could not be opened').waitFor();
   await captureScreen('import-refusal-unreadable');
+
+  // Transferring a buffer of this size to the page can exceed the action timeout.
+  await page.evaluate(() => {
+    Object.defineProperty(File.prototype, 'size', { value: 40_000_000 });
+  });
+  await pickFile(page, 'withings.csv');
+  await page.getByRole('heading', { name: 'too large' }).waitFor();
+  await captureScreen('import-refusal-too-large');
 });

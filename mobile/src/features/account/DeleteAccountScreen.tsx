@@ -27,7 +27,7 @@ export function DeleteAccountScreen(): ReactNode {
   const showToast = useToast();
   const [confirmationText, setConfirmationText] = useState('');
   const [submitCount, setSubmitCount] = useState(0);
-  const deletion = useMutation({
+  const deletionMutation = useMutation({
     mutationFn: session.deleteAccount,
     onSuccess: () => showToast({ message: t('deletion.done') }),
     onError() {
@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
   function submitDeletion(): void {
     Keyboard.dismiss();
     setSubmitCount(submitCount + 1);
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletionMutation.mutate();
   }
 
   return (
@@ -51,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
       submitCount={submitCount}
       footer={
         <>
-          {deletion.isError && (
+          {deletionMutation.isError && (
             <Banner
               tone="danger"
               title={t('deletion.failureTitle')}
@@ -61,7 +61,7 @@ export function DeleteAccountScreen(): ReactNode {
           <Button
             variant="destructive"
             label={t('deletion.submit')}
-            isBusy={deletion.isPending}
+            isBusy={deletionMutation.isPending}
             onPress={submitDeletion}
           />
         </>

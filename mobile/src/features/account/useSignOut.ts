@@ -15,8 +15,8 @@ export function useSignOut(): SignOutControls {
   const { formatCount } = useFormatters();
   const { store, session, syncEngine } = useRuntime();
   const requestConfirmation = useConfirmation();
-  const finalSync = useMutation({ mutationFn: syncEngine.syncNow });
-  const signOut = useMutation({ mutationFn: session.signOut, throwOnError: true });
+  const syncMutation = useMutation({ mutationFn: syncEngine.syncNow });
+  const signOutMutation = useMutation({ mutationFn: session.signOut, throwOnError: true });
 
   async function confirmAndSignOut(): Promise<void> {
     const { totalCount } = countOutboxEntries(store.database);
@@ -37,13 +37,13 @@ export function useSignOut(): SignOutControls {
             isDestructive: true,
           };
     if (await requestConfirmation({ ...prompt, cancelLabel: t('signOut.cancel') }))
-      signOut.mutate();
+      signOutMutation.mutate();
   }
 
   return {
     // A callback passed to `mutate` runs only for the latest call, and not after unmounting.
     requestSignOut: () =>
-      finalSync.mutate(undefined, { onSuccess: () => void confirmAndSignOut() }),
-    isSyncing: finalSync.isPending,
+      syncMutation.mutate(undefined, { onSuccess: () => void confirmAndSignOut() }),
+    isSyncing: syncMutation.isPending,
   };
 }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { Column } from '../../design';
 import { NoteField } from '../forms';
 import { RatingField } from './RatingField';
+import { RATING_SCALES } from './ratings';
 import { SideEffectsField } from './SideEffectsField';
-import { RATING_SCALES, type CheckInForm } from './useCheckInForm';
+import type { CheckInForm } from './useCheckInForm';
 
 export function CheckInFields({ checkInForm }: { checkInForm: CheckInForm }): ReactNode {
   const { control } = checkInForm.form;

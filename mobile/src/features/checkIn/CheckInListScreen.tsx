@@ -4,12 +4,12 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listCheckIns } from '../../db/checkInRepository';
-import { ListRow, StatusCard } from '../../design';
+import { ListRow, StatusCard, useIsNarrowLayout } from '../../design';
 import { joinLabels } from '../../i18n/labels';
 import { useDatabaseQuery, useFormatters } from '../../runtime';
 import { EntryListScreen } from '../entries/EntryListScreen';
-import { MOOD_ICONS } from './moodIcons';
-import { RATING_SCALES } from './useCheckInForm';
+import { getMoodIcon } from './ratings';
+import { useRatingLabels } from './useRatingLabels';
 import { useSideEffectLabel } from './useSideEffectLabel';
 
 export function CheckInListScreen(): ReactNode {
@@ -37,22 +37,20 @@ export function CheckInListScreen(): ReactNode {
 }
 
 function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
-  const { t } = useTranslation('checkIn');
   const { formatDay } = useFormatters();
   const getSideEffectLabel = useSideEffectLabel();
-  const ratings = RATING_SCALES.flatMap((scale) => {
-    const rating = checkIn[scale];
-    return rating === null ? [] : t('ratingSummary', { scale: t(`${scale}.label`), rating });
-  });
+  const listRatingLabels = useRatingLabels();
+  // The three ratings need the width of the icon to stay on one line.
+  const isNarrowLayout = useIsNarrowLayout();
   const lines = [
-    joinLabels(ratings),
+    joinLabels(listRatingLabels(checkIn)),
     checkIn.sideEffects.map(getSideEffectLabel).join(', '),
     checkIn.note,
   ];
 
   return (
     <ListRow
-      icon={checkIn.mood === null ? NotebookText : MOOD_ICONS[checkIn.mood]}
+      icon={isNarrowLayout ? undefined : getMoodIcon(checkIn.mood)}
       title={formatDay(checkIn.date)}
       description={lines.filter(Boolean).join('\n')}
       onPress={() => router.push(`/check-ins/${checkIn.id}`)}

@@ -13,8 +13,8 @@ import {
   Touchable,
   useTheme,
 } from '../../design';
-import { MOOD_ICONS } from './moodIcons';
-import type { CheckInValues, RatingScale } from './useCheckInForm';
+import { getMoodIcon, type RatingScale } from './ratings';
+import type { CheckInValues } from './useCheckInForm';
 
 const RATINGS = [1, 2, 3, 4, 5] as const;
 
@@ -43,7 +43,7 @@ export function RatingField({ control, scale }: RatingFieldProps): ReactNode {
         {RATINGS.map((rating) => {
           const isSelected = rating === selectedRating;
           const color = isSelected ? colors.onAccent : colors.secondary;
-          const Icon = scale === 'mood' ? MOOD_ICONS[rating] : undefined;
+          const Icon = scale === 'mood' ? getMoodIcon(rating) : undefined;
           const description = t(`${scale}.rating${rating}`);
           return (
             <Touchable

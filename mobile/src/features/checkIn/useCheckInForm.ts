@@ -15,10 +15,8 @@ import { listCustomSideEffects } from '../../db/checkInRepository';
 import { useDatabaseQuery, useSaveRecords } from '../../runtime';
 import { resolveTag } from '../entries/resolveTag';
 import { useFieldSchemas } from '../forms';
+import type { RatingScale } from './ratings';
 import { useSideEffectLabel } from './useSideEffectLabel';
-
-export const RATING_SCALES = ['mood', 'energy', 'appetite'] as const;
-export type RatingScale = (typeof RATING_SCALES)[number];
 
 export interface CheckInValues extends Omit<CheckIn, 'id' | 'date'> {
   /** Text that is not yet in `sideEffects`. Saving adds it. */

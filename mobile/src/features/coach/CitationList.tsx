@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, spacing, Text } from '../../design';
+import { Button, DividedList, spacing, Text, useIsNarrowLayout } from '../../design';
 import { useCitedRecordsQuery } from './coachQueries';
 import { CoachRecordRow } from './CoachRecordRow';
 
@@ -13,19 +13,23 @@ const COLLAPSED_ROW_COUNT = 3;
 export function CitationList({ answer }: { answer: CoachMessage }): ReactNode {
   const { t } = useTranslation('coach');
   const records = useCitedRecordsQuery(answer);
+  const isNarrowLayout = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRecords = isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT);
   const missingCount = answer.citedIds.length - records.length;
 
   return (
     <View style={styles.list}>
-      {visibleRecords.map((record) => (
-        <CoachRecordRow
-          key={record.id}
-          record={record}
-          onPress={() => router.push(getRecordPath(record))}
-        />
-      ))}
+      <DividedList>
+        {visibleRecords.map((record) => (
+          <CoachRecordRow
+            key={record.id}
+            record={record}
+            hasIcon={!isNarrowLayout}
+            onPress={() => router.push(getRecordPath(record))}
+          />
+        ))}
+      </DividedList>
       {missingCount > 0 && (
         <Text variant="caption" style={styles.missingNote}>
           {t('citations.missing', { count: missingCount })}

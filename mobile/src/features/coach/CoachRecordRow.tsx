@@ -1,7 +1,6 @@
 import type { CoachRecord } from '@halflight/core/api';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
@@ -9,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, type ColorPair } from '../../design';
 import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
-import { MOOD_ICONS } from '../checkIn/moodIcons';
+import { getMoodIcon } from '../checkIn/ratings';
 import { useCompounds } from '../compounds/useCompounds';
 import { useWorkoutColor } from '../workouts/useWorkoutColor';
 import { getWorkoutIcon } from '../workouts/workoutIcons';
@@ -17,17 +16,22 @@ import { useRecordLabels } from './useRecordLabels';
 
 interface CoachRecordRowProps {
   record: CoachRecord;
+  hasIcon?: boolean;
   onPress?: () => void;
 }
 
-export function CoachRecordRow({ record, onPress }: CoachRecordRowProps): ReactNode {
+export function CoachRecordRow({
+  record,
+  hasIcon = true,
+  onPress,
+}: CoachRecordRowProps): ReactNode {
   const { t } = useTranslation('coach');
   const { formatDate } = useFormatters();
   const { name, lines } = useRecordLabels(record);
   const { icon, tone } = useRecordIcon(record);
   return (
     <ListRow
-      icon={icon}
+      icon={hasIcon ? icon : undefined}
       tone={tone}
       title={t('records.title', { name, date: formatDate(record.date) })}
       description={lines.map(joinLabels).filter(Boolean).join('\n')}
@@ -37,7 +41,7 @@ export function CoachRecordRow({ record, onPress }: CoachRecordRowProps): ReactN
 }
 
 /** Returns the icon and color that `record` has in its own list. */
-function useRecordIcon(record: CoachRecord): { icon?: LucideIcon; tone?: ColorPair } {
+function useRecordIcon(record: CoachRecord): { icon: LucideIcon; tone?: ColorPair } {
   const { usedCompoundIds, getCompound, getCompoundColor } = useCompounds();
   const workoutColor = useWorkoutColor();
 
@@ -55,7 +59,7 @@ function useRecordIcon(record: CoachRecord): { icon?: LucideIcon; tone?: ColorPa
     case 'weight':
       return { icon: Scale };
     case 'checkIn':
-      return { icon: record.mood === null ? NotebookText : MOOD_ICONS[record.mood] };
+      return { icon: getMoodIcon(record.mood) };
     case 'workout':
       return { icon: getWorkoutIcon(record.type), tone: workoutColor };
   }

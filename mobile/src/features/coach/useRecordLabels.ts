@@ -2,7 +2,7 @@ import type { CoachRecord } from '@halflight/core/api';
 import { convertToKg, getEffectiveQuantity } from '@halflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../runtime';
-import { RATING_SCALES } from '../checkIn/useCheckInForm';
+import { useRatingLabels } from '../checkIn/useRatingLabels';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import { useWorkoutTypeLabel } from '../workouts/useWorkoutTypeLabel';
@@ -17,6 +17,7 @@ interface RecordLabels {
 export function useRecordLabels(record: CoachRecord): RecordLabels {
   const { t } = useTranslation(['coach', 'workouts']);
   const { formatAmount, formatDuration, formatTime, formatWeight } = useFormatters();
+  const listRatingLabels = useRatingLabels();
   const getSideEffectLabel = useSideEffectLabel();
   const getSiteLabel = useSiteLabel();
   const getWorkoutTypeLabel = useWorkoutTypeLabel();
@@ -55,11 +56,10 @@ export function useRecordLabels(record: CoachRecord): RecordLabels {
         ...record.sideEffects.map(getSideEffectLabel),
         formatDaysSinceDose(record.daysSinceDose),
       ];
-      const ratings = RATING_SCALES.map((scale) => {
-        const rating = record[scale];
-        return rating === null ? null : t(`records.${scale}`, { rating });
-      });
-      return { name: t('records.checkIn'), lines: [details, ratings, [formatNote(record.note)]] };
+      return {
+        name: t('records.checkIn'),
+        lines: [details, listRatingLabels(record), [formatNote(record.note)]],
+      };
     }
     case 'workout': {
       const sets = record.sets === null ? null : t('workouts:setCount', { count: record.sets });

@@ -1,13 +1,13 @@
 import type { ImportEntry } from '@halflight/core/import';
 import type { Compound } from '@halflight/core/records';
 import { convertToLocalDateTimeAtOffset, type Instant } from '@halflight/core/time';
-import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../design';
 import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
+import { getMoodIcon } from '../checkIn/ratings';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { useCompounds } from '../compounds/useCompounds';
@@ -64,7 +64,7 @@ export function EntryRow({ entry: { entity, data }, plannedCompounds }: EntryRow
       ];
       return (
         <ListRow
-          icon={Smile}
+          icon={getMoodIcon(data.mood)}
           tone="neutral"
           title={t('preview.checkIn')}
           description={joinLabels(details)}

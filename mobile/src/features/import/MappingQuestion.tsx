@@ -1,17 +1,9 @@
-import type { ImportAnswers, ImportQuestion } from '@halflight/core/import';
-import { DOSE_UNITS, WEIGHT_UNITS } from '@halflight/core/units';
+import type { ImportQuestion } from '@halflight/core/import';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, FieldError, RadioList, Text } from '../../design';
+import { Card, Column, FieldError, Text } from '../../design';
 import { useFormatters } from '../../runtime';
-import { CompoundAnswer, UnitAnswer } from './AnswerControls';
-
-interface AnswerProps {
-  question: ImportQuestion;
-  answers: ImportAnswers;
-  /** Receives only the answer that changed. */
-  onAnswer: (answer: ImportAnswers) => void;
-}
+import { AnswerControl, type AnswerProps } from './AnswerControl';
 
 export function MappingQuestion({
   hasError,
@@ -33,7 +25,7 @@ export function MappingQuestion({
           </Text>
         )}
       </Column>
-      <Answer title={title} {...answerProps} />
+      <AnswerControl title={title} {...answerProps} />
       <FieldError message={hasError ? error : undefined} />
     </Card>
   );
@@ -68,93 +60,6 @@ function useQuestionText(question: ImportQuestion): { title: string; description
     case 'blankStatus': {
       const count = question.doseCount;
       return { title: t('questions.blankStatus.title', { count, value: formatCount(count) }) };
-    }
-  }
-}
-
-function Answer({
-  question,
-  answers,
-  onAnswer,
-  title,
-}: AnswerProps & { title: string }): ReactNode {
-  const { t } = useTranslation('dataImport');
-  const { formatDate, formatNumber } = useFormatters();
-  switch (question.kind) {
-    case 'columns':
-      // Answered in the list of columns.
-      return null;
-    case 'dateOrder': {
-      const options = question.options.map(({ order, date }) => {
-        const orderName = t(`questions.dateOrder.${order}`);
-        return date
-          ? { value: order, label: formatDate(date, 'yearMonthDay'), description: orderName }
-          : { value: order, label: orderName };
-      });
-      return (
-        <RadioList
-          label={title}
-          options={options}
-          value={answers.dateOrder ?? null}
-          onChange={(dateOrder) => onAnswer({ dateOrder })}
-        />
-      );
-    }
-    case 'decimalSeparator': {
-      const options = question.options.map(({ separator, value }) => ({
-        value: separator,
-        label: formatNumber(value),
-        description: question.example.includes(separator)
-          ? t('questions.decimalSeparator.decimals')
-          : t('questions.decimalSeparator.thousands'),
-      }));
-      return (
-        <RadioList
-          label={title}
-          options={options}
-          value={answers.decimalSeparator ?? null}
-          onChange={(decimalSeparator) => onAnswer({ decimalSeparator })}
-        />
-      );
-    }
-    case 'compound':
-      return (
-        <CompoundAnswer
-          value={answers.compoundName}
-          onChange={(compoundName) => onAnswer({ compoundName })}
-        />
-      );
-    case 'doseUnit':
-      return (
-        <UnitAnswer
-          units={DOSE_UNITS}
-          value={answers.doseUnits?.get(question.compoundName)}
-          onChange={(unit) =>
-            onAnswer({ doseUnits: new Map(answers.doseUnits).set(question.compoundName, unit) })
-          }
-        />
-      );
-    case 'weightUnit':
-      return (
-        <UnitAnswer
-          units={WEIGHT_UNITS}
-          value={answers.weightUnit}
-          onChange={(weightUnit) => onAnswer({ weightUnit })}
-        />
-      );
-    case 'blankStatus': {
-      const options = [
-        { value: true, label: t('questions.blankStatus.taken') },
-        { value: false, label: t('questions.blankStatus.untaken') },
-      ];
-      return (
-        <RadioList
-          label={title}
-          options={options}
-          value={answers.isBlankStatusTaken ?? null}
-          onChange={(isBlankStatusTaken) => onAnswer({ isBlankStatusTaken })}
-        />
-      );
     }
   }
 }

@@ -25,6 +25,10 @@ export function DaysSinceDoseChart({
   const dayLabels = averages.map((_, days) =>
     days === MAX_DAYS_SINCE_DOSE ? t('daysSinceDose.orMore', { days }) : formatCount(days),
   );
+  // With the space of "50 %", adjacent labels would touch on a small phone.
+  const valueLabels = averages.map((average) =>
+    average ? formatValue(average.value).replace(/\s/, '') : '–',
+  );
   const barSummaries = averages.map((average, index) =>
     t('daysSinceDose.barSummary', {
       day: dayLabels[index] ?? '',
@@ -44,7 +48,7 @@ export function DaysSinceDoseChart({
           color={colors.accent}
           maxValue={maxValue}
           height={88}
-          valueLabels={averages.map((average) => (average ? formatValue(average.value) : '–'))}
+          valueLabels={valueLabels}
           axisLabels={dayLabels}
           summary={barSummaries.join('. ')}
         />

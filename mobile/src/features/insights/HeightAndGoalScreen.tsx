@@ -1,6 +1,6 @@
 import { createSettingWrite } from '@halflight/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -18,9 +18,10 @@ import { useHeightInput } from './useHeightInput';
 export function HeightAndGoalScreen(): ReactNode {
   const { t } = useTranslation(['insights', 'common']);
   const { formatUnit } = useFormatters();
-  const { weightUnit } = useLocalePreferences();
+  // Fixed while the form is open, so that a synced change of unit cannot reinterpret typed numbers.
+  const [weightUnit] = useState(useLocalePreferences().weightUnit);
   const saveRecords = useSaveRecords();
-  const heightInput = useHeightInput(useSettingQuery('heightCm'));
+  const heightInput = useHeightInput(useSettingQuery('heightCm'), weightUnit);
   const goalInput = useWeightInput(useSettingQuery('goalWeightKg'));
 
   const schema = z.object({

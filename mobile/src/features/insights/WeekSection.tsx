@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, EqualColumns, Row, SectionHeader, Text } from '../../design';
 import { useFormatters } from '../../runtime';
-import { RATING_SCALES } from '../checkIn/useCheckInForm';
+import { RATING_SCALES } from '../checkIn/ratings';
 import { useSideEffectLabel } from '../checkIn/useSideEffectLabel';
+import { useWeightChangeLabel } from '../weight/useWeightChangeLabel';
 import { RecentItems } from './RecentItems';
 import { Statistic } from './Statistic';
 
@@ -60,15 +61,17 @@ function WeekCard({ week }: { week: WeeklySummary }): ReactNode {
 function WeightStatistic({ week }: { week: WeeklySummary }): ReactNode {
   const { weightKg, weightChangeKg } = week;
   const { t } = useTranslation('insights');
-  const { formatWeight, formatWeightChange } = useFormatters();
+  const { formatWeight } = useFormatters();
+  const getChangeLabel = useWeightChangeLabel();
   const label = t('weeks.weight');
   if (!weightKg) return <Statistic label={label} value={t('noEntries')} isMissing />;
 
+  const { value: averageKg, entryCount } = weightKg;
   const caption =
     weightChangeKg === null
-      ? t('weightCount', { count: weightKg.entryCount })
-      : t('weeks.weightChange', { change: formatWeightChange(weightChangeKg) });
-  return <Statistic label={label} value={formatWeight(weightKg.value)} caption={caption} />;
+      ? t('weightCount', { count: entryCount })
+      : t('weeks.weightChange', { change: getChangeLabel(averageKg - weightChangeKg, averageKg) });
+  return <Statistic label={label} value={formatWeight(averageKg)} caption={caption} />;
 }
 
 function WorkoutStatistic({ week }: { week: WeeklySummary }): ReactNode {

@@ -8,7 +8,7 @@ import { useFormatters } from '../../runtime';
 import { useWorkoutColor } from '../workouts/useWorkoutColor';
 import { SummaryCard } from './SummaryCard';
 
-const MAX_WEEK_COUNT = 7;
+const MAX_WEEK_COUNT = 12;
 
 interface WorkoutMinutesCardProps {
   weeks: readonly WeeklySummary[];
@@ -47,7 +47,7 @@ export function WorkoutMinutesCard({ weeks, stageStartDate }: WorkoutMinutesCard
         }))}
         color={color}
         maxValue={Math.max(1, ...totals)}
-        height={52}
+        height={56}
         summary={weekSummaries.join('. ')}
       />
       <Text variant="caption" color="secondary">

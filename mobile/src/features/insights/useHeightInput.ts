@@ -1,8 +1,13 @@
 import { createNumberSchema, LIMITS } from '@halflight/core/records';
-import { convertFromCm, convertToCm, INCHES_PER_FOOT } from '@halflight/core/units';
+import {
+  convertFromCm,
+  convertToCm,
+  INCHES_PER_FOOT,
+  type WeightUnit,
+} from '@halflight/core/units';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useFormatters, useLocalePreferences } from '../../runtime';
+import { useFormatters } from '../../runtime';
 import { allowBlank, useFieldSchemas } from '../forms';
 
 type HeightFieldName = 'heightCm' | 'feet' | 'inches';
@@ -18,10 +23,9 @@ interface HeightInput {
 const heightCmSchema = createNumberSchema(LIMITS.heightCm);
 
 /** Height is entered in feet and inches when weight is in pounds, and in centimeters otherwise. */
-export function useHeightInput(storedCm: number | null): HeightInput {
+export function useHeightInput(storedCm: number | null, weightUnit: WeightUnit): HeightInput {
   const { t } = useTranslation('insights');
   const { formatNumber } = useFormatters();
-  const { weightUnit } = useLocalePreferences();
   const { createDecimalSchema } = useFieldSchemas();
 
   function formatHeight(heightCm: number): HeightTexts {

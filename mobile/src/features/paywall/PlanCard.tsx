@@ -35,12 +35,14 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
   const description = t(`plans.${plan.id}.description`, {
     monthlyPrice: formatPrice(getMonthlyPrice(plan), plan.currencyCode),
   });
+  const saving =
+    savingRatio > 0 ? t('plans.saving', { percent: formatPercent(savingRatio) }) : null;
   const priceText = <Text variant="cardTitle">{price}</Text>;
 
   return (
     <Touchable
       role="radio"
-      aria-label={[name, price, description].join(', ')}
+      aria-label={[name, price, description, saving].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selectedCard]}
@@ -49,12 +51,7 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
       <Column fill>
         <Row wrap style={styles.name}>
           <Text variant="bodyStrong">{name}</Text>
-          {savingRatio > 0 && (
-            <Badge
-              tone="success"
-              label={t('plans.saving', { percent: formatPercent(savingRatio) })}
-            />
-          )}
+          {saving !== null && <Badge tone="success" label={saving} />}
         </Row>
         {hasLargeText && priceText}
         <Text variant="caption" color="secondary">

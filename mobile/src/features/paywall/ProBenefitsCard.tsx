@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconTile, Row, Text } from '../../design';
+import { Card, Row, RowContent } from '../../design';
 
 const BENEFITS = [
   { name: 'stages', icon: ChartLine },
@@ -17,13 +17,11 @@ export function ProBenefitsCard(): ReactNode {
     <Card>
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name} gap="md">
-          <IconTile icon={icon} />
-          <Column fill>
-            <Text variant="bodyStrong">{t(`benefits.${name}.title`)}</Text>
-            <Text variant="caption" color="secondary">
-              {t(`benefits.${name}.description`)}
-            </Text>
-          </Column>
+          <RowContent
+            icon={icon}
+            title={t(`benefits.${name}.title`)}
+            description={t(`benefits.${name}.description`)}
+          />
         </Row>
       ))}
     </Card>

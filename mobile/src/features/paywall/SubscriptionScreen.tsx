@@ -58,7 +58,9 @@ function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): ReactNo
   const { t } = useTranslation('paywall');
   const { formatDate } = useFormatters();
   const { timeZone } = useClock();
-  const openStore = useMutation({ mutationFn: useRuntime().billing.openStoreSubscriptions });
+  const openStoreMutation = useMutation({
+    mutationFn: useRuntime().billing.openStoreSubscriptions,
+  });
   const { isPro, plan, expiresAt } = entitlement;
 
   return (
@@ -81,12 +83,12 @@ function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): ReactNo
               })}
             </Text>
           )}
-          {openStore.isError && <Banner message={t('manage.storeFailed')} />}
+          {openStoreMutation.isError && <Banner message={t('manage.storeFailed')} />}
           <Button
             label={t('manage.openStore')}
             icon={ExternalLink}
             variant="tinted"
-            onPress={() => openStore.mutate()}
+            onPress={() => openStoreMutation.mutate()}
           />
         </>
       ) : (

@@ -29,8 +29,8 @@ export function usePurchase(): PurchaseState {
 
   // The refresh supersedes an older request, and also runs if this screen has been closed.
   const options = { mutationKey: MUTATION_KEY, onSettled: () => refreshEntitlement(queryClient) };
-  const purchase = useMutation({ ...options, mutationFn: billing.purchase });
-  const restore = useMutation({ ...options, mutationFn: billing.restore });
+  const purchaseMutation = useMutation({ ...options, mutationFn: billing.purchase });
+  const restoreMutation = useMutation({ ...options, mutationFn: billing.restore });
 
   /** Ignores the attempt while another is pending, so a double tap opens the store once. */
   function startAttempt(mutate: () => void): void {
@@ -51,11 +51,11 @@ export function usePurchase(): PurchaseState {
 
   return {
     notice,
-    isPurchasing: purchase.isPending,
-    isRestoring: restore.isPending,
+    isPurchasing: purchaseMutation.isPending,
+    isRestoring: restoreMutation.isPending,
     purchasePlan: (plan) =>
       startAttempt(() =>
-        purchase.mutate(plan, {
+        purchaseMutation.mutate(plan, {
           onSuccess(result) {
             if (result.status === 'cancelled') setNotice('cancelled');
             else applyEntitlement(result.entitlement, 'purchaseFailed');
@@ -65,7 +65,7 @@ export function usePurchase(): PurchaseState {
       ),
     restorePurchases: () =>
       startAttempt(() =>
-        restore.mutate(undefined, {
+        restoreMutation.mutate(undefined, {
           onSuccess: (entitlement) => applyEntitlement(entitlement, 'nothingToRestore'),
           onError: () => setNotice('restoreFailed'),
         }),

@@ -17,12 +17,12 @@ import { useSupplyFormatters } from './useSupplyFormatters';
 export function FinishedSuppliesScreen(): ReactNode {
   const { t } = useTranslation('supplies');
   const states = useSupplyQuery(['finishedSupplies'], listFinishedSupplies);
-  const newestFirst = sortBy(states, (state) => getFinishedDate(state) ?? '').reverse();
+  const sortedStates = sortBy(states, (state) => getFinishedDate(state) ?? '').reverse();
 
   return (
     <EntryListScreen
       title={t('finished.title')}
-      entries={newestFirst.map((state) => ({ id: state.supply.id, state }))}
+      entries={sortedStates.map((state) => ({ id: state.supply.id, state }))}
       renderRow={({ state }) => <FinishedSupplyRow state={state} />}
       emptyState={
         <StatusCard

@@ -1,10 +1,10 @@
 import { SUPPLY_KINDS } from '@halflight/core/records';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, Column, PickerField, Row, Text } from '../../design';
-import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
+import { Card, Column, Text } from '../../design';
+import { CompoundPickerField } from '../entries/CompoundPickerField';
+import { RadioChips } from '../entries/RadioChips';
 import { FormTextField, NoteField, UnitButton } from '../forms';
 import type { SupplyFormControl } from './supplyForm';
 
@@ -13,21 +13,15 @@ interface ControlProps {
 }
 
 export function CompoundField({ control }: ControlProps): ReactNode {
-  const { t } = useTranslation(['supplies', 'common']);
+  const { t } = useTranslation('supplies');
   const { field, fieldState } = useController({ control, name: 'compound' });
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <PickerField
-        label={t('form.compound')}
-        valueText={field.value?.name ?? null}
-        placeholder={t('common:choose')}
-        icon={ChevronDown}
-        error={fieldState.error?.message}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <CompoundPickerSheet onSelect={field.onChange} onClose={() => setIsOpen(false)} />}
-    </>
+    <CompoundPickerField
+      label={t('form.compound')}
+      compoundName={field.value?.name ?? null}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
 
@@ -38,17 +32,13 @@ export function KindAndAmountFields({ control }: ControlProps): ReactNode {
   return (
     <>
       <Column gap="xs">
-        <Row wrap gap="sm" role="radiogroup" aria-label={t('form.kind')}>
-          {SUPPLY_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              role="radio"
-              label={t(`kinds.${kind}`)}
-              isSelected={kind === selectedKind}
-              onPress={() => setKind(kind)}
-            />
-          ))}
-        </Row>
+        <RadioChips
+          label={t('form.kind')}
+          values={SUPPLY_KINDS}
+          getLabel={(kind) => t(`kinds.${kind}`)}
+          selectedValue={selectedKind}
+          onChange={setKind}
+        />
         <Text variant="caption" color="secondary">
           {t(`form.kindHints.${selectedKind}`)}
         </Text>

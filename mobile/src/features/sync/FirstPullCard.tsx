@@ -7,7 +7,7 @@ import { useFormatters, useRuntime } from '../../runtime';
 import { useSyncRefresh } from './useSyncRefresh';
 import { useSyncStatus } from './useSyncStatus';
 
-/** Replaces the content of Home while `useIsFirstPullPending()` is true. Logging stays available. */
+/** Replaces the content of a screen while `useIsFirstPullPending()` is true. Logging stays available. */
 export function FirstPullCard(): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
   const { formatCount } = useFormatters();

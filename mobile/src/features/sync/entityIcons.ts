@@ -1,10 +1,10 @@
 import type { Entity } from '@halflight/core/records';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Package from 'lucide-react-native/icons/package';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,7 +21,7 @@ export const ENTITY_ICONS: Record<Entity, LucideIcon> = {
   doseSkip: Calendar,
   supply: Package,
   weightEntry: Scale,
-  checkIn: ClipboardCheck,
+  checkIn: NotebookText,
   workout: Dumbbell,
   coachMessage: MessageCircle,
 };

@@ -20,7 +20,6 @@ interface StatusAppearance {
 }
 
 interface SyncStatusDescription extends StatusAppearance {
-  status: SyncStatus;
   title: string;
   message: string;
   /** True when no retry can succeed until the user acts outside the app. */
@@ -44,7 +43,6 @@ export function useSyncStatus(): SyncStatusDescription {
   const status = useStore(useRuntime().syncEngine.state, (state) => getStatus(state, failedCount));
   return {
     ...STATUS_APPEARANCES[status],
-    status,
     title: t(`status.${status}.title`),
     message: t(`status.${status}.message`),
     isBlocked: status === 'updateRequired' || status === 'storageFull',

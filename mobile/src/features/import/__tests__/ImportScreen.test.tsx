@@ -192,14 +192,22 @@ describe('confirming', () => {
     expect(listRecords('protocol')).toHaveLength(1);
   });
 
-  it('can be undone and repeated', async () => {
+  it('can be undone', async () => {
     const { listRecords } = await pickText(BACKUP);
     await pressButton(CONFIRM_LABEL);
 
     await pressButton('Undo import');
+
     expect(listRecords('doseLog')).toEqual([]);
+  });
+
+  it('can be repeated after an undo', async () => {
+    const { listRecords } = await pickText(BACKUP);
+    await pressButton(CONFIRM_LABEL);
+    await pressButton('Undo import');
 
     await pressButton(CONFIRM_LABEL);
+
     expect(listRecords('doseLog')).toHaveLength(1);
   });
 

@@ -1,5 +1,7 @@
+import { createSettingWrite } from '@halflight/core/records';
 import { convertToKg } from '@halflight/core/units';
 import { buildDiary, buildPlan, type DiaryRecords } from '@halflight/dev/testing/diaryBuilders';
+import { PRO_ENTITLEMENT, setServerEntitlement } from '@halflight/dev/testing/entitlements';
 import {
   buildCheckIn,
   buildDoseLog,
@@ -17,6 +19,8 @@ import {
 import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import type { TestServices } from '@halflight/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
+import { findSetting } from '../../../db/settingRepository';
+import { writeRecords } from '../../../db/writeRecords';
 
 function getMorningInstant(date: string): number {
   return Date.parse(`${date}T08:00Z`);
@@ -53,8 +57,7 @@ const diary = buildDiary(
 );
 
 function grantPro({ services }: { services: TestServices }): void {
-  const data = { isPro: true, plan: 'annual', expiresAt: null };
-  services.httpTransport.intercept('GET /entitlement', () => ({ status: 200, data }));
+  setServerEntitlement(services, PRO_ENTITLEMENT);
 }
 
 function renderInsights(records: DiaryRecords = diary): Promise<RenderedApp> {
@@ -143,6 +146,19 @@ describe('Insights', () => {
     expect(screen.getByText('Fatigue, 1 day')).toBeOnTheScreen();
   });
 
+  it('states the change between the weekly averages as they are displayed', async () => {
+    const weightEntry = Object.entries({ '2027-01-12': 81.26, '2027-01-20': 81.08 }).map(
+      ([date, valueKg]) => buildWeightEntry({ measuredAt: getMorningInstant(date), valueKg }),
+    );
+
+    await renderInsights(buildDiary(diary, { weightEntry }));
+
+    // The averages 81.26 and 81.04 are displayed as 81.3 and 81.
+    expect(
+      screen.getByLabelText('Average weight, 81 kg, −0.3 kg from week before'),
+    ).toBeOnTheScreen();
+  });
+
   it('draws no workout bars for a period without workouts', async () => {
     await renderInsights({ ...diary, workout: [] });
 
@@ -209,17 +225,39 @@ describe('height and goal', () => {
     expect(listRecords('setting')).toMatchObject([{ id: 'heightCm', value: 177.8 }]);
   });
 
-  it('clears the goal and leaves an untouched height unrounded', async () => {
-    const setting = [
-      { id: 'heightCm', value: 180 },
-      { id: 'goalWeightKg', value: 72 },
-    ];
-    const { listRecords } = await renderInsights({ ...diary, setting });
+  it('clears the goal when its field is emptied', async () => {
+    const { listRecords } = await renderInsights({
+      ...diary,
+      setting: [{ id: 'goalWeightKg', value: 72 }],
+    });
 
     await pressButton('Edit height and goal');
     await enterText('Goal weight', '');
     await pressButton('Save');
 
-    expect(listRecords('setting')).toMatchObject([{ id: 'heightCm', value: 180 }]);
+    expect(listRecords('setting')).toEqual([]);
+  });
+
+  it('leaves an untouched height unrounded', async () => {
+    const records = { setting: [{ id: 'heightCm', value: 180 }] };
+    const { runtime } = await renderApp({ url: '/height-and-goal', records });
+
+    await enterText('Goal weight', '160');
+    await pressButton('Save');
+
+    expect(screen.getByText('Height and goal saved')).toBeOnTheScreen();
+    expect(findSetting(runtime.store.database, 'heightCm')).toBe(180);
+  });
+
+  it('reads a goal in the unit in which it was typed when another device changes the unit', async () => {
+    const { store } = (await renderApp({ url: '/height-and-goal' })).runtime;
+    await enterText('Goal weight', '180');
+
+    await runAction(() =>
+      writeRecords(store, [createSettingWrite('weightUnit', 'kg')], Date.now()),
+    );
+    await pressButton('Save');
+
+    expect(findSetting(store.database, 'goalWeightKg')).toBeCloseTo(81.65);
   });
 });

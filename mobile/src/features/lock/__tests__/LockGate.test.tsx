@@ -21,7 +21,7 @@ function renderWithLockOn(authenticationResult, url = '/settings') {
   });
 }
 
-async function leaveAndReturn(services, elapsedMs) {
+async function resumeAppAfter(services, elapsedMs) {
   services.localAuthentication.setResult('cancelled');
   await runAction(() => services.appLifecycle.setState('background'));
   jest.setSystemTime(Date.now() + elapsedMs);
@@ -37,7 +37,7 @@ describe('the app lock', () => {
   it('acceptance check 12: requires authentication after 2 minutes in the background', async () => {
     const { services } = await renderWithLockOn('success');
 
-    await leaveAndReturn(services, 120_000);
+    await resumeAppAfter(services, 120_000);
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
 
     await unlockApp(services);
@@ -47,7 +47,7 @@ describe('the app lock', () => {
   it('stays open after 59 s in the background', async () => {
     const { services } = await renderWithLockOn('success');
 
-    await leaveAndReturn(services, 59_000);
+    await resumeAppAfter(services, 59_000);
 
     expect(screen.queryByText(LOCK_TITLE)).toBeNull();
   });
@@ -55,7 +55,7 @@ describe('the app lock', () => {
   it('locks when the clock was set back in the background', async () => {
     const { services } = await renderWithLockOn('success');
 
-    await leaveAndReturn(services, -5000);
+    await resumeAppAfter(services, -5000);
 
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('the app lock', () => {
   it('never locks while it is turned off', async () => {
     const { services } = await renderApp();
 
-    await leaveAndReturn(services, 120_000);
+    await resumeAppAfter(services, 120_000);
 
     expect(screen.queryByText(LOCK_TITLE)).toBeNull();
   });
@@ -79,7 +79,7 @@ describe('the app lock', () => {
     const { services } = await renderWithLockOn('success');
     await pressButton(/^Language/);
 
-    await leaveAndReturn(services, 120_000);
+    await resumeAppAfter(services, 120_000);
 
     expect(screen.queryByText('Deutsch')).toBeNull();
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('the app lock', () => {
     const { services } = await renderWithLockOn('success', '/log-dose');
     await enterText('Note', 'Half typed');
 
-    await leaveAndReturn(services, 120_000);
+    await resumeAppAfter(services, 120_000);
     await unlockApp(services);
 
     expect(screen.getByDisplayValue('Half typed')).toBeOnTheScreen();
@@ -107,7 +107,7 @@ describe('the app lock', () => {
   it('does not prompt again after a cancelled prompt returns to the app', async () => {
     const { services } = await renderWithLockOn('cancelled');
 
-    await leaveAndReturn(services, 1000);
+    await resumeAppAfter(services, 1000);
 
     expect(services.localAuthentication.getPromptCount()).toBe(1);
   });

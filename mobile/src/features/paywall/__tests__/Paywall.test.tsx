@@ -58,7 +58,9 @@ describe('the paywall', () => {
     await openTab('Insights');
 
     expect(screen.getByRole('heading', { name: 'Halflight Pro' })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: /^Annual, \$39.99, \$3.33 a month/ })).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: 'Annual, $39.99, $3.33 a month, billed yearly, Save 44%' }),
+    ).toBeChecked();
     expect(screen.getByRole('radio', { name: /^Monthly, \$5.99/ })).not.toBeChecked();
   });
 

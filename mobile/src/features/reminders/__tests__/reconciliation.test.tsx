@@ -76,18 +76,14 @@ describe('reconciliation', () => {
 
   it('rewrites the pending text after a language change', async () => {
     const { services, runtime } = await renderApp({ records: plan });
-    runtime.i18n.addResource(
-      'de',
-      'reminders',
-      'notification.due.body_one',
-      'Zum Eintragen tippen.',
-    );
 
     await runAction(() =>
       writeRecords(runtime.store, [createSettingWrite('locale', 'de')], Date.now()),
     );
 
-    expect((await services.notifications.listPending())[0].body).toBe('Zum Eintragen tippen.');
+    expect((await services.notifications.listPending())[0].body).toBe(
+      'Öffne Halflight, um sie einzutragen.',
+    );
   });
 
   it('does not repeat an early reminder that was dismissed while the app was closed', async () => {

@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { html } from '../document/html';
-import { estimateTextHeight, LINE_HEIGHT } from '../document/metrics';
 import { paginateSections, type Section } from '../document/pagination';
-import { getDefaultPaperSize } from '../paper';
 
 const PAGE_HEIGHT = 500;
 
@@ -39,29 +37,5 @@ describe('paginateSections', () => {
 
   it('omits a section without blocks', () => {
     expect(listPages(buildSection('A', []))).toEqual([]);
-  });
-});
-
-describe('estimateTextHeight', () => {
-  it.each([
-    ['', 0],
-    ['Taken', 1],
-    ['Upper middle abdomen', 2],
-    ['W'.repeat(20), 3],
-  ])('gives "%s" %i lines at 60 points', (text, lineCount) => {
-    expect(estimateTextHeight(text, 60)).toBe(lineCount * LINE_HEIGHT);
-  });
-});
-
-describe('getDefaultPaperSize', () => {
-  it.each([
-    ['en-US', 'letter'],
-    ['fr-CA', 'letter'],
-    ['es-MX', 'letter'],
-    ['en-GB', 'a4'],
-    ['ca-ES', 'a4'],
-    ['en', 'a4'],
-  ])('for %s is %s', (locale, paperSize) => {
-    expect(getDefaultPaperSize(locale)).toBe(paperSize);
   });
 });

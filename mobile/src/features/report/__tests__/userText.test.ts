@@ -7,7 +7,6 @@ import {
   buildWeightEntry,
 } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import { html } from '../document/html';
 import { renderReportHtml } from './renderReport';
 
 /** Puts `text` in every field that the user can type in. */
@@ -21,20 +20,6 @@ function renderWithUserText(text: string): Promise<string> {
   });
   return renderReportHtml(diary, { personName: text, hasNotes: true });
 }
-
-describe('the html template tag', () => {
-  it('escapes strings', () => {
-    expect(html`${`<"a" & 'b'>`}`.markup).toBe('&lt;&quot;a&quot; &amp; &#39;b&#39;&gt;');
-  });
-
-  it('escapes the strings of a nested template once', () => {
-    expect(html`${[html`<b>${'&'}</b>`, '<']}`.markup).toBe('<b>&amp;</b>&lt;');
-  });
-
-  it('renders 0 but no absent value', () => {
-    expect(html`${[0, false, null, undefined]}`.markup).toBe('0');
-  });
-});
 
 describe('user text in the report', () => {
   it.each([

@@ -7,6 +7,11 @@ const url = '/workouts';
 const workout = buildWorkout({ type: 'strength', minutes: 45, sets: 12 });
 const records = { workout: [workout] };
 
+async function deleteWorkout(): Promise<void> {
+  await pressButton(/^Strength/);
+  await pressButton('Delete workout');
+}
+
 describe('workouts', () => {
   it("adds a workout from the Check-in tab to this week's minutes", async () => {
     await renderApp({ url: '/check-in', records });
@@ -19,7 +24,7 @@ describe('workouts', () => {
     expect(screen.getByText('30 min this week')).toBeOnTheScreen();
   });
 
-  it('explains a missing type and minutes above the limit', async () => {
+  it('shows an error beside each invalid field', async () => {
     await renderApp({ url: '/workouts/new' });
 
     await enterText('Minutes', '601');
@@ -29,26 +34,41 @@ describe('workouts', () => {
     expect(screen.getByText('Enter a whole number from 1 to 600.')).toBeOnTheScreen();
   });
 
-  it("changes a workout to the user's own type without sets", async () => {
+  it("changes a workout to the user's own type", async () => {
     const { listRecords } = await renderApp({ url, records });
 
     await pressButton(/^Strength/);
     await pressControl('radio', 'Other');
     await enterText('Name of the workout', 'Rowing');
+    await pressButton('Save workout');
+
+    expect(listRecords('workout')).toMatchObject([{ ...workout, type: 'Rowing' }]);
+  });
+
+  it('removes the sets when their field is emptied', async () => {
+    const { listRecords } = await renderApp({ url, records });
+
+    await pressButton(/^Strength/);
     await enterText('Sets (optional)', '');
     await pressButton('Save workout');
 
-    expect(listRecords('workout')).toMatchObject([{ ...workout, type: 'Rowing', sets: null }]);
+    expect(listRecords('workout')).toMatchObject([{ ...workout, sets: null }]);
+  });
+
+  it('shows the empty state after the only workout is deleted', async () => {
+    await renderApp({ url, records });
+
+    await deleteWorkout();
+
+    expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
   });
 
   it('restores a deleted workout with Undo', async () => {
     const { listRecords } = await renderApp({ url, records });
-
-    await pressButton(/^Strength/);
-    await pressButton('Delete workout');
-    expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
+    await deleteWorkout();
 
     await pressButton('Undo');
+
     expect(listRecords('workout')).toMatchObject([workout]);
   });
 });

@@ -104,7 +104,7 @@ export const dataImport = {
       thousands: 'The mark separates thousands',
     },
     compound: {
-      title: 'Which compound is meant where the file names none?',
+      title: 'Which compound are the doses without a name?',
       label: 'Compound',
     },
     doseUnit: {
