@@ -1,5 +1,5 @@
 import { expect, test } from '../testing/browser/fixtures';
-import { buildDuePlan } from '../testing/supplyBuilders';
+import { buildDuePlan } from '../testing/doseScenarios';
 
 test('a logged dose runs a pen low, and a new pen clears the notice', async ({ app, page }) => {
   const lowNotice = page.getByText('Semaglutide is running low');

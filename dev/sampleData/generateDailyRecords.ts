@@ -14,7 +14,7 @@ const TOTAL_WEIGHT_CHANGE_KG = 19;
 const WEIGHT_HALF_LIFE_DAYS = 190;
 const WEIGHT_NOISE_KG = 0.8;
 
-export interface DailyRecordContext {
+interface DailyRecordContext {
   /** The date of the first weekly dose. */
   startDate: LocalDate;
   timeZone: string;

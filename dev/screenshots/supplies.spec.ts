@@ -2,8 +2,9 @@ import { createSampleDiary } from '../sampleData/sampleDiary';
 import { test } from '../testing/browser/fixtures';
 import { buildDiary, buildPlan } from '../testing/diaryBuilders';
 import { buildConflictingRevision, getDoseId } from '../testing/doseBuilders';
+import { buildDuePlan } from '../testing/doseScenarios';
 import { buildDoseLog, buildSupply } from '../testing/recordBuilders';
-import { buildDuePlan, buildSupplyLogs } from '../testing/supplyBuilders';
+import { buildSupplyLogs } from '../testing/supplyBuilders';
 import { TEST_CLOCK } from '../testing/testClock';
 
 const TODAY = '2027-01-21';

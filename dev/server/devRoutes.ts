@@ -1,4 +1,5 @@
 import { entitlementSchema } from '@halflight/core/api';
+import { isKnownTimeZone } from '@halflight/core/time';
 import { requireSession } from '@halflight/server/auth/authentication';
 import {
   getEntitlement,
@@ -18,7 +19,7 @@ const idTokenRequestSchema = z.object({
   /** The zone in which the sample diary is dated. */
   timeZone: z
     .string()
-    .refine(isTimeZone, 'must be an IANA time zone')
+    .refine(isKnownTimeZone, 'must be an IANA time zone')
     .default(Intl.DateTimeFormat().resolvedOptions().timeZone),
 });
 
@@ -64,13 +65,4 @@ export function registerDevRoutes(app: App): void {
       return getEntitlement(app.database, userId, now);
     },
   );
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }

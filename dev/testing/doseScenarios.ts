@@ -1,4 +1,4 @@
-import type { DoseLog } from '@halflight/core/records';
+import type { DoseLog, Stage } from '@halflight/core/records';
 import type { LocalDateTime } from '@halflight/core/time';
 import { buildPlan, type DiaryRecords } from './diaryBuilders';
 import { buildDoseLog, buildStage, createTestId } from './recordBuilders';
@@ -15,15 +15,20 @@ export function buildLogs(
   };
 }
 
-/** Semaglutide 0.125 mg on Thursdays at 10:00, so that a dose is due 19 minutes after TEST_CLOCK. */
+/** Builds weekly doses at 10:00 from January 21, 2027, so the first is 19 minutes after TEST_CLOCK. */
+export function buildDuePlan(
+  stage: Partial<Stage> = {},
+  options: Parameters<typeof buildPlan>[0] = {},
+): ReturnType<typeof buildPlan> {
+  const stages = [buildStage({ timesOfDay: ['10:00'], ...stage })];
+  return buildPlan({ startDate: '2027-01-21', stages, ...options });
+}
+
+/** `buildDuePlan` with 0.125 mg, an amount that reveals any rounding. */
 export function buildThursdayPlan(
   overrides: Parameters<typeof buildPlan>[0] = {},
 ): ReturnType<typeof buildPlan> {
-  return buildPlan({
-    startDate: '2027-01-21',
-    stages: [buildStage({ amount: 0.125, timesOfDay: ['10:00'] })],
-    ...overrides,
-  });
+  return buildDuePlan({ amount: 0.125 }, overrides);
 }
 
 /** Adds a second revision without a successor, with every amount doubled. */

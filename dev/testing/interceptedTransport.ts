@@ -7,7 +7,7 @@ export const PUSH_ROUTE = 'POST /sync/push';
 export type TransportResponse = Pick<AxiosResponse<unknown>, 'status'> &
   Partial<Pick<AxiosResponse<unknown>, 'data' | 'headers'>>;
 
-export interface InterceptedRequest {
+interface InterceptedRequest {
   /** The method and the path, such as "GET /sync/pull". */
   route: string;
   authorization: unknown;
@@ -17,7 +17,7 @@ export interface InterceptedRequest {
 }
 
 /** A handler that throws simulates a request that receives no response. */
-export type RequestHandler = (
+type RequestHandler = (
   request: InterceptedRequest,
 ) => TransportResponse | Promise<TransportResponse>;
 

@@ -17,7 +17,7 @@ export interface TestDatabase {
   drop: () => Promise<void>;
 }
 
-export function getDatabaseUrl(): string {
+function getDatabaseUrl(): string {
   return parseEnvironment(variablesSchema, process.env).DATABASE_URL;
 }
 

@@ -9,7 +9,7 @@ const LISTENING_PATTERN = /listening at (http:\/\/[\d.]+:\d+)/;
 /** A developer's model provider must not receive a test's requests. */
 const UNSET_COACH_VARIABLES = { COACH_BASE_URL: '', COACH_MODEL: '', COACH_API_KEY: '' };
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   databaseUrl: string;
   /** Defaults to an ephemeral port. */
   port?: number;

@@ -1,5 +1,6 @@
 import type { LocalStore } from '@halflight/mobile/src/db/localStore';
 import { updateSyncCheckpoint } from '@halflight/mobile/src/sync/syncCheckpoint';
+import { PULL_ROUTE } from './interceptedTransport';
 import type { TestServices } from './testServices';
 
 /** A `prepare` callback for renderApp: the device's first pull starts and gets no response. */
@@ -11,5 +12,5 @@ export function suspendFirstPull({
   store: LocalStore;
 }): void {
   updateSyncCheckpoint(store.database, { hasCompletedFirstPull: false });
-  services.httpTransport.intercept('GET /sync/pull', () => new Promise(() => undefined));
+  services.httpTransport.intercept(PULL_ROUTE, () => new Promise(() => undefined));
 }

@@ -4,7 +4,7 @@ import { mergeCompounds } from '../compounds';
 import type { DiarySnapshot, Setting, SettingKey } from '../records';
 import { generateScheduledDoses, getProtocolStatus, parseScheduledDoseId } from '../schedule';
 import { addDays, getEarlierDate, getToday, type Clock } from '../time';
-import type { ExportTables, Names } from './tables';
+import type { ExportTables, ReferencedNames } from './tables';
 
 const SCHEDULED_DAYS_AHEAD = 90;
 
@@ -18,7 +18,7 @@ export interface ExportSource {
 interface NameLookup {
   getCompoundName: (compoundId: string) => string | null;
   getProtocolName: (protocolId: string) => string | null;
-  getNames: (protocolCompoundId: string | null) => Names;
+  getNames: (protocolCompoundId: string | null) => ReferencedNames;
 }
 
 /** Returns every table, each in chronological order. */
@@ -91,7 +91,7 @@ function createNameLookup(diary: DiarySnapshot): NameLookup {
   const protocolsById = indexById(diary.protocol);
   const getCompoundName = (id: string): string | null => compoundsById.get(id)?.name ?? null;
   const getProtocolName = (id: string): string | null => protocolsById.get(id)?.name ?? null;
-  const namesById = new Map<string | null, Names>(
+  const namesById = new Map<string | null, ReferencedNames>(
     diary.protocolCompound.map(({ id, protocolId, compoundId }) => [
       id,
       { protocolName: getProtocolName(protocolId), compoundName: getCompoundName(compoundId) },

@@ -8,7 +8,7 @@ import type { DoseUnit } from '../units';
 export const EXPORT_FORMAT_VERSION = 1;
 
 /** A name is null when the record that it belongs to is deleted or absent. */
-export interface Names {
+export interface ReferencedNames {
   protocolName: string | null;
   compoundName: string | null;
 }
@@ -40,20 +40,21 @@ export interface ExportRows {
   /** `updatedAt` is null for a bundled compound that the user has not changed. */
   compounds: Compound & { updatedAt: Instant | null };
   protocols: StoredRecord<'protocol'> & { status: ProtocolStatus };
-  protocolStatusChanges: StoredRecord<'protocolStatusChange'> & Pick<Names, 'protocolName'>;
-  protocolCompounds: StoredRecord<'protocolCompound'> & Names & { unit: DoseUnit | null };
-  scheduleRevisions: StoredRecord<'scheduleRevision'> & Names;
+  protocolStatusChanges: StoredRecord<'protocolStatusChange'> &
+    Pick<ReferencedNames, 'protocolName'>;
+  protocolCompounds: StoredRecord<'protocolCompound'> & ReferencedNames & { unit: DoseUnit | null };
+  scheduleRevisions: StoredRecord<'scheduleRevision'> & ReferencedNames;
   stages: Stage &
-    Names & {
+    ReferencedNames & {
       scheduleRevisionId: string;
       protocolCompoundId: string;
       order: number;
       unit: DoseUnit;
     };
-  scheduledDoses: ScheduledDoseFields & Names & { doseLogId: string | null };
-  doseLogs: StoredRecord<'doseLog'> & Names;
-  doseSkips: StoredRecord<'doseSkip'> & Names;
-  supplies: StoredRecord<'supply'> & Pick<Names, 'compoundName'>;
+  scheduledDoses: ScheduledDoseFields & ReferencedNames & { doseLogId: string | null };
+  doseLogs: StoredRecord<'doseLog'> & ReferencedNames;
+  doseSkips: StoredRecord<'doseSkip'> & ReferencedNames;
+  supplies: StoredRecord<'supply'> & Pick<ReferencedNames, 'compoundName'>;
   weightEntries: StoredRecord<'weightEntry'>;
   checkIns: StoredRecord<'checkIn'>;
   workouts: StoredRecord<'workout'>;

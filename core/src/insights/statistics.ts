@@ -6,7 +6,7 @@ export interface Point {
 }
 
 /** A least-squares line, which passes through the mean of its points. */
-export interface Line {
+interface Line {
   mean: Point;
   slope: number;
 }

@@ -23,9 +23,11 @@ export function deriveSupplyState(supply: Supply, uses: readonly SupplyUse[]): S
   const drawnAmount = sumBy(uses, (use) => (getDrawnAmount(use, supply.unit) ?? 0) * use.doseCount);
   const balance = roundAmount(supply.totalAmount - drawnAmount);
   // Any log empties a single-use pen, whatever its amount and unit.
-  const isSpent = supply.kind === 'singleUsePen' && doseCount > 0;
-  const remainingAmount = isSpent ? 0 : Math.max(0, balance);
-  const uncountedUses = uses.filter((use) => !isSpent && getDrawnAmount(use, supply.unit) === null);
+  const isUsedSingleUsePen = supply.kind === 'singleUsePen' && doseCount > 0;
+  const remainingAmount = isUsedSingleUsePen ? 0 : Math.max(0, balance);
+  const uncountedUses = uses.filter(
+    (use) => !isUsedSingleUsePen && getDrawnAmount(use, supply.unit) === null,
+  );
 
   const startDates = [supply.openedDate, ...uses.map((use) => getDatePart(use.firstUsedAt))];
   const openedDate = startDates.filter((date) => date !== null).sort()[0] ?? null;

@@ -1,7 +1,13 @@
 import { createDeletion, type ScheduleRevision, type Stage } from '@halflight/core/records';
-import { formatScheduledDoseId, listScheduleConflicts } from '@halflight/core/schedule';
 import {
-  listProtocolSummaries,
+  formatScheduledDoseId,
+  listScheduleConflicts,
+  summarizeProtocols,
+  type ProtocolSummary,
+} from '@halflight/core/schedule';
+import type { LocalStore } from '@halflight/mobile/src/db/localStore';
+import {
+  readCurrentScheduleRecords,
   readPlanRecords,
 } from '@halflight/mobile/src/db/scheduleRepository';
 import { describe, expect } from 'vitest';
@@ -31,6 +37,10 @@ function buildStageEdit(fields: Partial<Stage>): ScheduleRevision {
   });
 }
 
+function listProtocolSummaries({ database }: LocalStore): ProtocolSummary[] {
+  return summarizeProtocols(readCurrentScheduleRecords(database, CLOCK), CLOCK);
+}
+
 describe('two offline devices with one protocol', () => {
   it.beforeEach(async ({ phone, tablet }) => {
     phone.saveRecords(PLAN);
@@ -45,7 +55,7 @@ describe('two offline devices with one protocol', () => {
     await syncDevices(phone, tablet, phone);
 
     for (const { store } of [phone, tablet]) {
-      expect(listProtocolSummaries(store.database, CLOCK)).toMatchObject([
+      expect(listProtocolSummaries(store)).toMatchObject([
         { status: 'paused', protocol: { name: 'Renamed' } },
       ]);
     }
@@ -66,7 +76,7 @@ describe('two offline devices with one protocol', () => {
       expect(listScheduleConflicts(readPlanRecords(store.database))).toMatchObject([
         { revisions: [amountEdit, timeEdit] },
       ]);
-      expect(listProtocolSummaries(store.database, CLOCK)).toMatchObject([
+      expect(listProtocolSummaries(store)).toMatchObject([
         { compounds: [{ nextDose: { hasConflict: true } }] },
       ]);
     }
@@ -94,7 +104,7 @@ describe('two offline devices with one protocol', () => {
 
     await syncDevices(phone, tablet, phone);
 
-    expect(listProtocolSummaries(tablet.store.database, CLOCK)).toEqual([]);
+    expect(listProtocolSummaries(tablet.store)).toEqual([]);
     expect(phone.listRecords('doseLog')).toMatchObject([log]);
   });
 });

@@ -13,7 +13,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const ANDROID_TRIGGER_LIMIT = 50;
 
-export interface PendingNotification extends LocalNotification, Omit<ScheduleOptions, 'labels'> {
+interface PendingNotification extends LocalNotification, Omit<ScheduleOptions, 'labels'> {
   /** False when the notification is listed as pending but has no alarm. */
   isArmed: boolean;
 }

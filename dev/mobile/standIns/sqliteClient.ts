@@ -2,13 +2,13 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 export type SqlValue = string | number | Uint8Array | null;
 
-export interface QueryResult {
+interface QueryResult {
   columnNames: string[];
   rows: SqlValue[][];
   changeCount: number;
 }
 
-export type ExecuteQuery = (query: string, parameters: SqlValue[]) => QueryResult;
+type ExecuteQuery = (query: string, parameters: SqlValue[]) => QueryResult;
 
 /** Implements the subset of expo-sqlite that Drizzle's Expo driver and the app call. */
 export function createSqliteClient(executeQuery: ExecuteQuery): SQLiteDatabase {

@@ -5,7 +5,7 @@ import { HttpError, NetworkError, SessionChangedError } from './apiErrors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface ApiRequest<ResponseBody> {
+interface ApiRequest<ResponseBody> {
   method: 'GET' | 'POST' | 'DELETE';
   path: string;
   query?: Record<string, string | undefined>;

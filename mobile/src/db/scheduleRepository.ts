@@ -1,6 +1,5 @@
 import { LIMITS } from '@halflight/core/records';
 import {
-  buildDoseAgenda,
   findMovableDoseIds,
   formatScheduledDoseId,
   generateScheduledDose,
@@ -11,12 +10,9 @@ import {
   parseScheduledDoseId,
   proposeLink,
   RANGE_MARGIN_DAYS,
-  summarizeProtocols,
-  type DoseAgenda,
   type LinkProposal,
   type LinkRequest,
   type PlanRecords,
-  type ProtocolSummary,
   type ScheduledDose,
   type ScheduleRecords,
 } from '@halflight/core/schedule';
@@ -126,14 +122,6 @@ export function findScheduledDose(
   if (!key) return null;
   const records = readScheduleRecords(database, { startDate: key.date, endDate: key.date });
   return generateScheduledDose(records, doseId, clock);
-}
-
-export function getDoseAgenda(database: Database, clock: Clock): DoseAgenda {
-  return buildDoseAgenda(readCurrentScheduleRecords(database, clock), clock);
-}
-
-export function listProtocolSummaries(database: Database, clock: Clock): ProtocolSummary[] {
-  return summarizeProtocols(readCurrentScheduleRecords(database, clock), clock);
 }
 
 export function listMovableDoseIds(database: Database, clock: Clock): string[] {

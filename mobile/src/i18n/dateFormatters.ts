@@ -57,7 +57,7 @@ export interface DateFormatters {
   formatWeekday: (weekday: number, style?: 'weekday' | 'weekdayShort' | 'weekdayNarrow') => string;
 }
 
-export interface DateFormatOptions {
+interface DateFormatOptions {
   dateLocale: string;
   uses24HourClock: boolean;
   today: LocalDate;

@@ -6,7 +6,7 @@ import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import { selectDateLocale } from './languages';
 import { createNumberFormatters, type NumberFormatters } from './numberFormatters';
 
-export interface FormatOptions {
+interface FormatOptions {
   language: Language;
   /** The device's locale. */
   locale: string;

@@ -41,7 +41,7 @@ export interface NumberFormatters {
   formatDuration: (value: number, unit: 'minutes' | 'hours' | 'days' | 'weeks') => string;
 }
 
-export interface NumberFormatOptions {
+interface NumberFormatOptions {
   /** The device's locale, which sets the decimal mark whatever the app's language. */
   numberLocale: string;
   weightUnit: WeightUnit;

@@ -22,7 +22,7 @@ export interface Runtime extends AccountClient {
 }
 
 /** Opens and migrates the database and restores the session. Starts no timer and sends no request. */
-export async function createRuntime(services: Services): Promise<Runtime> {
+async function createRuntime(services: Services): Promise<Runtime> {
   verifyTimeZoneConversion();
   const store = createLocalStore(await openDatabase(await services.openSqliteClient()));
   const accountClient = await createAccountClient({ ...services, store });

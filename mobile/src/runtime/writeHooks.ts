@@ -15,7 +15,7 @@ interface SaveFeedback {
 }
 
 /** Returns false, after telling the user why, when the write failed and nothing was stored. */
-export type SaveRecords = (writes: readonly RecordWrite[], feedback?: SaveFeedback) => boolean;
+type SaveRecords = (writes: readonly RecordWrite[], feedback?: SaveFeedback) => boolean;
 
 export function useSaveRecords(): SaveRecords {
   const { t } = useTranslation();

@@ -9,8 +9,7 @@ export interface BillingPlan {
   currencyCode: string;
 }
 
-export type PurchaseResult =
-  { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' };
+type PurchaseResult = { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' };
 
 /** Every method rejects when the store or the server fails. */
 export interface Billing {
@@ -25,7 +24,7 @@ export interface Billing {
 }
 
 /** The subset of the authenticated API client that billing calls. */
-export interface BillingApiClient {
+interface BillingApiClient {
   sendRequest: <ResponseBody>(request: {
     method: 'GET' | 'POST';
     path: string;

@@ -8,7 +8,7 @@ import { createSession, type Session } from './session';
 import { openSessionStorage } from './sessionStorage';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 
-export interface AccountClientDependencies {
+interface AccountClientDependencies {
   store: LocalStore;
   secureStore: SecureStore;
   httpTransport: HttpTransport;

@@ -5,7 +5,7 @@ const MAX_BACKOFF_MS = 5 * MS_PER_MINUTE;
 /** Keeps the delay within the 32-bit range of setTimeout, beyond which a timer fires at once. */
 const MAX_RETRY_AFTER_MS = MS_PER_DAY;
 
-export interface RetryScheduler {
+interface RetryScheduler {
   /** Calls `retry` after each later failure, until the returned function is called. */
   start: (retry: () => void) => () => void;
   recordFailure: (retryAfterMs: number | null) => void;

@@ -9,7 +9,7 @@ import type { SessionState, SessionStorage } from './sessionStorage';
 import { resetReplication } from './syncCheckpoint';
 
 /** The diary on this device belongs to another account. Nothing changes until one function is called. */
-export interface DifferentAccountResult {
+interface DifferentAccountResult {
   status: 'differentAccount';
   unsyncedChangeCount: number;
   eraseAndContinue: () => Promise<void>;

@@ -13,7 +13,7 @@ const syncCheckpointSchema = z.object({
   isFullPullRequired: z.boolean(),
   lastSyncedAt: instantSchema.nullable(),
 });
-export type SyncCheckpoint = z.infer<typeof syncCheckpointSchema>;
+type SyncCheckpoint = z.infer<typeof syncCheckpointSchema>;
 
 const SYNC_CHECKPOINT: DeviceValue<SyncCheckpoint> = {
   key: 'syncCheckpoint',

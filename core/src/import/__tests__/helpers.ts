@@ -3,7 +3,7 @@ import { convertToLocalDateTimeAtOffset } from '../../time';
 import { parseImportFile } from '../parseImportFile';
 import type { ImportOptions, ParsedImport } from '../types';
 
-export const TIME_ZONE = 'Europe/Berlin';
+const TIME_ZONE = 'Europe/Berlin';
 
 export function readFixture(fileName: string): string {
   return readFileSync(new URL(`fixtures/${fileName}`, import.meta.url), 'utf8');

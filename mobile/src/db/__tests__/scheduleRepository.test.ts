@@ -1,4 +1,8 @@
-import { canChangeStartDate, generateScheduledDoses } from '@halflight/core/schedule';
+import {
+  buildDoseAgenda,
+  canChangeStartDate,
+  generateScheduledDoses,
+} from '@halflight/core/schedule';
 import { MS_PER_HOUR } from '@halflight/core/time';
 import {
   buildDiary,
@@ -12,7 +16,6 @@ import { describe, expect, it } from 'vitest';
 import type { Database } from '../database';
 import {
   findScheduledDose,
-  getDoseAgenda,
   getLinkProposal,
   listScheduledDoses,
   readCurrentScheduleRecords,
@@ -77,7 +80,9 @@ describe('scheduleRepository', () => {
     async ({ records, expectedCount }) => {
       const database = await createDatabase({ ...quarterlyPlan, ...records });
 
-      expect(getDoseAgenda(database, CLOCK).missedDoses).toHaveLength(expectedCount);
+      expect(
+        buildDoseAgenda(readCurrentScheduleRecords(database, CLOCK), CLOCK).missedDoses,
+      ).toHaveLength(expectedCount);
     },
   );
 

@@ -1,9 +1,10 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { getDoseId } from '@halflight/dev/testing/doseBuilders';
+import { buildDuePlan } from '@halflight/dev/testing/doseScenarios';
 import { buildDoseLog, buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton, pressControl } from '@halflight/dev/testing/screenActions';
-import { buildDuePlan, buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
+import { buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
 import { screen } from '@testing-library/react-native';
 import { saveAtSite } from '../../doseLog/__tests__/formActions';
 

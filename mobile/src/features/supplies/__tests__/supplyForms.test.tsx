@@ -1,8 +1,8 @@
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
+import { buildDuePlan } from '@halflight/dev/testing/doseScenarios';
 import { buildDoseLog, buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { enterText, pressButton, pressControl } from '@halflight/dev/testing/screenActions';
-import { buildDuePlan } from '@halflight/dev/testing/supplyBuilders';
 import type { TestServices } from '@halflight/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
 import { searchCompound } from '../../doseLog/__tests__/formActions';

@@ -1,8 +1,8 @@
 import { buildDiary } from '@halflight/dev/testing/diaryBuilders';
+import { buildDuePlan } from '@halflight/dev/testing/doseScenarios';
 import { buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { pressButton } from '@halflight/dev/testing/screenActions';
-import { buildDuePlan } from '@halflight/dev/testing/supplyBuilders';
 import { screen } from '@testing-library/react-native';
 import {
   deliverNextNotification,

@@ -1,8 +1,9 @@
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
+import { buildDuePlan } from '@halflight/dev/testing/doseScenarios';
 import { buildStage, buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { renderApp } from '@halflight/dev/testing/renderApp';
 import { pressButton } from '@halflight/dev/testing/screenActions';
-import { buildDuePlan, buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
+import { buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
 import { suspendFirstPull } from '@halflight/dev/testing/suspendFirstPull';
 import { screen } from '@testing-library/react-native';
 
