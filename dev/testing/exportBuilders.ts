@@ -1,6 +1,7 @@
 import { FREE_ENTITLEMENT } from '@halflight/core/api';
 import type { ExportSource } from '@halflight/core/export';
 import type { DiarySnapshot } from '@halflight/core/records';
+import { convertToKg } from '@halflight/core/units';
 import { buildDiary, buildPlan, type DiaryRecords } from './diaryBuilders';
 import {
   buildCheckIn,
@@ -63,4 +64,17 @@ export function buildCompleteDiary(): DiarySnapshot {
     workout: [buildWorkout()],
     coachMessage: [buildCoachMessage()],
   } satisfies Required<DiaryRecords>);
+}
+
+/** A complete diary with text and numbers that a faulty encoding would alter. */
+export function buildRoundTripDiary(): DiarySnapshot {
+  return buildDiary(buildCompleteDiary(), {
+    setting: [{ id: 'analyticsOn', value: false }],
+    compound: [buildCompound({ halfLifeHours: 0.133, halfLifeSource: 'Label' })],
+    doseLog: [
+      buildDoseLog({ amount: 0.125, note: 'Übelkeit 🤢 "mild"\n\\' }),
+      buildDoseLog({ note: "'); drop table dose_logs; --" }),
+    ],
+    weightEntry: [buildWeightEntry({ valueKg: convertToKg(180, 'lb') })],
+  });
 }

@@ -30,8 +30,9 @@ export async function checkPostgres(): Promise<void> {
 export async function createDevDatabase(): Promise<string> {
   const databaseUrl = getDatabaseUrl();
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-  if (name === '')
+  if (name === '') {
     throw new Error('DATABASE_URL must end with a database name, such as /halflight');
+  }
 
   const rowCount = await runMaintenanceQuery(sql`select from pg_database where datname = ${name}`);
   if (rowCount === 0) await createDatabase(name);

@@ -2,47 +2,26 @@ import { MAX_PUSH_BYTES } from '@halflight/core/api';
 import { createDeletion, LIMITS } from '@halflight/core/records';
 import { readDiarySnapshot } from '@halflight/mobile/src/db/recordRepository';
 import { describe, expect } from 'vitest';
-import { buildDiary, buildPlan, type DiaryRecords } from '../../testing/diaryBuilders';
+import { buildRoundTripDiary } from '../../testing/exportBuilders';
 import {
   dropRequest,
   dropResponse,
   PULL_ROUTE,
   PUSH_ROUTE,
 } from '../../testing/interceptedTransport';
-import {
-  buildCheckIn,
-  buildCoachMessage,
-  buildCompound,
-  buildDoseLog,
-  buildProtocolStatusChange,
-  buildSupply,
-  buildWeightEntry,
-  buildWorkout,
-} from '../../testing/recordBuilders';
+import { buildCoachMessage, buildDoseLog } from '../../testing/recordBuilders';
 import { createSignedInDevice } from '../../testing/signInDevice';
 import { syncDevices } from '../../testing/testDevice';
 import { buildDoseLogs, it } from './fixtures';
 
 describe('replication', () => {
   it('copies every entity unchanged', async ({ phone, tablet }) => {
-    const records: Required<DiaryRecords> = {
-      ...buildPlan(),
-      setting: [{ id: 'weightUnit', value: 'lb' }],
-      compound: [buildCompound({ halfLifeHours: 0.133, halfLifeSource: 'Label' })],
-      protocolStatusChange: [buildProtocolStatusChange()],
-      doseLog: [buildDoseLog({ amount: 0.125, note: 'Übelkeit 🤢 "mild"\n\\' })],
-      doseSkip: [{ id: 'protocol-compound:2027-01-11:0', skippedAt: 1 }],
-      supply: [buildSupply()],
-      weightEntry: [buildWeightEntry({ valueKg: 180 * 0.45359237 })],
-      checkIn: [buildCheckIn({ sideEffects: ['nausea'] })],
-      workout: [buildWorkout()],
-      coachMessage: [buildCoachMessage()],
-    };
-    phone.saveRecords(records, 1);
+    const diary = buildRoundTripDiary();
+    phone.saveRecords(diary, 1);
 
     await syncDevices(phone, tablet);
 
-    expect(readDiarySnapshot(tablet.store.database)).toEqual(buildDiary(records));
+    expect(readDiarySnapshot(tablet.store.database)).toEqual(diary);
   });
 
   it('copies a deletion', async ({ phone, tablet }) => {

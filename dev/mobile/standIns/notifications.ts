@@ -104,7 +104,9 @@ export function createNotificationsStandIn(): NotificationsStandIn {
     openAlarmSettings: () => updateState(() => ({ openedSettingsPage: 'alarms' })),
     configure: (labels) => updateState(() => ({ labels })),
     schedule: (notification, options) =>
-      updateState((current) => ({ pending: addPending(current, notification, options) })),
+      updateState((current) => ({
+        pending: addPendingNotification(current, notification, options),
+      })),
     listPending: () => Promise.resolve(getState().pending),
     listDisplayed: () => Promise.resolve(getState().displayed),
     cancelPending: (id) => updateState(({ pending }) => ({ pending: omitById(pending, id) })),
@@ -144,7 +146,7 @@ function answerPermissionPrompt({
   return { settings: { ...settings, permission: promptResult }, promptCount: promptCount + 1 };
 }
 
-function addPending(
+function addPendingNotification(
   { pending, settings, labels }: NotificationsState,
   notification: LocalNotification,
   { triggerAt, isExact }: ScheduleOptions,

@@ -2,10 +2,9 @@ import { parseRecordWrite } from '@halflight/core/records';
 import { generateScheduledDoses } from '@halflight/core/schedule';
 import { isRunningLow } from '@halflight/core/supplies';
 import { listInventories } from '@halflight/mobile/src/db/inventoryRepository';
-import { writeRecords } from '@halflight/mobile/src/db/writeRecords';
 import { describe, expect, it } from 'vitest';
 import { convertToWrites } from '../../testing/diaryBuilders';
-import { createTestStore } from '../../testing/localStore';
+import { createSeededStore } from '../../testing/localStore';
 import { createSampleDiary } from '../sampleDiary';
 
 const clock = { now: Date.parse('2031-07-09T00:05+09:00'), timeZone: 'Asia/Tokyo' };
@@ -21,8 +20,7 @@ describe('createSampleDiary', () => {
   });
 
   it('has supplies that are not running low', async () => {
-    const store = await createTestStore();
-    writeRecords(store, convertToWrites(diary), 1);
+    const store = await createSeededStore(diary);
 
     const inventories = listInventories(store.database, clock);
 

@@ -43,7 +43,8 @@ export function writeRecords(
 
 function validateWrite(write: RecordWrite): RecordWrite {
   const result = parseRecordWrite(write);
-  if (!result.success)
+  if (!result.success) {
     throw new Error(`Invalid ${write.entity} record ${write.id}: ${result.message}`);
+  }
   return { ...write, data: result.write.data };
 }

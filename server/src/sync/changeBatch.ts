@@ -8,9 +8,11 @@ export function parseChanges(envelopes: readonly ChangeEnvelope[]): Change[] {
   const rejectedChanges: RejectedChange[] = [];
   for (const envelope of envelopes) {
     const result = parseChange(envelope);
-    if (result.success) changes.push(result.change);
-    else
+    if (result.success) {
+      changes.push(result.change);
+    } else {
       rejectedChanges.push({ entity: envelope.entity, id: envelope.id, message: result.message });
+    }
   }
   if (rejectedChanges.length > 0) throw createChangesRejectedError(rejectedChanges);
   return changes;

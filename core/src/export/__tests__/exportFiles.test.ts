@@ -26,12 +26,21 @@ describe('createJsonExport', () => {
     expect(file.fileName).toBe('halflight-2027-01-20.json');
   });
 
-  it('has the format version, the user with their preferences, and the entitlement', () => {
-    expect(json).toMatchObject({
-      formatVersion: 1,
-      user: { id: 'user', weightUnit: 'lb', analyticsOn: false, lockOn: false },
-      entitlement: { isPro: false },
+  it('has the format version', () => {
+    expect(json.formatVersion).toBe(1);
+  });
+
+  it('has the user with their preferences', () => {
+    expect(json.user).toMatchObject({
+      id: 'user',
+      weightUnit: 'lb',
+      analyticsOn: false,
+      lockOn: false,
     });
+  });
+
+  it('has the entitlement', () => {
+    expect(json.entitlement).toMatchObject({ isPro: false });
   });
 
   it.each(ENTITIES)('contains every field of entity %s', (entity) => {

@@ -44,25 +44,39 @@ describe('Shotsy CSV', () => {
       '2026-03-08T21:10 bpc-157 250 mcg',
     ]);
   });
+});
+
+describe('Shotsy CSV with a level column', () => {
+  const result = parseText(readFixture('shotsy-2025-level-layout.csv'));
 
   it('reads neither a level nor an untaken shot as a dose', () => {
-    const levelResult = parseText(readFixture('shotsy-2025-level-layout.csv'));
+    expect(formatDoses(result)).toEqual(['2025-04-05T19:20 semaglutide 0.25 mg']);
+  });
 
-    expect(formatDoses(levelResult)).toEqual(['2025-04-05T19:20 semaglutide 0.25 mg']);
-    expect(formatWeights(levelResult)).toEqual(['2025-04-05T19:20 91.26']);
-    expect(levelResult).toMatchObject({ untakenDoseCount: 1, checkIns: [], rowErrors: [] });
+  it('reads the weight', () => {
+    expect(formatWeights(result)).toEqual(['2025-04-05T19:20 91.26']);
+  });
+
+  it('counts the untaken shot and reads nothing else from its row', () => {
+    expect(result).toMatchObject({ untakenDoseCount: 1, checkIns: [], rowErrors: [] });
   });
 });
 
 describe('Shotsy JSON', () => {
   const text = readFixture('shotsy-v2.shotsyjson');
 
-  it('reads the taken shot, the weight and one check-in at their own times', () => {
-    const result = parseText(text);
+  it('reads the taken shot at its own time', () => {
+    expect(formatDoses(parseText(text))).toEqual(['2026-03-02T10:00 tirzepatide 2.5 mg']);
+  });
 
-    expect(formatDoses(result)).toEqual(['2026-03-02T10:00 tirzepatide 2.5 mg']);
-    expect(formatWeights(result)).toEqual(['2026-03-02T08:10 91.30']);
-    expect(result.checkIns).toMatchObject([{ date: '2026-03-02', sideEffects: ['fatigue'] }]);
+  it('reads the weight at its own time', () => {
+    expect(formatWeights(parseText(text))).toEqual(['2026-03-02T08:10 91.30']);
+  });
+
+  it('reads a side effect that both lists contain once', () => {
+    expect(parseText(text).checkIns).toMatchObject([
+      { date: '2026-03-02', sideEffects: ['fatigue'] },
+    ]);
   });
 
   it('treats a shot without `taken` as taken', () => {
@@ -109,6 +123,9 @@ describe('a spreadsheet', () => {
 
   it('reports the row without an amount by its line', () => {
     expect(result.rowErrors).toEqual([{ line: 7, code: 'missingAmount', value: '' }]);
+  });
+
+  it('creates no check-in from the note of that row', () => {
     expect(result.checkIns).toEqual([]);
   });
 });

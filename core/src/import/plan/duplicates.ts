@@ -83,7 +83,7 @@ export function findMatchingLogs(
   });
   matcher.applyRule({ getKey: getMinuteKey });
 
-  const unmatchedLogs = matcher.listUnmatched();
+  const unmatchedLogs = matcher.listUnmatchedItems();
   const range = records.doseLog.length > 0 ? getLogDateRange(unmatchedLogs) : null;
   if (range) {
     const takenDoses = findDosesByLogId(records, range, clock);

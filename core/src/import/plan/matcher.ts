@@ -9,7 +9,7 @@ interface MatchRule<Item> {
 interface Matcher<Item> {
   /** The imported items that have a match. */
   matchedItems: ReadonlySet<Item>;
-  listUnmatched: () => Item[];
+  listUnmatchedItems: () => Item[];
   applyRule: (rule: MatchRule<Item>) => void;
 }
 
@@ -20,10 +20,10 @@ export function createMatcher<Item>(
 ): Matcher<Item> {
   const matchedItems = new Set<Item>();
   const availableItems = new Set(existingItems);
-  const listUnmatched = (): Item[] => importedItems.filter((item) => !matchedItems.has(item));
+  const listUnmatchedItems = (): Item[] => importedItems.filter((item) => !matchedItems.has(item));
 
   function applyRule({ getKey, isMatch = () => true }: MatchRule<Item>): void {
-    const unmatchedItems = listUnmatched();
+    const unmatchedItems = listUnmatchedItems();
     if (unmatchedItems.length === 0 || availableItems.size === 0) return;
     const candidatesByKey = groupBy([...availableItems], getKey);
     candidatesByKey.delete(null);
@@ -36,5 +36,5 @@ export function createMatcher<Item>(
       availableItems.delete(match);
     }
   }
-  return { matchedItems, listUnmatched, applyRule };
+  return { matchedItems, listUnmatchedItems, applyRule };
 }

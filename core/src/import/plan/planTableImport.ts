@@ -83,9 +83,11 @@ function planCheckIns(checkIns: readonly ImportedCheckIn[], { diary }: PlanConte
   for (const { line, ...values } of checkIns) {
     const checkIn = { ...values, id: values.date, note: truncateNote(values.note) };
     const existing = existingById.get(checkIn.id);
-    if (existing)
+    if (existing) {
       plan.duplicateWrites.push(createUpsert('checkIn', extendCheckIn(existing, checkIn)));
-    else plan.writes.push(createUpsert('checkIn', checkIn));
+    } else {
+      plan.writes.push(createUpsert('checkIn', checkIn));
+    }
   }
   return plan;
 }

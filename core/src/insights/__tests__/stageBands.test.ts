@@ -13,7 +13,7 @@ import { buildLogs, calculateForRange, getMorningInstant } from './fixtures';
 const stage = buildStage({ amount: 0.5 });
 const plan = buildPlan({ stages: [stage] });
 
-function describeBands(parts: DiaryRecords[], start = '01-01', end = '03-31'): string[] {
+function formatBands(parts: DiaryRecords[], start = '01-01', end = '03-31'): string[] {
   return calculateForRange(parts, start, end).stages.map((band) => {
     const name = band.stageIndex === null ? 'unscheduled' : `stage ${band.stageIndex + 1}`;
     const { amount, unit } = band.quantity;
@@ -32,7 +32,7 @@ function buildStatusChange(status: ProtocolStatus, monthDay: string): ProtocolSt
 
 describe('stage band amounts', () => {
   it('has no band for a stage without a logged dose', () => {
-    expect(describeBands([plan])).toEqual([]);
+    expect(formatBands([plan])).toEqual([]);
   });
 
   it('starts a new band at an edit that changed the amount', () => {
@@ -45,7 +45,7 @@ describe('stage band amounts', () => {
     });
     const doseLog = [...buildLogs(['01-04', '01-11']), ...buildLogs(['01-18'], { amount: 0.75 })];
 
-    expect(describeBands([plan, { scheduleRevision: [revision], doseLog }])).toEqual([
+    expect(formatBands([plan, { scheduleRevision: [revision], doseLog }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-17',
       'stage 1, 0.75 mg, 01-18 to 01-24',
     ]);
@@ -54,7 +54,7 @@ describe('stage band amounts', () => {
   it('uses the logged amount where it differs from the plan', () => {
     const doseLog = buildLogs(['01-04'], { amount: 0.25 });
 
-    expect(describeBands([plan, { doseLog }])).toEqual(['stage 1, 0.25 mg, 01-04 to 01-10']);
+    expect(formatBands([plan, { doseLog }])).toEqual(['stage 1, 0.25 mg, 01-04 to 01-10']);
   });
 
   it('bands logs from before the protocol by their amounts', () => {
@@ -63,7 +63,7 @@ describe('stage band amounts', () => {
       ...buildLogs(['01-15', '01-22', '02-01']),
     ];
 
-    expect(describeBands([buildPlan({ startDate: '2027-02-01' }), { doseLog }])).toEqual([
+    expect(formatBands([buildPlan({ startDate: '2027-02-01' }), { doseLog }])).toEqual([
       'unscheduled, 0.25 mg, 01-01 to 01-14',
       'unscheduled, 0.5 mg, 01-15 to 01-31',
       'stage 1, 0.5 mg, 02-01 to 02-07',
@@ -76,7 +76,7 @@ describe('stage band amounts', () => {
       ...buildLogs(['01-11'], { amount: 500, unit: 'mcg' }),
     ];
 
-    expect(describeBands([{ doseLog }])).toEqual(['unscheduled, 0.5 mg, 01-04 to 01-17']);
+    expect(formatBands([{ doseLog }])).toEqual(['unscheduled, 0.5 mg, 01-04 to 01-17']);
   });
 
   it('bands doses in syringe units by equivalentMg', () => {
@@ -86,7 +86,7 @@ describe('stage band amounts', () => {
       ...buildLogs(['01-18'], { amount: 10, unit: 'units', equivalentMg: 2 }),
     ];
 
-    expect(describeBands([{ doseLog }])).toEqual([
+    expect(formatBands([{ doseLog }])).toEqual([
       'unscheduled, 1 mg, 01-04 to 01-17',
       'unscheduled, 2 mg, 01-18 to 01-24',
     ]);
@@ -95,14 +95,14 @@ describe('stage band amounts', () => {
   it('does not split a band at an extra dose', () => {
     const doseLog = [...buildLogs(['01-04', '01-11']), ...buildLogs(['01-07'], { amount: 0.1 })];
 
-    expect(describeBands([plan, { doseLog }])).toEqual(['stage 1, 0.5 mg, 01-04 to 01-17']);
+    expect(formatBands([plan, { doseLog }])).toEqual(['stage 1, 0.5 mg, 01-04 to 01-17']);
   });
 
   it('omits the logs of a later protocol with the same compound', () => {
     const laterPlan = buildPlan({ startDate: '2027-01-14' });
     const doseLog = [...buildLogs(['01-04']), ...buildLogs(['01-14'], { amount: 2 })];
 
-    expect(describeBands([plan, laterPlan, { doseLog }])).toEqual([
+    expect(formatBands([plan, laterPlan, { doseLog }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-10',
     ]);
   });
@@ -116,7 +116,7 @@ describe('stage band gaps', () => {
     ];
     const doseLog = buildLogs(['01-04', '01-11', '01-25']);
 
-    expect(describeBands([plan, { protocolStatusChange, doseLog }])).toEqual([
+    expect(formatBands([plan, { protocolStatusChange, doseLog }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-13',
       'stage 1, 0.5 mg, 01-25 to 01-31',
     ]);
@@ -129,7 +129,7 @@ describe('stage band gaps', () => {
     ];
     const doseLog = buildLogs(['01-04', '01-11']);
 
-    expect(describeBands([plan, { protocolStatusChange, doseLog }])).toEqual([
+    expect(formatBands([plan, { protocolStatusChange, doseLog }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-17',
     ]);
   });
@@ -137,7 +137,7 @@ describe('stage band gaps', () => {
   it('ends the band on the day on which the protocol ended', () => {
     const protocolStatusChange = [buildStatusChange('ended', '01-06')];
 
-    expect(describeBands([plan, { protocolStatusChange, doseLog: buildLogs(['01-04']) }])).toEqual([
+    expect(formatBands([plan, { protocolStatusChange, doseLog: buildLogs(['01-04']) }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-06',
     ]);
   });
@@ -146,27 +146,27 @@ describe('stage band gaps', () => {
     const stages = [buildStage({ durationWeeks: 2, restWeeks: 1 })];
     const doseLog = buildLogs(['01-04', '01-11', '01-25']);
 
-    expect(describeBands([buildPlan({ stages, isRepeating: true }), { doseLog }])).toEqual([
+    expect(formatBands([buildPlan({ stages, isRepeating: true }), { doseLog }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-17',
       'stage 1, 0.5 mg, 01-25 to 01-31',
     ]);
   });
 
   it('continues over two missed weekly doses', () => {
-    expect(describeBands([plan, { doseLog: buildLogs(['01-04', '01-25']) }])).toEqual([
+    expect(formatBands([plan, { doseLog: buildLogs(['01-04', '01-25']) }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-31',
     ]);
   });
 
   it('leaves a gap for three missed weekly doses', () => {
-    expect(describeBands([plan, { doseLog: buildLogs(['01-04', '02-01']) }])).toEqual([
+    expect(formatBands([plan, { doseLog: buildLogs(['01-04', '02-01']) }])).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-10',
       'stage 1, 0.5 mg, 02-01 to 02-07',
     ]);
   });
 
   it('includes today while the dose due today is not logged yet', () => {
-    expect(describeBands([plan, { doseLog: buildLogs(['01-04']) }], '01-04', '01-11')).toEqual([
+    expect(formatBands([plan, { doseLog: buildLogs(['01-04']) }], '01-04', '01-11')).toEqual([
       'stage 1, 0.5 mg, 01-04 to 01-11',
     ]);
   });
@@ -199,7 +199,7 @@ describe('stage band gaps', () => {
   it('clips a band to the range', () => {
     const doseLog = buildLogs(['01-04', '01-11']);
 
-    expect(describeBands([plan, { doseLog }], '01-06', '01-12')).toEqual([
+    expect(formatBands([plan, { doseLog }], '01-06', '01-12')).toEqual([
       'stage 1, 0.5 mg, 01-06 to 01-12',
     ]);
   });

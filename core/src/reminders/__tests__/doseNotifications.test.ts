@@ -7,11 +7,11 @@ import type { TestDiary } from '../../schedule/__tests__/TestDiary';
 import {
   buildReminderPlan,
   createDiary,
-  formatPending,
+  formatPendingTimes,
   getNextFireTime,
   listDoseIds,
-  listPending,
-  listPlanned,
+  listPendingNotifications,
+  listPlannedNotifications,
 } from './fixtures';
 
 const weeklyPlan = buildReminderPlan();
@@ -27,13 +27,13 @@ describe('the lead time', () => {
   ] as const)('of %i minutes gives %s', (reminderLeadMin, expected) => {
     const diary = createDiary(buildReminderPlan({}, { reminderLeadMin }));
 
-    expect(formatPending(diary)[0]).toBe(expected);
+    expect(formatPendingTimes(diary)[0]).toBe(expected);
   });
 
   it('is replaced by the due time once it has passed', () => {
     const diary = createDiary(planWithLeadTime).setTime('01-04 07:45');
 
-    expect(formatPending(diary)[0]).toBe('01-04 08:00 due');
+    expect(formatPendingTimes(diary)[0]).toBe('01-04 08:00 due');
   });
 
   it('is not followed by a second reminder once it has been delivered', () => {
@@ -42,7 +42,7 @@ describe('the lead time', () => {
 
     diary.setTime('01-04 07:45');
 
-    expect(formatPending(diary, { deliveryTimes })[0]).toBe('01-11 07:30 due');
+    expect(formatPendingTimes(diary, { deliveryTimes })[0]).toBe('01-11 07:30 due');
   });
 
   it('applies again when the user moves a reminded dose to a later time', () => {
@@ -51,7 +51,7 @@ describe('the lead time', () => {
 
     diary.setTime('01-04 07:45').editStage({ timesOfDay: ['20:00'] });
 
-    expect(formatPending(diary, { deliveryTimes })[0]).toBe('01-04 19:30 due');
+    expect(formatPendingTimes(diary, { deliveryTimes })[0]).toBe('01-04 19:30 due');
   });
 });
 
@@ -59,7 +59,7 @@ describe('doses due at the same time', () => {
   it('share one notification at the longest lead time', () => {
     const diary = createDiary(weeklyPlan, planWithLeadTime);
 
-    expect(listPending(diary)[0]).toMatchObject({
+    expect(listPendingNotifications(diary)[0]).toMatchObject({
       fireAt: parseInstant('01-04 07:30'),
       doseIds: diary.listDoses('01-04', '01-04').map(({ id }) => id),
     });
@@ -68,17 +68,21 @@ describe('doses due at the same time', () => {
   it('exclude a compound whose reminder is off', () => {
     const diary = createDiary(weeklyPlan, buildReminderPlan({}, { reminderOn: false }));
 
-    expect(listPending(diary)[0]).toMatchObject({ doseIds: [getDose(diary.records, '01-04').id] });
+    expect(listPendingNotifications(diary)[0]).toMatchObject({
+      doseIds: [getDose(diary.records, '01-04').id],
+    });
   });
 
   it('exclude a dose that was announced before the other was added', () => {
     const deliveryTimes = getNextFireTime(createDiary(planWithLeadTime));
     const diary = createDiary(weeklyPlan, planWithLeadTime).setTime('01-04 07:45');
 
-    expect(listPending(diary, { deliveryTimes, areDetailsOn: true })[0]).toMatchObject({
-      fireAt: parseInstant('01-04 08:00'),
-      details: [{ compoundId: 'semaglutide' }],
-    });
+    expect(listPendingNotifications(diary, { deliveryTimes, areDetailsOn: true })[0]).toMatchObject(
+      {
+        fireAt: parseInstant('01-04 08:00'),
+        details: [{ compoundId: 'semaglutide' }],
+      },
+    );
   });
 });
 
@@ -93,11 +97,11 @@ describe('a closed dose', () => {
   ])('has no notification after it was overdue and then %s', (_, closeDose) => {
     const diary = createDiary(weeklyPlan).setTime('01-04 08:10');
     const { id } = getDose(diary.records, '01-04');
-    expect(listDoseIds(listPlanned(diary))).toContain(id);
+    expect(listDoseIds(listPlannedNotifications(diary))).toContain(id);
 
     closeDose(diary);
 
-    expect(listDoseIds(listPlanned(diary, { isFollowUpOn: true }))).not.toContain(id);
+    expect(listDoseIds(listPlannedNotifications(diary, { isFollowUpOn: true }))).not.toContain(id);
   });
 });
 
@@ -105,11 +109,11 @@ describe('daily at 08:00', () => {
   it('reminds at 08:00 London time after the zone changes from New York to London', () => {
     const diary = createDiary(dailyPlan);
     diary.clock = createClock('07-01 20:00', 'America/New_York');
-    expect(listPending(diary)[0]?.fireAt).toBe(Date.parse('2027-07-02T12:00Z'));
+    expect(listPendingNotifications(diary)[0]?.fireAt).toBe(Date.parse('2027-07-02T12:00Z'));
 
     diary.clock = { ...diary.clock, timeZone: 'Europe/London' };
 
-    expect(listPending(diary)[0]?.fireAt).toBe(Date.parse('2027-07-02T07:00Z'));
+    expect(listPendingNotifications(diary)[0]?.fireAt).toBe(Date.parse('2027-07-02T07:00Z'));
   });
 
   it('does not repeat a delivered reminder after the zone changes to the west', () => {
@@ -118,67 +122,73 @@ describe('daily at 08:00', () => {
 
     diary.clock = createClock('01-04 07:00', 'America/New_York');
 
-    expect(formatPending(diary, { deliveryTimes })[0]).toBe('01-05 08:00 due');
+    expect(formatPendingTimes(diary, { deliveryTimes })[0]).toBe('01-05 08:00 due');
   });
 
   it("keeps tomorrow's reminder after a log at 21:00", () => {
     const diary = createDiary(dailyPlan).setTime('01-04 21:00').logDose();
 
-    expect(formatPending(diary)[0]).toBe('01-05 08:00 due');
+    expect(formatPendingTimes(diary)[0]).toBe('01-05 08:00 due');
   });
 
   it("cancels Tuesday's reminder after a log on Tuesday at 07:55, with Monday not logged", () => {
     const diary = createDiary(dailyPlan).setTime('01-05 07:55').logDose();
 
-    expect(formatPending(diary)[0]).toBe('01-06 08:00 due');
+    expect(formatPendingTimes(diary)[0]).toBe('01-06 08:00 due');
   });
 });
 
 describe('a snooze', () => {
   it('fires 30 minutes after the press', () => {
     const diary = createDiary(weeklyPlan);
-    const snoozeTimes = { [getFirst(listPending(diary)).id]: parseInstant('01-04 08:05') };
+    const snoozeTimes = {
+      [getFirst(listPendingNotifications(diary)).id]: parseInstant('01-04 08:05'),
+    };
 
     diary.setTime('01-04 08:20');
 
-    expect(formatPending(diary, { snoozeTimes })[0]).toBe('01-04 08:35 snooze');
+    expect(formatPendingTimes(diary, { snoozeTimes })[0]).toBe('01-04 08:35 snooze');
   });
 
   it('can be snoozed again after its delivery', () => {
     const diary = createDiary(weeklyPlan);
     const firstSnooze = getNextFireTime(diary);
-    const { id, fireAt } = getFirst(listPending(diary, { snoozeTimes: firstSnooze }));
+    const { id, fireAt } = getFirst(listPendingNotifications(diary, { snoozeTimes: firstSnooze }));
     const snoozeTimes = { ...firstSnooze, [id]: parseInstant('01-04 08:40') };
 
     diary.setTime('01-04 08:40');
 
-    expect(formatPending(diary, { snoozeTimes, deliveryTimes: { [id]: fireAt } })[0]).toBe(
+    expect(formatPendingTimes(diary, { snoozeTimes, deliveryTimes: { [id]: fireAt } })[0]).toBe(
       '01-04 09:10 snooze',
     );
   });
 
   it('is dropped when the dose would be missed by then', () => {
     const diary = createDiary(weeklyPlan);
-    const snoozeTimes = { [getFirst(listPending(diary)).id]: parseInstant('01-05 07:45') };
+    const snoozeTimes = {
+      [getFirst(listPendingNotifications(diary)).id]: parseInstant('01-05 07:45'),
+    };
 
     diary.setTime('01-05 07:45');
 
-    expect(formatPending(diary, { snoozeTimes })[0]).toBe('01-11 08:00 due');
+    expect(formatPendingTimes(diary, { snoozeTimes })[0]).toBe('01-11 08:00 due');
   });
 });
 
 describe('a follow-up', () => {
   it('fires 2 hours after the due time, whatever the lead time', () => {
-    const pending = formatPending(createDiary(planWithLeadTime), { isFollowUpOn: true });
+    const pending = formatPendingTimes(createDiary(planWithLeadTime), { isFollowUpOn: true });
 
     expect(pending.slice(0, 2)).toEqual(['01-04 07:30 due', '01-04 10:00 followUp']);
   });
 
   it('does not interrupt a snooze', () => {
     const diary = createDiary(weeklyPlan);
-    const snoozeTimes = { [getFirst(listPending(diary)).id]: parseInstant('01-04 09:45') };
+    const snoozeTimes = {
+      [getFirst(listPendingNotifications(diary)).id]: parseInstant('01-04 09:45'),
+    };
 
-    const pending = formatPending(diary.setTime('01-04 09:45'), {
+    const pending = formatPendingTimes(diary.setTime('01-04 09:45'), {
       snoozeTimes,
       isFollowUpOn: true,
     });
@@ -191,20 +201,20 @@ describe('details', () => {
   it('are absent by default', () => {
     const diary = createDiary(buildReminderPlan({ durationWeeks: 1 }));
 
-    expect(listPending(diary).map(({ details }) => details)).toEqual([[], []]);
+    expect(listPendingNotifications(diary).map(({ details }) => details)).toEqual([[], []]);
   });
 
   it('have the compound and the amount when they are on', () => {
-    expect(listPending(createDiary(weeklyPlan), { areDetailsOn: true })[0]?.details).toEqual([
-      { compoundId: 'semaglutide', quantity: { amount: 0.5, unit: 'mg' } },
-    ]);
+    expect(
+      listPendingNotifications(createDiary(weeklyPlan), { areDetailsOn: true })[0]?.details,
+    ).toEqual([{ compoundId: 'semaglutide', quantity: { amount: 0.5, unit: 'mg' } }]);
   });
 
   it('have no amount while the schedule has a conflict', () => {
     const plan = buildPlan();
     const diary = createDiary(plan, { scheduleRevision: [buildConflictingRevision(plan)] });
 
-    expect(listPending(diary, { areDetailsOn: true })[0]?.details).toEqual([
+    expect(listPendingNotifications(diary, { areDetailsOn: true })[0]?.details).toEqual([
       { compoundId: 'semaglutide', quantity: null },
     ]);
   });

@@ -29,23 +29,23 @@ export function createDiary(...plans: DiaryRecords[]): TestDiary {
   return new TestDiary(buildDiary(...plans)).setTime('01-04 06:00');
 }
 
-export function listPlanned(
+export function listPlannedNotifications(
   { records, clock }: TestDiary,
   context: Partial<ReminderContext> = {},
 ): PlannedNotification[] {
   return planNotifications(records, { ...DEFAULT_CONTEXT, ...context }, clock);
 }
 
-export function listPending(
+export function listPendingNotifications(
   diary: TestDiary,
   context?: Partial<ReminderContext>,
 ): PlannedNotification[] {
-  return listPlanned(diary, context).filter(({ fireAt }) => fireAt > diary.clock.now);
+  return listPlannedNotifications(diary, context).filter(({ fireAt }) => fireAt > diary.clock.now);
 }
 
 /** Formats each pending notification as "MM-DD HH:mm kind" in the diary's time zone. */
-export function formatPending(diary: TestDiary, context?: Partial<ReminderContext>): string[] {
-  return listPending(diary, context).map(({ fireAt, kind }) => {
+export function formatPendingTimes(diary: TestDiary, context?: Partial<ReminderContext>): string[] {
+  return listPendingNotifications(diary, context).map(({ fireAt, kind }) => {
     const dateTime = convertToLocalDateTime(fireAt, diary.clock.timeZone);
     return `${dateTime.slice(5).replace('T', ' ')} ${kind}`;
   });
@@ -53,7 +53,7 @@ export function formatPending(diary: TestDiary, context?: Partial<ReminderContex
 
 /** Returns the time of the next pending notification by its id. */
 export function getNextFireTime(diary: TestDiary): InstantsByNotificationId {
-  const [next] = listPending(diary);
+  const [next] = listPendingNotifications(diary);
   return next ? { [next.id]: next.fireAt } : {};
 }
 

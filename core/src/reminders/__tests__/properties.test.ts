@@ -12,7 +12,13 @@ import {
 import type { TestDiary } from '../../schedule/__tests__/TestDiary';
 import { addDays, convertToLocalDate, MS_PER_MINUTE } from '../../time';
 import type { InstantsByNotificationId } from '../types';
-import { buildReminderPlan, createDiary, listDoseIds, listPending, listPlanned } from './fixtures';
+import {
+  buildReminderPlan,
+  createDiary,
+  listDoseIds,
+  listPendingNotifications,
+  listPlannedNotifications,
+} from './fixtures';
 
 const PARAMETERS = { seed: 20270104, numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 60) };
 
@@ -33,11 +39,11 @@ describe('planNotifications', () => {
       for (const { delayHours, action } of scenario.steps) {
         advanceClock(diary, delayHours);
         const { now } = diary.clock;
-        const [earliest] = listPlanned(diary);
+        const [earliest] = listPlannedNotifications(diary);
         if (earliest && earliest.fireAt <= now) snoozeTimes[earliest.id] = now;
         applyAction(diary, action);
 
-        const planned = listPlanned(diary, { snoozeTimes, isFollowUpOn: true });
+        const planned = listPlannedNotifications(diary, { snoozeTimes, isFollowUpOn: true });
         const openIds = new Set(listOpenDoseIds(diary, planned.at(-1)?.fireAt ?? now));
         expect(listDoseIds(planned).filter((id) => !openIds.has(id))).toEqual([]);
       }
@@ -57,7 +63,9 @@ describe('planNotifications', () => {
 
       for (const delayMinutes of delays) {
         const now = diary.clock.now + delayMinutes * MS_PER_MINUTE;
-        const fired = listPending(diary, { deliveryTimes }).filter(({ fireAt }) => fireAt <= now);
+        const fired = listPendingNotifications(diary, { deliveryTimes }).filter(
+          ({ fireAt }) => fireAt <= now,
+        );
         for (const { id, fireAt } of fired) deliveryTimes[id] = fireAt;
         remindedIds.push(...listDoseIds(fired));
         diary.clock = { ...diary.clock, now };

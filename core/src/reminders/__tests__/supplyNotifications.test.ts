@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { DiscardNotice, LowSupplyNotice } from '../../supplies';
 import type { InstantsByNotificationId } from '../types';
-import { createDiary, formatPending, listPending } from './fixtures';
+import { createDiary, formatPendingTimes, listPendingNotifications } from './fixtures';
 
 const lowNotice: LowSupplyNotice = {
   kind: 'low',
@@ -21,17 +21,19 @@ const discardNotice: DiscardNotice = {
 describe('a low-supply notification', () => {
   function formatAfterDelivery(changes: Partial<LowSupplyNotice>): string[] {
     const deliveryTimes: InstantsByNotificationId = Object.fromEntries(
-      listPending(createDiary(), { supplyNotices: [lowNotice] }).map(({ id, fireAt }) => [
-        id,
-        fireAt,
-      ]),
+      listPendingNotifications(createDiary(), { supplyNotices: [lowNotice] }).map(
+        ({ id, fireAt }) => [id, fireAt],
+      ),
     );
     const supplyNotices = [{ ...lowNotice, ...changes }];
-    return formatPending(createDiary().setTime('01-12 12:00'), { supplyNotices, deliveryTimes });
+    return formatPendingTimes(createDiary().setTime('01-12 12:00'), {
+      supplyNotices,
+      deliveryTimes,
+    });
   }
 
   it('is planned for the start date of its notice', () => {
-    expect(formatPending(createDiary(), { supplyNotices: [lowNotice] })).toEqual([
+    expect(formatPendingTimes(createDiary(), { supplyNotices: [lowNotice] })).toEqual([
       '01-11 09:00 supplyLow',
     ]);
   });
@@ -39,7 +41,9 @@ describe('a low-supply notification', () => {
   it('is planned for the next morning when the supply is already low', () => {
     const diary = createDiary().setTime('01-15 12:00');
 
-    expect(formatPending(diary, { supplyNotices: [lowNotice] })).toEqual(['01-16 09:00 supplyLow']);
+    expect(formatPendingTimes(diary, { supplyNotices: [lowNotice] })).toEqual([
+      '01-16 09:00 supplyLow',
+    ]);
   });
 
   it('is not repeated after its delivery', () => {
@@ -65,12 +69,14 @@ describe('a discard notification', () => {
   it('is shared by the compounds of one date', () => {
     const supplyNotices = [discardNotice, { ...discardNotice, compoundId: 'tirzepatide' }];
 
-    expect(formatPending(createDiary(), { supplyNotices })).toEqual(['01-20 09:00 supplyDiscard']);
+    expect(formatPendingTimes(createDiary(), { supplyNotices })).toEqual([
+      '01-20 09:00 supplyDiscard',
+    ]);
   });
 
   it('is not planned for a date that has passed', () => {
     expect(
-      formatPending(createDiary().setTime('01-21 06:00'), { supplyNotices: [discardNotice] }),
+      formatPendingTimes(createDiary().setTime('01-21 06:00'), { supplyNotices: [discardNotice] }),
     ).toEqual([]);
   });
 });

@@ -14,8 +14,9 @@ import { TestDiary } from './TestDiary';
 describe('editing amounts', () => {
   it('leaves taken doses unchanged', () => {
     const diary = new TestDiary(buildScheduleDiary({ amount: 2.5 }));
-    for (const date of ['01-04', '01-11', '01-18', '01-25'])
+    for (const date of ['01-04', '01-11', '01-18', '01-25']) {
       diary.setTime(`${date} 08:00`).logDose();
+    }
 
     diary.editStage({ amount: 5 });
 

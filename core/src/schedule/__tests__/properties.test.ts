@@ -115,11 +115,12 @@ describe('random edits, pauses, resumes and moves', { timeout: PARAMETERS.numRun
   });
 
   it('create no missed dose, except by a correction', () => {
-    const countMissed = (doses: ScheduledDose[]) =>
+    const countMissedDoses = (doses: ScheduledDose[]) =>
       doses.filter(({ status }) => status === 'missed').length;
 
     assertEveryTransition(({ wasCorrectable, before, after }) => {
-      if (!wasCorrectable) expect(countMissed(after)).toBeLessThanOrEqual(countMissed(before));
+      if (!wasCorrectable)
+        expect(countMissedDoses(after)).toBeLessThanOrEqual(countMissedDoses(before));
     });
   });
 

@@ -43,6 +43,13 @@ describe('pause and resume', () => {
     diary.setTime('01-14 12:00').resumeProtocol();
 
     expect(diary.records.scheduleRevision).toHaveLength(1);
+  });
+
+  it('keeps the dates when the pause removed no dose', () => {
+    const diary = new TestDiary(buildTitrationDiary()).setTime('01-13 12:00').pauseProtocol();
+
+    diary.setTime('01-14 12:00').resumeProtocol();
+
     expect(formatDoses(diary.listDoses('01-13', '01-25'))).toEqual(['01-18', '01-25']);
   });
 

@@ -116,13 +116,13 @@ describe('a correction', () => {
   });
 
   it.each([
-    { reason: '24 hours', act: (diary: TestDiary) => diary.setTime('01-05 09:00') },
-    { reason: 'a log', act: (diary: TestDiary) => diary.logDose() },
-    { reason: 'a skip', act: (diary: TestDiary) => diary.skipDose('01-04') },
-  ])('is no longer possible after $reason', ({ act }) => {
+    { reason: '24 hours', applyAction: (diary: TestDiary) => diary.setTime('01-05 09:00') },
+    { reason: 'a log', applyAction: (diary: TestDiary) => diary.logDose() },
+    { reason: 'a skip', applyAction: (diary: TestDiary) => diary.skipDose('01-04') },
+  ])('is no longer possible after $reason', ({ applyAction }) => {
     const diary = createEmptyDiary('01-04 09:00').saveDraft(buildDraft('01-04'));
 
-    act(diary);
+    applyAction(diary);
 
     const { id } = getFirst(diary.records.protocolCompound);
     expect(canChangeStartDate(diary.records, id, diary.clock)).toBe(false);

@@ -101,8 +101,9 @@ function canSplitStage(dose: PlannedDose, nextOpenDose: PlannedDose): boolean {
   const { revision, period } = dose;
   const isFull = revision.stages.length >= LIMITS.stageCount.max;
   const isRemainderTooShort = period.endDay - dose.day < getIntervalDays(period.stage);
-  if (revision.isRepeating || isFull || isRemainderTooShort || dose.timeOfDayIndex > 0)
+  if (revision.isRepeating || isFull || isRemainderTooShort || dose.timeOfDayIndex > 0) {
     return false;
+  }
 
   const isAligned = countElapsedWeeks(dose) * DAYS_PER_WEEK === dose.day - period.startDay;
   const isRunning = period.stageIndex === nextOpenDose.period.stageIndex;

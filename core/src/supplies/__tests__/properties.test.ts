@@ -93,8 +93,9 @@ describe('supply properties', () => {
             ),
           );
         const forecast = getForecast(deriveStates(), diary);
-        if (forecast.kind !== 'runsOut')
+        if (forecast.kind !== 'runsOut') {
           throw new Error(`Expected runsOut, received ${forecast.kind}`);
+        }
         const range = { startDate: TODAY, endDate: forecast.runOutDate };
         const coveredDoses = generateScheduledDoses(diary, range, TEST_CLOCK).slice(
           0,

@@ -1,13 +1,11 @@
-import { buildDiary, buildPlan, convertToWrites } from '@halflight/dev/testing/diaryBuilders';
-import { createTestStore } from '@halflight/dev/testing/localStore';
+import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
+import { createSeededStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { listUsedCompoundIds } from '../compoundRepository';
-import { writeRecords } from '../writeRecords';
 
 describe('listUsedCompoundIds', () => {
   it('lists scheduled compounds, then the others in order of their first log', async () => {
-    const store = await createTestStore();
     const diary = buildDiary(buildPlan(), {
       doseLog: [
         buildDoseLog({ compoundId: 'exenatide', takenAt: 2000 }),
@@ -15,7 +13,7 @@ describe('listUsedCompoundIds', () => {
         buildDoseLog({ compoundId: 'tirzepatide', takenAt: 1000 }),
       ],
     });
-    writeRecords(store, convertToWrites(diary), 1);
+    const store = await createSeededStore(diary);
 
     expect(listUsedCompoundIds(store.database)).toEqual([
       'semaglutide',

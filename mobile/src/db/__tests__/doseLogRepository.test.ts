@@ -1,20 +1,17 @@
-import { convertToWrites } from '@halflight/dev/testing/diaryBuilders';
-import { createTestStore } from '@halflight/dev/testing/localStore';
+import { createSeededStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
 import { listLatestDoseLogs } from '../doseLogRepository';
-import { writeRecords } from '../writeRecords';
 
 describe('listLatestDoseLogs', () => {
   it('returns the latest log of each requested compound', async () => {
-    const store = await createTestStore();
     const doseLog = [
       buildDoseLog({ compoundId: 'semaglutide', takenAt: 3000 }),
       buildDoseLog({ compoundId: 'semaglutide', takenAt: 1000 }),
       buildDoseLog({ compoundId: 'tirzepatide', takenAt: 2000 }),
       buildDoseLog({ compoundId: 'exenatide', takenAt: 4000 }),
     ];
-    writeRecords(store, convertToWrites({ doseLog }), 1);
+    const store = await createSeededStore({ doseLog });
 
     const logs = listLatestDoseLogs(store.database, ['semaglutide', 'tirzepatide', 'liraglutide']);
 

@@ -4,16 +4,10 @@ import {
   generateScheduledDoses,
 } from '@halflight/core/schedule';
 import { MS_PER_HOUR } from '@halflight/core/time';
-import {
-  buildDiary,
-  buildPlan,
-  convertToWrites,
-  type DiaryRecords,
-} from '@halflight/dev/testing/diaryBuilders';
-import { createTestStore } from '@halflight/dev/testing/localStore';
+import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
+import { createSeededStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog, buildStage } from '@halflight/dev/testing/recordBuilders';
 import { describe, expect, it } from 'vitest';
-import type { Database } from '../database';
 import {
   findScheduledDose,
   getLinkProposal,
@@ -21,16 +15,9 @@ import {
   readCurrentScheduleRecords,
   readScheduleRecords,
 } from '../scheduleRepository';
-import { writeRecords } from '../writeRecords';
 
 const CLOCK = { now: Date.parse('2027-03-20T12:00Z'), timeZone: 'UTC' };
 const RANGE = { startDate: '2027-02-08', endDate: '2027-02-14' };
-
-async function createDatabase(records: DiaryRecords): Promise<Database> {
-  const store = await createTestStore();
-  writeRecords(store, convertToWrites(records), 1);
-  return store.database;
-}
 
 /** A daily plan with an unlinked log every 31 hours. */
 const importedDiary = buildDiary(buildPlan({ stages: [buildStage({ intervalDays: 1 })] }), {
@@ -45,7 +32,7 @@ describe('scheduleRepository', () => {
   it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'returns the same doses as the whole diary in %s',
     async (timeZone) => {
-      const database = await createDatabase(importedDiary);
+      const { database } = await createSeededStore(importedDiary);
       const clock = { ...CLOCK, timeZone };
 
       expect(listScheduledDoses(database, RANGE, clock)).toEqual(
@@ -55,14 +42,14 @@ describe('scheduleRepository', () => {
   );
 
   it('reads only the logs near the range', async () => {
-    const database = await createDatabase(importedDiary);
+    const { database } = await createSeededStore(importedDiary);
 
     expect(readScheduleRecords(database, RANGE).doseLog.length).toBeLessThan(15);
   });
 
   it('reads a log that names a dose far from its own time', async () => {
     const log = buildDoseLog({ scheduledDoseId: firstDoseId, takenAt: CLOCK.now });
-    const database = await createDatabase({ ...quarterlyPlan, doseLog: [log] });
+    const { database } = await createSeededStore({ ...quarterlyPlan, doseLog: [log] });
 
     expect(findScheduledDose(database, firstDoseId, CLOCK)?.status).toBe('taken');
   });
@@ -78,7 +65,7 @@ describe('scheduleRepository', () => {
   ])(
     'has $expectedCount missed doses when an old latest dose has $name',
     async ({ records, expectedCount }) => {
-      const database = await createDatabase({ ...quarterlyPlan, ...records });
+      const { database } = await createSeededStore({ ...quarterlyPlan, ...records });
 
       expect(
         buildDoseAgenda(readCurrentScheduleRecords(database, CLOCK), CLOCK).missedDoses,
@@ -87,7 +74,7 @@ describe('scheduleRepository', () => {
   );
 
   it('proposes an old missed dose as taken late', async () => {
-    const database = await createDatabase(quarterlyPlan);
+    const { database } = await createSeededStore(quarterlyPlan);
     const request = {
       compoundId: 'semaglutide',
       takenAt: CLOCK.now,
@@ -102,7 +89,7 @@ describe('scheduleRepository', () => {
     const plan = buildPlan();
     const protocolCompound = { ...plan.protocolCompound[0], createdAt: CLOCK.now };
     const log = buildDoseLog({ scheduledDoseId: `${protocolCompound.id}:2027-01-04:0` });
-    const database = await createDatabase({
+    const { database } = await createSeededStore({
       ...plan,
       protocolCompound: [protocolCompound],
       doseLog: [log],

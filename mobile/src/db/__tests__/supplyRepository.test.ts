@@ -1,27 +1,14 @@
 import { SUPPLY_KINDS } from '@halflight/core/records';
 import { DOSE_UNITS } from '@halflight/core/units';
-import {
-  buildDiary,
-  buildPlan,
-  convertToWrites,
-  type DiaryRecords,
-} from '@halflight/dev/testing/diaryBuilders';
-import { createTestStore } from '@halflight/dev/testing/localStore';
+import { buildPlan } from '@halflight/dev/testing/diaryBuilders';
+import { createSeededStore } from '@halflight/dev/testing/localStore';
 import { buildDoseLog, buildSupply } from '@halflight/dev/testing/recordBuilders';
 import { buildSupplyLogs } from '@halflight/dev/testing/supplyBuilders';
 import { TEST_CLOCK } from '@halflight/dev/testing/testClock';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { Database } from '../database';
 import { listInventories } from '../inventoryRepository';
 import { findSupplyState, listActiveSupplies, listFinishedSupplies } from '../supplyRepository';
-import { writeRecords } from '../writeRecords';
-
-async function storeRecords(...parts: DiaryRecords[]): Promise<Database> {
-  const store = await createTestStore();
-  writeRecords(store, convertToWrites(buildDiary(...parts)), 1);
-  return store.database;
-}
 
 const singleUsePen = buildSupply({ kind: 'singleUsePen', totalAmount: 0.5 });
 const usedPenRecords = {
@@ -51,7 +38,7 @@ describe('supplyRepository', () => {
         supply: [supply],
         doseLog: quantities.map((quantity) => buildDoseLog({ ...quantity, supplyId: supply.id })),
       }));
-    const database = await storeRecords(
+    const { database } = await createSeededStore(
       ...fc.sample(recordsArbitrary, { seed: 20_270_121, numRuns: 3000 }),
     );
 
@@ -65,13 +52,13 @@ describe('supplyRepository', () => {
   it('dates the opening in the time zone of the first log', async () => {
     const supply = buildSupply();
     const doseLog = buildSupplyLogs(supply, ['2027-01-11'], { utcOffsetMinutes: -600 });
-    const database = await storeRecords({ supply: [supply], doseLog });
+    const { database } = await createSeededStore({ supply: [supply], doseLog });
 
     expect(findSupplyState(database, supply.id)?.openedDate).toBe('2027-01-10');
   });
 
   it('does not count an excluded log', async () => {
-    const database = await storeRecords(usedPenRecords);
+    const { database } = await createSeededStore(usedPenRecords);
 
     expect(listActiveSupplies(database, { excludedLogId: 'log' })).toMatchObject([
       { status: 'unopened' },
@@ -81,7 +68,7 @@ describe('supplyRepository', () => {
 
 describe('listInventories', () => {
   it('reports a compound whose last supply is empty as run out', async () => {
-    const database = await storeRecords(buildPlan(), usedPenRecords);
+    const { database } = await createSeededStore(buildPlan(), usedPenRecords);
 
     expect(listInventories(database, TEST_CLOCK)).toMatchObject([
       { states: [], forecast: { doseCount: 0, runOutDate: '2027-01-25' } },
@@ -90,7 +77,7 @@ describe('listInventories', () => {
 
   it('omits that compound once a later dose is logged without a supply', async () => {
     const doseLog = [buildDoseLog({ takenAt: Date.parse('2027-01-18T08:00Z') })];
-    const database = await storeRecords(buildPlan(), usedPenRecords, { doseLog });
+    const { database } = await createSeededStore(buildPlan(), usedPenRecords, { doseLog });
 
     expect(listInventories(database, TEST_CLOCK)).toEqual([]);
   });

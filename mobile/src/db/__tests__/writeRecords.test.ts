@@ -4,18 +4,10 @@ import {
   createUpsert,
   ENTITIES,
 } from '@halflight/core/records';
-import { buildDiary, buildPlan, convertToWrites } from '@halflight/dev/testing/diaryBuilders';
+import { convertToWrites } from '@halflight/dev/testing/diaryBuilders';
+import { buildRoundTripDiary } from '@halflight/dev/testing/exportBuilders';
 import { createTestStore } from '@halflight/dev/testing/localStore';
-import {
-  buildCheckIn,
-  buildCoachMessage,
-  buildCompound,
-  buildDoseLog,
-  buildProtocolStatusChange,
-  buildSupply,
-  buildWeightEntry,
-  buildWorkout,
-} from '@halflight/dev/testing/recordBuilders';
+import { buildDoseLog, buildWorkout } from '@halflight/dev/testing/recordBuilders';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { findRecord, listRecords, readDiarySnapshot } from '../recordRepository';
 import { outbox, tombstones } from '../schema/deviceTables';
@@ -31,18 +23,7 @@ beforeEach(async () => {
 
 describe('writeRecords', () => {
   it('round-trips a record of every entity', () => {
-    const diary = buildDiary(buildPlan(), {
-      setting: [{ id: 'analyticsOn', value: false }],
-      compound: [buildCompound()],
-      protocolStatusChange: [buildProtocolStatusChange()],
-      doseLog: [buildDoseLog({ amount: 0.125, note: "'); drop table dose_logs; --" })],
-      doseSkip: [{ id: 'a:2027-01-04:0', skippedAt: 5 }],
-      supply: [buildSupply()],
-      weightEntry: [buildWeightEntry({ valueKg: 180 * 0.45359237 })],
-      checkIn: [buildCheckIn({ sideEffects: ['nausea'] })],
-      workout: [buildWorkout()],
-      coachMessage: [buildCoachMessage()],
-    });
+    const diary = buildRoundTripDiary();
 
     writeRecords(store, convertToWrites(diary), 1);
 

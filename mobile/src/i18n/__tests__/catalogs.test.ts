@@ -21,10 +21,13 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
     expect(getPlaceholdersByKey(CATALOGS[language])).toEqual(getPlaceholdersByKey(CATALOGS.en));
   });
 
-  it('has no empty message and no exclamation mark', () => {
-    expect(listMessages(CATALOGS[language]).filter(([, message]) => /^$|!/.test(message))).toEqual(
-      [],
-    );
+  it.each([
+    ['no empty message', /^$/],
+    ['no exclamation mark', /!/],
+  ])('has %s', (_, pattern) => {
+    const messages = listMessages(CATALOGS[language]);
+
+    expect(messages.filter(([, message]) => pattern.test(message))).toEqual([]);
   });
 
   it('has an iOS permission string', () => {

@@ -25,7 +25,8 @@ export function readBuildConfig(): BuildConfig {
 }
 
 function requireVariable(name: string, value: unknown): string {
-  if (typeof value !== 'string' || value === '')
+  if (typeof value !== 'string' || value === '') {
     throw new Error(`${name} must be set when the app is built`);
+  }
   return value;
 }

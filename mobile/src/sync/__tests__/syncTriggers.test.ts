@@ -66,10 +66,15 @@ describe('a started sync engine', () => {
     expect(device.countOutboxEntries().totalCount).toBe(0);
   });
 
-  it('syncs after sign-in, but not after sign-out', async () => {
+  it('does not sync after sign-out', async () => {
     await device.session.signOut();
     await vi.runAllTimersAsync();
     expect(countSyncs(device)).toBe(1);
+  });
+
+  it('syncs after sign-in', async () => {
+    await device.session.signOut();
+    await vi.runAllTimersAsync();
 
     await device.signIn('id-token');
     await vi.runAllTimersAsync();

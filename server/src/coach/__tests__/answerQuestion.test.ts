@@ -27,7 +27,7 @@ describe('answerQuestion', () => {
     });
   });
 
-  it('gives the provider references in place of record ids, and no consentedAt', async () => {
+  it('gives the provider the request with references in place of record ids', async () => {
     const provider = createStubProvider();
     const { consentedAt, ...expectedPrompt } = buildCoachRequest({
       records: [buildCoachDose({ id: 'r1' }), buildCoachDose({ id: 'r2' })],
@@ -36,6 +36,14 @@ describe('answerQuestion', () => {
     await askQuestion(provider);
 
     expect(provider.generateDraft).toHaveBeenCalledWith(expectedPrompt, expect.any(AbortSignal));
+  });
+
+  it('gives the provider no consentedAt', async () => {
+    const provider = createStubProvider();
+
+    await askQuestion(provider);
+
+    expect(provider.generateDraft.mock.calls[0][0]).not.toHaveProperty('consentedAt');
   });
 
   it('cites only records that were sent, once each', async () => {

@@ -1,5 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { registerTaskAsync } from 'expo-background-task';
 import { setItemAsync } from 'expo-secure-store';
+import { defineTask } from 'expo-task-manager';
+import { deviceBackgroundTask } from '../backgroundTask';
 import { readBuildConfig } from '../buildConfig';
 import { createDeviceConnectivity } from '../connectivity';
 import { deviceSettings } from '../deviceSettings';
@@ -9,6 +12,11 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
 }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  BackgroundTaskResult: { Success: 1 },
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   setItemAsync: jest.fn(),
@@ -39,11 +47,12 @@ describe('the connectivity adapter', () => {
 });
 
 describe('the device settings adapter', () => {
-  it('uses the Region setting and numbers weekdays from 0', () => {
-    expect(deviceSettings.getRegionalSettings()).toMatchObject({
-      locale: 'en-DE',
-      firstWeekday: 1,
-    });
+  it('takes the region from the Region setting', () => {
+    expect(deviceSettings.getRegionalSettings().locale).toBe('en-DE');
+  });
+
+  it('numbers weekdays from 0', () => {
+    expect(deviceSettings.getRegionalSettings().firstWeekday).toBe(1);
   });
 });
 
@@ -54,6 +63,19 @@ describe('the secure store adapter', () => {
     expect(setItemAsync).toHaveBeenCalledWith('key', 'value', {
       keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
     });
+  });
+});
+
+describe('the background task adapter', () => {
+  it('registers the task that it has defined', async () => {
+    const task = jest.fn();
+
+    await deviceBackgroundTask.register(task);
+    const [taskName, executeTask] = defineTask.mock.lastCall;
+    await executeTask();
+
+    expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 30 });
+    expect(task).toHaveBeenCalledTimes(1);
   });
 });
 

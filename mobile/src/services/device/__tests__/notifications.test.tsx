@@ -1,13 +1,4 @@
-import { registerTaskAsync } from 'expo-background-task';
-import { defineTask } from 'expo-task-manager';
-import { deviceBackgroundTask } from '../backgroundTask';
 import { loadNotificationsAdapter } from './notifeeHarness';
-
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(),
-  BackgroundTaskResult: { Success: 1 },
-}));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const labels = { channelName: 'Reminders', logAction: 'Log dose', snoozeAction: 'Snooze' };
 const notification = {
@@ -83,17 +74,29 @@ describe('the notifications adapter on Android', () => {
     [32, 'denied'],
   ])('maps DENIED at API level %i to "%s"', async (apiLevel, permission) => {
     const { adapter, nativeModule, notifee } = loadNotificationsAdapter('android', apiLevel);
-    nativeModule.isChannelBlocked.mockResolvedValue(true);
     nativeModule.getNotificationSettings.mockResolvedValue({
       authorizationStatus: notifee.AuthorizationStatus.DENIED,
+      android: {},
+    });
+
+    expect((await adapter.getSettings()).permission).toBe(permission);
+  });
+
+  it('reports a blocked channel', async () => {
+    const { adapter, nativeModule } = loadNotificationsAdapter('android');
+    nativeModule.getNotificationSettings.mockResolvedValue({ android: {} });
+    nativeModule.isChannelBlocked.mockResolvedValue(true);
+
+    expect((await adapter.getSettings()).isChannelBlocked).toBe(true);
+  });
+
+  it('reports denied exact alarms', async () => {
+    const { adapter, nativeModule, notifee } = loadNotificationsAdapter('android');
+    nativeModule.getNotificationSettings.mockResolvedValue({
       android: { alarm: notifee.AndroidNotificationSetting.DISABLED },
     });
 
-    expect(await adapter.getSettings()).toEqual({
-      permission,
-      isChannelBlocked: true,
-      areExactAlarmsAllowed: false,
-    });
+    expect((await adapter.getSettings()).areExactAlarmsAllowed).toBe(false);
   });
 
   it.each([
@@ -188,18 +191,5 @@ describe('the notifications adapter on iOS', () => {
     emitForegroundEvent({ type: notifee.EventType.PRESS, detail: { notification: payload } });
 
     expect(handler).toHaveBeenCalledWith({ type: 'open', notification });
-  });
-});
-
-describe('the background task adapter', () => {
-  it('registers the task that it has defined', async () => {
-    const task = jest.fn();
-
-    await deviceBackgroundTask.register(task);
-    const [taskName, executeTask] = defineTask.mock.lastCall;
-    await executeTask();
-
-    expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 30 });
-    expect(task).toHaveBeenCalledTimes(1);
   });
 });
