@@ -63,6 +63,7 @@ async function setDeviceLocale(page: Page, locale: string): Promise<void> {
   await page.evaluate((settings) => window.halflight.deviceSettings.setRegionalSettings(settings), {
     locale,
     languageCodes: [locale.slice(0, 2)],
+    uses24HourClock: locale !== 'en-US',
   });
 }
 

@@ -66,8 +66,8 @@ export function createSideEffectSection(
 export function createCheckInNoteSection({ checkIns }: Report, context: DocumentContext): Section {
   const { t, hasNotes, formatFullDate } = context;
   const columns = [
-    { title: t('columns.date'), flex: 14 },
-    { title: t('columns.note'), flex: 86 },
+    { title: t('columns.date'), flex: 17 },
+    { title: t('columns.note'), flex: 83 },
   ];
   const rows = checkIns
     .filter(({ note }) => hasNotes && note !== '')

@@ -72,12 +72,12 @@ export function createSiteSection({ doseEntries }: Report, context: DocumentCont
 export function createDoseSection(report: Report, context: DocumentContext): Section {
   const { t, hasNotes, formatFullDate, formatSite, formatTime } = context;
   const columns = [
-    { title: t('columns.date'), flex: 14 },
+    { title: t('columns.date'), flex: 17 },
     { title: t('columns.time'), flex: 10 },
-    { title: t('columns.compound'), flex: 20 },
+    { title: t('columns.compound'), flex: 18 },
     { title: t('columns.amount'), flex: 18 },
     { title: t('columns.site'), flex: 21 },
-    { title: t('columns.status'), flex: 17 },
+    { title: t('columns.status'), flex: 16 },
   ];
   const compoundsById = indexById(report.compounds.map(({ compound }) => compound));
 

@@ -18,8 +18,8 @@ export function createCompoundSection(report: Report, context: DocumentContext):
   const { t, formatDoseAmount, formatFullDate } = context;
   const columns = [
     { title: t('columns.compound'), flex: 23 },
-    { title: t('columns.finalPlan', { date: formatFullDate(report.range.endDate) }), flex: 34 },
-    { title: t('columns.lastDose'), flex: 20 },
+    { title: t('columns.finalPlan', { date: formatFullDate(report.range.endDate) }), flex: 31 },
+    { title: t('columns.lastDose'), flex: 23 },
     { title: t('columns.adherence'), flex: 23 },
   ];
   const rows = report.compounds.map((compoundReport) => {

@@ -137,7 +137,7 @@ export const report: Catalog['report'] = {
       'Jede eingetragene Dosis zählt ab der Injektion voll und halbiert sich dann mit jeder Halbwertszeit. Das Modell berücksichtigt weder Resorption noch individuelle Unterschiede und ist kein Blutspiegel.',
     estimateLabel: 'Schätzung, keine Messung',
     axis: 'Schätzung ({{unit}})',
-    finalValue: 'Die Linie endet bei {{value}} {{unit}} ({{date}}, {{time}}).',
+    finalValue: 'Die Linie endet bei {{value}}\u00A0{{unit}} ({{date}}, {{time}}).',
     citation: 'Halbwertszeit: {{duration}}. Quelle: {{source}}',
     userCitation: 'Halbwertszeit: {{duration}}. Quelle laut Eigenangabe: {{source}}',
     separateUnit: 'Zählt nur die Dosen in {{unit}} und ist daher nicht die Gesamtmenge.',

@@ -131,7 +131,7 @@ export const report = {
       'Each logged dose counts in full from the time it was taken, then halves with every half-life. The model ignores absorption and individual variation, and is not a blood level.',
     estimateLabel: 'Estimate, not a measurement',
     axis: 'Estimate ({{unit}})',
-    finalValue: 'The line ends at {{value}} {{unit}} ({{date}}, {{time}}).',
+    finalValue: 'The line ends at {{value}}\u00A0{{unit}} ({{date}}, {{time}}).',
     citation: 'Half-life: {{duration}}. Source: {{source}}',
     userCitation: 'Half-life: {{duration}}. Source entered by the user: {{source}}',
     separateUnit: 'Counts only the doses in {{unit}}, so it is not the total.',

@@ -96,7 +96,7 @@ export const report: Catalog['report'] = {
     adherence: 'Observance',
     loggedDoses: 'Doses notées',
     unscheduled: 'En plus ou hors planning : {{value}}',
-    sideEffects: 'Jours avec effets indésirables',
+    sideEffects: 'Jours avec effet indésirable',
     noCheckIns: 'Aucun bilan',
     checkIns_one: 'D’après {{value}} bilan',
     checkIns_other: 'D’après {{value}} bilans',
@@ -125,7 +125,7 @@ export const report: Catalog['report'] = {
     description:
       'Injectées ÷ (injectées + manquées), selon la date prévue. Une dose non notée est manquée 24 heures après l’heure prévue. Les doses sautées, en plus ou hors planning ne comptent pas.',
     noneDue: 'Aucune dose prévue',
-    omissions: 'Manquées : {{missed}} · sautées : {{skipped}}',
+    omissions: 'Manquées {{missed}} · sautées {{skipped}}',
   },
   sideEffects: {
     title: 'Effets indésirables',
@@ -138,7 +138,7 @@ export const report: Catalog['report'] = {
       'Chaque dose notée compte en entier dès l’injection, puis diminue de moitié à chaque demi-vie. Le modèle ne tient compte ni de l’absorption ni des variations individuelles, et ne représente pas un taux sanguin.',
     estimateLabel: 'Estimation, pas une mesure',
     axis: 'Estimation ({{unit}})',
-    finalValue: 'La courbe se termine à {{value}} {{unit}} ({{date}}, {{time}}).',
+    finalValue: 'La courbe se termine à {{value}}\u00A0{{unit}} ({{date}}, {{time}}).',
     citation: 'Demi-vie : {{duration}}. Source : {{source}}',
     userCitation: 'Demi-vie : {{duration}}. Source saisie par l’utilisateur : {{source}}',
     separateUnit: 'Ne compte que les doses en {{unit}} : ce n’est donc pas le total.',

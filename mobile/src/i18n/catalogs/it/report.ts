@@ -137,7 +137,7 @@ export const report: Catalog['report'] = {
       'Ogni dose registrata conta per intero dal momento dell’iniezione, poi si dimezza a ogni emivita. Il modello non considera l’assorbimento né la variabilità individuale e non rappresenta una concentrazione nel sangue.',
     estimateLabel: 'Stima, non una misurazione',
     axis: 'Stima ({{unit}})',
-    finalValue: 'La linea termina a {{value}} {{unit}} ({{date}}, {{time}}).',
+    finalValue: 'La linea termina a {{value}}\u00A0{{unit}} ({{date}}, {{time}}).',
     citation: 'Emivita: {{duration}}. Fonte: {{source}}',
     userCitation: 'Emivita: {{duration}}. Fonte inserita dall’utente: {{source}}',
     separateUnit: 'Conta solo le dosi in {{unit}}, quindi non è il totale.',
