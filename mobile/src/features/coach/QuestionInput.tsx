@@ -85,6 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: (MIN_TOUCH_SIZE - typography.body.lineHeight) / 2,
     borderRadius: radii.card,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     backgroundColor: colors.inset,
     color: colors.text,
   },

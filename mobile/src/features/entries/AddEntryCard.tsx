@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconTile, Text, TouchableCard, type ColorPair } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 
 interface AddEntryCardProps {
   title: string;
@@ -20,7 +21,7 @@ export function AddEntryCard({
 }: AddEntryCardProps): ReactNode {
   return (
     <TouchableCard
-      accessibilityLabel={[title, description].join(', ')}
+      accessibilityLabel={joinAccessibilityLabels([title, description])}
       onPress={onPress}
       style={styles.card}
     >

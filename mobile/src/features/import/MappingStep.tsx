@@ -10,6 +10,7 @@ import {
   StackScreen,
   useAnnouncement,
 } from '../../design';
+import { joinLabels } from '../../i18n/labels';
 import { formatCellText } from './formatCellText';
 import type { Mapping } from './importSteps';
 import { MappingQuestion } from './MappingQuestion';
@@ -67,10 +68,9 @@ export function MappingStep({
               <SelectRow
                 key={column.index}
                 title={getColumnName(column)}
-                description={column.examples
-                  .slice(0, EXAMPLE_COUNT)
-                  .map(formatCellText)
-                  .join(' · ')}
+                description={joinLabels(
+                  column.examples.slice(0, EXAMPLE_COUNT).map(formatCellText),
+                )}
                 options={roleOptions}
                 value={column.role}
                 onChange={(role) => {

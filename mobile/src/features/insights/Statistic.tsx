@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, Text, useIsNarrowLayout } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 
 export interface StatisticProps {
   label: string;
@@ -17,7 +18,7 @@ export function Statistic({ label, value, isMissing = false, caption }: Statisti
     <View
       accessible
       role="group"
-      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      aria-label={joinAccessibilityLabels([label, value, caption])}
       style={[styles.tile, isNarrowLayout && styles.narrowTile]}
     >
       <Text variant="caption" color="secondary">

@@ -23,6 +23,7 @@ export function WorkoutMinutesCard({ weeks, stageStartDate }: WorkoutMinutesCard
   const { color } = useWorkoutColor();
   const recentWeeks = weeks.slice(-MAX_WEEK_COUNT);
   const totals = recentWeeks.map(({ workouts }) => workouts.minutes.total);
+  const currentTotal = totals.at(-1) ?? 0;
   const weekSummaries = recentWeeks.map((week) =>
     t('workouts.weekSummary', {
       dates: formatDateRange(week),
@@ -51,7 +52,9 @@ export function WorkoutMinutesCard({ weeks, stageStartDate }: WorkoutMinutesCard
         summary={weekSummaries.join('. ')}
       />
       <Text variant="caption" color="secondary">
-        {t('workouts:thisWeek', { minutes: formatCount(totals.at(-1) ?? 0) })}
+        {currentTotal > 0
+          ? t('workouts:thisWeek', { minutes: formatCount(currentTotal) })
+          : t('workouts:noneThisWeek')}
       </Text>
     </SummaryCard>
   );

@@ -4,17 +4,9 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  BrandHeader,
-  Column,
-  GradientScreen,
-  IconButton,
-  navigateBack,
-  Text,
-  useHasLargeText,
-} from '../../design';
+import { BrandHeader, Column, GradientScreen, IconButton, navigateBack, Text } from '../../design';
 import { useIsOnline, useRuntime } from '../../runtime';
 import { PlanCard } from './PlanCard';
 import { getSavingRatio } from './planPricing';
@@ -22,6 +14,9 @@ import { PlansStatus } from './PlansStatus';
 import { ProBenefitsCard } from './ProBenefitsCard';
 import { PurchaseControls } from './PurchaseControls';
 import { ExpiryBanner } from './SubscriptionBanners';
+
+/** At the default text size. In a shorter window, pinned controls would leave no room for the plans. */
+const MIN_PINNED_WINDOW_HEIGHT = 640;
 
 interface PaywallProps {
   entitlement: Entitlement;
@@ -34,8 +29,8 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
   const { billing } = useRuntime();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  // With large text, pinned controls would leave no room for the plans.
-  const hasLargeText = useHasLargeText();
+  const { height, fontScale } = useWindowDimensions();
+  const areControlsPinned = height >= MIN_PINNED_WINDOW_HEIGHT * fontScale;
   const insets = useSafeAreaInsets();
   const [selectedPlanId, setSelectedPlanId] = useState<PaidPlan | null>(null);
 
@@ -67,7 +62,7 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
             )}
           </View>
         }
-        footer={!hasLargeText && controls}
+        footer={areControlsPinned && controls}
       >
         <ExpiryBanner entitlement={entitlement} />
         <ProBenefitsCard />
@@ -89,7 +84,7 @@ export function Paywall({ entitlement, isInTab }: PaywallProps): ReactNode {
         <Text variant="caption" color="secondary" align="center">
           {t('freeFeatures')}
         </Text>
-        {hasLargeText && controls}
+        {!areControlsPinned && controls}
       </GradientScreen>
     </SafeAreaInsetsContext>
   );

@@ -12,6 +12,7 @@ import {
   Touchable,
   useHasLargeText,
 } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import type { BillingPlan } from '../../services/billing';
 import { getMonthlyPrice } from './planPricing';
@@ -42,7 +43,7 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
   return (
     <Touchable
       role="radio"
-      aria-label={[name, price, description, saving].filter(Boolean).join(', ')}
+      aria-label={joinAccessibilityLabels([name, price, description, saving])}
       aria-checked={isSelected}
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selectedCard]}

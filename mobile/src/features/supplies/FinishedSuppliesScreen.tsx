@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listFinishedSupplies } from '../../db/supplyRepository';
 import { ListRow, StatusCard } from '../../design';
-import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { EntryListScreen } from '../entries/EntryListScreen';
@@ -38,7 +37,7 @@ export function FinishedSuppliesScreen(): ReactNode {
 function FinishedSupplyRow({ state }: { state: SupplyState }): ReactNode {
   const { t } = useTranslation('supplies');
   const { formatDate } = useFormatters();
-  const { formatName } = useSupplyFormatters();
+  const { formatName, joinDetails } = useSupplyFormatters();
   const { getCompound } = useCompounds();
   const { id, compoundId, lotNumber } = state.supply;
   const finishedDate = getFinishedDate(state);
@@ -47,7 +46,7 @@ function FinishedSupplyRow({ state }: { state: SupplyState }): ReactNode {
     <ListRow
       leading={<SupplyGauge state={state} />}
       title={getCompound(compoundId).name}
-      description={joinLabels([
+      description={joinDetails([
         formatName(state.supply),
         finishedDate && t('finishedOn', { date: formatDate(finishedDate) }),
         lotNumber && t('lot', { lotNumber }),

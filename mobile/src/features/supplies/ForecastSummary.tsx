@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Column, EqualColumns, radii, spacing, Text, useTheme } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 
 /** Shows the doses left and the run-out date, or why there are none. */
@@ -73,7 +74,7 @@ function ForecastTile({ label, value, caption, isLow }: ForecastTileProps): Reac
     <Column
       accessible
       role="group"
-      aria-label={[label, value, caption].join(', ')}
+      aria-label={joinAccessibilityLabels([label, value, caption])}
       style={[styles.tile, { backgroundColor: isLow ? colors.noticeTint : colors.inset }]}
     >
       <Text variant="caption" color={captionColor}>

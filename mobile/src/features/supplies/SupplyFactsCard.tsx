@@ -1,7 +1,7 @@
 import { getFinishedDate, type SupplyState } from '@halflight/core/supplies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../design';
+import { ListCard, ListRow, useIsNarrowLayout } from '../../design';
 import { useFormatters } from '../../runtime';
 
 export function SupplyFactsCard({ state }: { state: SupplyState }): ReactNode {
@@ -12,18 +12,26 @@ export function SupplyFactsCard({ state }: { state: SupplyState }): ReactNode {
 
   return (
     <ListCard>
-      <ListRow title={t('form.kind')} value={t(`kinds.${kind}`)} />
+      <FactRow title={t('form.kind')} value={t(`kinds.${kind}`)} />
       {state.openedDate !== null && (
-        <ListRow title={t('form.openedDate')} value={formatDay(state.openedDate)} />
+        <FactRow title={t('form.openedDate')} value={formatDay(state.openedDate)} />
       )}
       {discardDate !== null && (
-        <ListRow title={t('form.discardDate')} value={formatDay(discardDate)} />
+        <FactRow title={t('form.discardDate')} value={formatDay(discardDate)} />
       )}
       {finishedDate !== null && (
-        <ListRow title={t('status.finished')} value={formatDay(finishedDate)} />
+        <FactRow title={t('status.finished')} value={formatDay(finishedDate)} />
       )}
-      {lotNumber !== '' && <ListRow title={t('form.lotNumber')} value={lotNumber} />}
+      {lotNumber !== '' && <FactRow title={t('form.lotNumber')} value={lotNumber} />}
       {note !== '' && <ListRow title={t('common:note')} description={note} />}
     </ListCard>
+  );
+}
+
+function FactRow({ title, value }: { title: string; value: string }): ReactNode {
+  return useIsNarrowLayout() ? (
+    <ListRow title={title} description={value} />
+  ) : (
+    <ListRow title={title} value={value} />
   );
 }

@@ -34,7 +34,7 @@ export function SupplyField({
 }: SupplyFieldProps): ReactNode {
   const { t } = useTranslation('supplies');
   const { timeZone } = useRegionalSettings();
-  const { formatName, formatDetails, formatRemaining } = useSupplyFormatters();
+  const { formatName, formatRemaining, listDetails } = useSupplyFormatters();
   const { states, storedSupplyId } = useSupplyQuery(
     ['supplyOptions', logId, compoundId],
     (database) => readSupplyOptions(database, { logId, compoundId }),
@@ -52,7 +52,7 @@ export function SupplyField({
       description: joinLabels([
         state.status === 'unopened' && t('unopenedCount', { count: supplyIds.length }),
         state.status === 'finished' && t('status.finished'),
-        formatDetails(state),
+        ...listDetails(state),
       ]),
     }),
   );

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, spacing, Text, Touchable, useTheme } from '../../design';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { SupplyGauge } from './SupplyGauge';
 import { openSupplyDetail } from './supplyNavigation';
 import { useStatusBadge } from './useStatusBadge';
@@ -16,26 +17,26 @@ interface SupplyRowProps {
 
 export function SupplyRow({ state, supplyCount }: SupplyRowProps): ReactNode {
   const { colors } = useTheme();
-  const { formatName, formatDetails } = useSupplyFormatters();
+  const { formatName, listDetails, joinDetails } = useSupplyFormatters();
   const badge = useStatusBadge(state, supplyCount);
   const name = formatName(state.supply);
-  const details = formatDetails(state);
+  const details = listDetails(state);
 
   return (
     <Touchable
-      aria-label={[name, badge.label, details].filter(Boolean).join(', ')}
+      aria-label={joinAccessibilityLabels([name, badge.label, ...details])}
       onPress={() => openSupplyDetail(state.supply.id)}
     >
       <Row gap="md" style={styles.row}>
         <SupplyGauge state={state} />
         <Column fill gap="xs">
-          <Row wrap gap="sm">
+          <Row wrap style={styles.title}>
             <Text variant="bodyStrong">{name}</Text>
             <Badge {...badge} />
           </Row>
-          {details !== '' && (
+          {details.length > 0 && (
             <Text variant="caption" color="secondary">
-              {details}
+              {joinDetails(details)}
             </Text>
           )}
         </Column>
@@ -45,4 +46,7 @@ export function SupplyRow({ state, supplyCount }: SupplyRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  title: { columnGap: spacing.sm, rowGap: spacing.xs },
+});

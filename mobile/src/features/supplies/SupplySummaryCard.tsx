@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListCard, ListRow, SectionHeader } from '../../design';
-import { joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { SupplyGauge } from './SupplyGauge';
@@ -41,11 +40,11 @@ export function SupplySummaryCard(): ReactNode {
 function InventoryRow({ inventory }: { inventory: Inventory }): ReactNode {
   const { t } = useTranslation('supplies');
   const { formatDate } = useFormatters();
-  const { formatCombinedRemaining } = useSupplyFormatters();
+  const { formatCombinedRemaining, joinDetails } = useSupplyFormatters();
   const { getCompound } = useCompounds();
   const { compoundId, states, forecast } = inventory;
   const isUncounted = forecast.kind === 'unitMismatch' || forecast.kind === 'conflict';
-  const labels =
+  const details =
     forecast.kind === 'runsOut'
       ? [
           t('forecast.doseCount', { count: forecast.doseCount }),
@@ -63,7 +62,7 @@ function InventoryRow({ inventory }: { inventory: Inventory }): ReactNode {
         )
       }
       title={getCompound(compoundId).name}
-      description={joinLabels(labels)}
+      description={joinDetails(details)}
       onPress={openSupplies}
     />
   );

@@ -1,6 +1,7 @@
 import type { Supply } from '@halflight/core/records';
 import { sumRemainingAmounts, type SupplyState } from '@halflight/core/supplies';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowLayout } from '../../design';
 import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 
@@ -11,8 +12,10 @@ interface SupplyFormatters {
   formatRemaining: (state: SupplyState) => string;
   /** "2 mg pen" */
   formatName: (supply: Supply) => string;
-  /** "1.5 mg left · Opened Jan 4 · Discard Mar 1 · Lot A12" */
-  formatDetails: (state: SupplyState) => string;
+  /** ["1.5 mg left", "Opened Jan 4", "Discard Mar 1", "Lot A12"] */
+  listDetails: (state: SupplyState) => string[];
+  /** Gives each detail its own line in a narrow layout, where a shared line would break inside a date. */
+  joinDetails: (details: readonly (string | null)[]) => string;
   /** "5.5 mg left" */
   formatCombinedRemaining: (states: readonly SupplyState[]) => string;
 }
@@ -21,6 +24,7 @@ export function useSupplyFormatters(): SupplyFormatters {
   const { t } = useTranslation('supplies');
   const { formatAmount, formatDate, formatList } = useFormatters();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
 
   function formatTotal({ totalAmount, unit }: Supply): string {
     return formatAmount({ amount: totalAmount, unit });
@@ -34,15 +38,17 @@ export function useSupplyFormatters(): SupplyFormatters {
     formatTotal,
     formatRemaining,
     formatName: (supply) => t(`names.${supply.kind}`, { amount: formatTotal(supply) }),
-    formatDetails(state) {
+    listDetails(state) {
       const { discardDate, lotNumber } = state.supply;
-      return joinLabels([
+      return [
         state.status === 'open' && t('amountLeft', { amount: formatRemaining(state) }),
-        state.openedDate && t('openedOn', { date: formatDate(state.openedDate) }),
-        discardDate && t('discardOn', { date: formatDate(discardDate) }),
-        lotNumber && t('lot', { lotNumber }),
-      ]);
+        state.openedDate !== null && t('openedOn', { date: formatDate(state.openedDate) }),
+        discardDate !== null && t('discardOn', { date: formatDate(discardDate) }),
+        lotNumber !== '' && t('lot', { lotNumber }),
+      ].filter((detail) => detail !== false);
     },
+    joinDetails: (details) =>
+      isNarrowLayout ? details.filter(Boolean).join('\n') : joinLabels(details),
     formatCombinedRemaining(states) {
       const amounts = sumRemainingAmounts(states, today).map(formatAmount);
       return amounts.length > 0

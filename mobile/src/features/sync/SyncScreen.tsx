@@ -41,7 +41,7 @@ export function SyncScreen(): ReactNode {
         <ListRow
           icon={Clock}
           title={t('lastSynced')}
-          value={
+          description={
             lastSyncedAt === null
               ? t('neverSynced')
               : formatDayAndTime(convertToLocalDateTime(lastSyncedAt, timeZone))
@@ -50,7 +50,7 @@ export function SyncScreen(): ReactNode {
         <ListRow
           icon={CloudUpload}
           title={t('waitingChanges')}
-          value={pendingCount === 0 ? t('noWaitingChanges') : formatCount(pendingCount)}
+          description={pendingCount === 0 ? t('noWaitingChanges') : formatCount(pendingCount)}
         />
       </ListCard>
       {failedCount > 0 && <FailedChangeList failedCount={failedCount} />}

@@ -7,6 +7,9 @@ import { TimeChart, type ChartSeries } from '../../design/charts';
 import { useFormatters, useLocalePreferences } from '../../runtime';
 import { convertToDomain, createWeightPoint } from './weightChartPoints';
 
+/** More dots than this merge and blur the line that passes through them. */
+const MAX_DOT_COUNT = 100;
+
 export interface WeightChartProps {
   range: DateRange;
   days: readonly WeightTrendPoint[];
@@ -38,6 +41,7 @@ export function WeightChart({
         points: days.map(({ date, trendKg }) => createWeightPoint(date, trendKg, weightUnit)),
       }
     : { variant: 'area', points };
+  const hasDots = stageBands !== undefined || points.length <= MAX_DOT_COUNT;
 
   return (
     <TimeChart
@@ -45,7 +49,7 @@ export function WeightChart({
       domain={convertToDomain(range)}
       timeZone="UTC"
       tone={tones.accent}
-      series={[{ variant: 'dots', points }, line]}
+      series={hasDots ? [{ variant: 'dots', points }, line] : [line]}
       bands={stageBands?.map((band) => ({
         ...convertToDomain(band),
         label: formatAmount(band.quantity),

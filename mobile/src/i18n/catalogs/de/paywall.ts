@@ -4,9 +4,9 @@ export const paywall: Catalog['paywall'] = {
   title: 'Halflight Pro',
   subtitle: 'Sieh, was sich in jeder Phase verändert hat.',
   benefits: {
-    stages: { title: 'Analyse nach Phase', description: 'Gewicht und Training, Phase für Phase' },
-    summaries: { title: 'Plantreue und Übersichten', description: 'Jede Woche auf einen Blick' },
-    coach: { title: 'KI-Coach', description: 'Antworten mit Verweis auf deine Einträge' },
+    stages: { title: 'Analyse nach Phase', description: 'Gewicht und Training je Phase' },
+    summaries: { title: 'Plantreue im Überblick', description: 'Eine Übersicht für jede Woche' },
+    coach: { title: 'KI-Coach', description: 'Antworten aus deinen Einträgen' },
   },
   plans: {
     label: 'Abo',
