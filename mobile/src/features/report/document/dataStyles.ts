@@ -79,7 +79,9 @@ export const CHART_STYLES = html`<style>
     font-size: 8px;
   }
   .grid {
-    stroke: ${colors.outline};
+    /* Translucent, because an opaque line would cut through the digits of a band label. */
+    stroke: ${colors.text};
+    stroke-opacity: 0.22;
     stroke-width: 0.4;
   }
   .axis {

@@ -28,7 +28,7 @@ export const supplies: Catalog['supplies'] = {
   nothingLeft: 'Nichts mehr verfügbar',
   openedOn: 'Geöffnet am {{date}}',
   discardOn: 'Entsorgen am {{date}}',
-  finishedOn: 'Aufgebraucht am {{date}}',
+  finishedOn: 'Seit {{date}}',
   lot: 'Charge {{lotNumber}}',
   empty: {
     title: 'Wissen, wie lange es reicht',
