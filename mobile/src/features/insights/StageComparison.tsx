@@ -2,7 +2,7 @@ import type { StageSummary } from '@halflight/core/insights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Divider, Row, Text } from '../../design';
+import { Column, Divider, Row, Text, useHasLargeText } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useStageText } from './useStageText';
 
@@ -11,7 +11,9 @@ const MAX_ROW_COUNT = 4;
 /** The weekly rates of the latest stages, one line each, labelled like the chart's bands. */
 export function StageComparison({ stages }: { stages: readonly StageSummary[] }): ReactNode {
   const { t } = useTranslation('insights');
-  if (stages.length === 0) return null;
+  // Three columns of large text do not fit, and the stage cards have the same figures.
+  const hasLargeText = useHasLargeText();
+  if (stages.length === 0 || hasLargeText) return null;
   return (
     <Column gap="sm">
       <Divider />
@@ -56,6 +58,7 @@ function StageRow({ stage }: { stage: StageSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  amount: { flex: 3 },
-  rate: { flex: 5 },
+  // Yoga would otherwise shrink the amount below its width and break it between two characters.
+  amount: { flexGrow: 1, flexShrink: 0 },
+  rate: { flexBasis: '36%' },
 });

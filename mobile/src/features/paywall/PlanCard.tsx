@@ -10,7 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
-  useHasLargeText,
+  useIsNarrowLayout,
 } from '../../design';
 import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
@@ -30,7 +30,7 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
   const { formatPercent } = useFormatters();
   const formatPrice = usePriceFormatter();
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = t(`plans.${plan.id}.name`);
   const price = formatPrice(plan.price, plan.currencyCode);
   const description = t(`plans.${plan.id}.description`, {
@@ -54,12 +54,12 @@ export function PlanCard({ plan, savingRatio, isSelected, onSelect }: PlanCardPr
           <Text variant="bodyStrong">{name}</Text>
           {saving !== null && <Badge tone="success" label={saving} />}
         </Row>
-        {hasLargeText && priceText}
+        {isNarrowLayout && priceText}
         <Text variant="caption" color="secondary">
           {description}
         </Text>
       </Column>
-      {!hasLargeText && priceText}
+      {!isNarrowLayout && priceText}
     </Touchable>
   );
 }

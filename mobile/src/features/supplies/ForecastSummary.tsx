@@ -89,5 +89,5 @@ function ForecastTile({ label, value, caption, isLow }: ForecastTileProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.field },
+  tile: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs, borderRadius: radii.field },
 });

@@ -49,7 +49,7 @@ export const supplies: Catalog['supplies'] = {
     runsOut: 'Fin du stock',
     low: 'Stock faible',
     insufficient: 'Insuffisant',
-    asScheduled: 'Selon le planning',
+    asScheduled: 'Selon planning',
     doseCount_one: '{{count}} dose restante',
     doseCount_other: '{{count}} doses restantes',
     runsOutOn: 'Fin du stock le {{date}}',
