@@ -32,6 +32,8 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   /** Defaults to the title, description and value. */
   accessibilityLabel?: string;
+  /** Rendered below the description. */
+  children?: ReactNode;
 }
 
 /** At large text sizes, `value` and `trailing` move below the text, which needs the full width. */
@@ -42,6 +44,7 @@ export function ListRow({
   trailing,
   onPress,
   accessibilityLabel,
+  children,
   ...contentProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
@@ -69,6 +72,7 @@ export function ListRow({
     <>
       {leading}
       <RowContent {...contentProps}>
+        {children}
         {stackedBadge ? <View style={rowStyles.stackedTrailing}>{stackedBadge}</View> : null}
         {hasLargeText && accessories}
       </RowContent>

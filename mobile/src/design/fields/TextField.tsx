@@ -14,7 +14,6 @@ export interface TextFieldProps
   /** A control at the end of the field, or below the input at large text sizes. */
   accessory?: ReactNode;
   size?: 'regular' | 'large';
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -24,7 +23,6 @@ export function TextField({
   suffix,
   accessory,
   size = 'regular',
-  onBlur,
   accessibilityLabel = label,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -63,10 +61,7 @@ export function TextField({
               placeholderTextColor={colors.secondary}
               cursorColor={colors.accent}
               onFocus={() => setIsFocused(true)}
-              onBlur={() => {
-                setIsFocused(false);
-                onBlur?.();
-              }}
+              onBlur={() => setIsFocused(false)}
               style={[
                 styles.input,
                 isLarge && styles.largeInput,

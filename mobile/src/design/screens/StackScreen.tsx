@@ -17,8 +17,6 @@ interface StackScreenProps extends ScrollOptions {
   title: string;
   /** "close" is for forms, which slide up. */
   dismissal?: 'back' | 'close';
-  /** Defaults to leaving the screen. */
-  onDismiss?: () => void;
   /** An IconButton at the end of the header. */
   headerAction?: ReactNode;
   /** Pinned above the keyboard and the safe area. */
@@ -31,7 +29,6 @@ interface StackScreenProps extends ScrollOptions {
 export function StackScreen({
   title,
   dismissal = 'back',
-  onDismiss = navigateBack,
   headerAction,
   footer,
   isScrollable = true,
@@ -49,7 +46,7 @@ export function StackScreen({
         <IconButton
           icon={dismissal === 'back' ? ChevronLeft : X}
           label={t(dismissal)}
-          onPress={onDismiss}
+          onPress={navigateBack}
         />
         <Text
           role="heading"

@@ -29,7 +29,7 @@ import { useFormatters, useRecordQuery, useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
 import { openLogForm } from '../doseActions/doseNavigation';
-import { useDoseTitle } from '../doseActions/useDoseTitle';
+import { useDoseTitle } from '../schedule/useDoseTitle';
 import { useSiteLabel } from '../sites/useSiteLabel';
 import type { CalendarEntry } from './calendarDays';
 

@@ -1,12 +1,5 @@
 import { findBundledCompound } from '@halflight/core/compounds';
-import {
-  createDeletion,
-  createNumberSchema,
-  createUpsert,
-  LIMITS,
-  type Compound,
-  type RecordWrite,
-} from '@halflight/core/records';
+import { createNumberSchema, LIMITS, type Compound } from '@halflight/core/records';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import type { Formatters } from '../../i18n/formatters';
@@ -62,25 +55,4 @@ export function useHalfLifeSchema(): z.ZodType<Compound, HalfLifeValues> {
       halfLifeHours: hours,
       halfLifeSource: hours === null ? null : source,
     }));
-}
-
-/**
- * Returns the writes that store `compound` if it is new or its half-life differs from `current`.
- * A bundled compound with its bundled half-life needs no override record.
- */
-export function createCompoundWrites(
-  compound: Compound,
-  current: Compound | undefined,
-): RecordWrite[] {
-  if (current && hasSameHalfLife(compound, current)) return [];
-  const bundled = findBundledCompound(compound.id);
-  return bundled && hasSameHalfLife(compound, bundled)
-    ? [createDeletion('compound', compound.id)]
-    : [createUpsert('compound', compound)];
-}
-
-function hasSameHalfLife(first: Compound, second: Compound): boolean {
-  return (
-    first.halfLifeHours === second.halfLifeHours && first.halfLifeSource === second.halfLifeSource
-  );
 }

@@ -2,15 +2,15 @@ import { isVolumeUnit } from '@halflight/core/units';
 import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, TextField } from '../../design';
-import { AmountRow } from '../forms';
+import { Banner } from '../../design';
+import { AmountRow, EquivalentMgField } from '../forms';
 import { changeEntryAmount, type EntryValues } from './doseFormValues';
 import type { EntryProps } from './entryProps';
 
 export interface AmountFieldsProps extends Pick<EntryProps, 'entry' | 'onChange'> {
   errors: FieldErrors<EntryValues> | undefined;
   /** Distinguishes the fields for screen readers when the form has several compounds. */
-  compound: string | null;
+  compoundName: string | null;
   timeField: ReactNode;
 }
 
@@ -18,15 +18,17 @@ export function AmountFields({
   entry,
   onChange,
   errors,
-  compound,
+  compoundName,
   timeField,
 }: AmountFieldsProps): ReactNode {
-  const { t } = useTranslation(['doseLog', 'common', 'forms']);
+  const { t } = useTranslation('doseLog');
 
   return (
     <>
       <AmountRow
-        accessibilityLabel={compound === null ? undefined : t('amountOf', { compound })}
+        accessibilityLabel={
+          compoundName === null ? undefined : t('amountOf', { compound: compoundName })
+        }
         size="large"
         amount={entry.amount}
         unit={entry.unit}
@@ -37,12 +39,10 @@ export function AmountFields({
       />
       {isVolumeUnit(entry.unit) && (
         <>
-          <TextField
-            label={t('forms:equivalentMg.label')}
-            accessibilityLabel={compound === null ? undefined : t('equivalentMgOf', { compound })}
-            hint={t('forms:equivalentMg.hint')}
-            suffix={t('common:units.mg')}
-            inputMode="decimal"
+          <EquivalentMgField
+            accessibilityLabel={
+              compoundName === null ? undefined : t('equivalentMgOf', { compound: compoundName })
+            }
             value={entry.equivalentMg}
             onChangeText={(equivalentMg) =>
               onChange({ ...entry, equivalentMg, equivalentMgState: 'entered' })

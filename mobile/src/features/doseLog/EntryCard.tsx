@@ -43,7 +43,7 @@ export function EntryCard({
             entry={entry}
             onChange={onChange}
             errors={errors}
-            compound={isInGroup ? compoundName : null}
+            compoundName={isInGroup ? compoundName : null}
             timeField={timeField}
           />
           {compoundId !== null && (

@@ -53,9 +53,9 @@ export function useDoseSubmission(): DoseSubmission {
     for (const entry of linkedEntries) {
       const dose = entry.link.earlyDose ?? entry.link.lateDose;
       if (!dose) continue;
-      const isThatDose = await askAboutLink(entry.link, dose);
-      if (isThatDose === null) return null;
-      entry.pickedLink = { doseId: isThatDose ? dose.id : null, date: getEntryDate(time) };
+      const isLinkConfirmed = await askAboutLink(entry.link, dose);
+      if (isLinkConfirmed === null) return null;
+      entry.pickedLink = { doseId: isLinkConfirmed ? dose.id : null, date: getEntryDate(time) };
       hasAnswer = true;
     }
     if (!hasAnswer) return linkedEntries;

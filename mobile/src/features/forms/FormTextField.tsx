@@ -8,18 +8,13 @@ import {
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../design';
 
-export interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
+interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'error'
 > {
   control: Control<Input, unknown, Output>;
   name: FieldPathByValue<Input, string>;
 }
-
-type LabelledFieldProps<Input extends FieldValues, Output> = Omit<
-  FormTextFieldProps<Input, Output>,
-  'label'
->;
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
@@ -38,24 +33,8 @@ export function FormTextField<Input extends FieldValues, Output>({
 }
 
 export function NoteField<Input extends FieldValues, Output>(
-  props: LabelledFieldProps<Input, Output>,
+  props: Omit<FormTextFieldProps<Input, Output>, 'label'>,
 ): ReactNode {
   const { t } = useTranslation();
   return <FormTextField label={t('note')} placeholder={t('optional')} multiline {...props} />;
-}
-
-/** For an amount in mL or units. Validate it with `optionalAmountSchema`. */
-export function EquivalentMgField<Input extends FieldValues, Output>(
-  props: LabelledFieldProps<Input, Output>,
-): ReactNode {
-  const { t } = useTranslation(['forms', 'common']);
-  return (
-    <FormTextField
-      label={t('equivalentMg.label')}
-      hint={t('equivalentMg.hint')}
-      suffix={t('common:units.mg')}
-      inputMode="decimal"
-      {...props}
-    />
-  );
 }

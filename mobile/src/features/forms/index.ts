@@ -1,10 +1,11 @@
 export { AmountRow } from './AmountRow';
 export { DateField, EntryTimeField, TimeField } from './DateTimeFields';
 export { createEntryTime, type EntryTime } from './entryTime';
+export { EquivalentMgField } from './EquivalentMgField';
 export { estimateFieldWidth } from './fieldWidths';
 export { FormScreen } from './FormScreen';
-export { EquivalentMgField, FormTextField, NoteField } from './FormTextField';
+export { FormTextField, NoteField } from './FormTextField';
 export { UnitButton } from './UnitButton';
 export { useDateTimePicker } from './useDateTimePicker';
 export { useDiscardConfirmation, useDiscardGuard } from './useDiscardGuard';
-export { allowBlank, useFieldSchemas, type FieldSchemas } from './useFieldSchemas';
+export { allowBlank, useFieldSchemas } from './useFieldSchemas';

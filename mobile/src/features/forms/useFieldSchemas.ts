@@ -14,7 +14,7 @@ import type { EntryTime } from './entryTime';
 type TextSchema<Output> = z.ZodType<Output, string>;
 
 /** Schemas from the text of a field to a record value, with errors in the user's language. */
-export interface FieldSchemas {
+interface FieldSchemas {
   amountSchema: TextSchema<number>;
   optionalAmountSchema: TextSchema<number | null>;
   nameSchema: TextSchema<string>;

@@ -3,7 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Entrance, StatusCard } from '../../design';
+import { Entrance, StatusCard } from '../../design';
 import { DoseGroupCard } from './DoseGroupCard';
 import type { HomeData } from './homeData';
 
@@ -31,17 +31,4 @@ export function DoseCards({ doseGroups }: Pick<HomeData, 'doseGroups'>): ReactNo
       <DoseGroupCard doses={doses} />
     </Entrance>
   ));
-}
-
-export function UnscheduledDoseButton(): ReactNode {
-  const { t } = useTranslation('home');
-  return (
-    <Button
-      variant="surface"
-      size="small"
-      icon={Plus}
-      label={t('logUnscheduled')}
-      onPress={() => router.push('/log-dose')}
-    />
-  );
 }

@@ -7,7 +7,7 @@ import { Button, Card, Column, Row, Text, useIsNarrowLayout } from '../../design
 import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openLogForm } from '../doseActions/doseNavigation';
-import { useDoseTitle } from '../doseActions/useDoseTitle';
+import { useDoseTitle } from '../schedule/useDoseTitle';
 import { DoseMenuButton } from './DoseMenuButton';
 import { DueBadge } from './DueBadge';
 import { LastTakenCaption } from './LastTakenCaption';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../design';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
-import { useDoseTitle } from '../doseActions/useDoseTitle';
+import { useDoseTitle } from '../schedule/useDoseTitle';
 
 export function DoseMenuButton({ dose }: { dose: ScheduledDose }): ReactNode {
   const { t } = useTranslation('home');

@@ -13,12 +13,13 @@ import { FirstPullCard } from '../sync/FirstPullCard';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { useSyncRefresh } from '../sync/useSyncRefresh';
-import { DoseCards, UnscheduledDoseButton } from './DoseCards';
+import { DoseCards } from './DoseCards';
 import { readHomeData, type HomeData } from './homeData';
 import { HomeHeader } from './HomeHeader';
 import { LevelSummaryCard } from './LevelSummaryCard';
 import { MissedDosesCard } from './MissedDosesCard';
 import { NoProtocolsCards } from './NoProtocolsCards';
+import { UnscheduledDoseButton } from './UnscheduledDoseButton';
 import { WeekStrip } from './WeekStrip';
 
 export function HomeScreen(): ReactNode {

@@ -9,10 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, Text } from '../../design';
 import { useFormatters, useSaveRecords } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
+import { createCompoundWrites } from '../compounds/compoundWrites';
 import { formatHalfLife } from '../compounds/formatHalfLife';
 import { HalfLifeFields } from '../compounds/HalfLifeFields';
 import {
-  createCompoundWrites,
   createHalfLifeValues,
   useHalfLifeSchema,
   type HalfLifeValues,

@@ -8,7 +8,7 @@ import { LineSwatch, TimeChart } from '../../design/charts';
 import { joinLabels } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings } from '../../runtime';
 import { EstimateBadge } from './EstimateBadge';
-import { LINE_VARIANTS, listChartSeries, type LevelLine } from './levelChartSeries';
+import { LEVEL_LINES, LINE_VARIANTS, listChartSeries } from './levelChartSeries';
 
 interface LevelChartCardProps {
   title: string;
@@ -29,7 +29,7 @@ export function LevelChartCard({ title, estimate, tone }: LevelChartCardProps): 
   } = useFormatters();
   const { unit, window, currentPoint, pastPoints, decayPoints, projectedPoints } = estimate;
   const hasProjection = projectedPoints.length > 0;
-  const lines: LevelLine[] = hasProjection ? ['logged', 'decay', 'projected'] : ['logged', 'decay'];
+  const lines = LEVEL_LINES.filter((line) => hasProjection || line !== 'projected');
 
   function formatLevel(value: number): string {
     return t('estimatedAmount', { value: formatEstimate(value), unit: formatUnit(unit, value) });

@@ -19,10 +19,9 @@ import {
   useTheme,
 } from '../../design';
 import { LineSwatch } from '../../design/charts';
-import { LINE_VARIANTS } from './levelChartSeries';
+import { LEVEL_LINES, LINE_VARIANTS } from './levelChartSeries';
 import { LevelIllustration } from './LevelIllustration';
 
-const LINES = ['logged', 'decay', 'projected'] as const;
 const MODEL_LIMITS = [
   { name: 'absorption', icon: Hourglass },
   { name: 'variation', icon: Users },
@@ -66,7 +65,7 @@ export function LevelMethodScreen(): ReactNode {
       </ListCard>
       <SectionHeader title={t('method.linesTitle')} />
       <ListCard>
-        {LINES.map((line) => (
+        {LEVEL_LINES.map((line) => (
           <ListRow
             key={line}
             leading={<LineSwatch variant={LINE_VARIANTS[line]} color={colors.accent} />}

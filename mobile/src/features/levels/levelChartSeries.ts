@@ -1,7 +1,8 @@
 import type { LevelEstimate } from '@halflight/core/levels';
 import type { ChartSeries } from '../../design/charts';
 
-export type LevelLine = 'logged' | 'decay' | 'projected';
+export const LEVEL_LINES = ['logged', 'decay', 'projected'] as const;
+type LevelLine = (typeof LEVEL_LINES)[number];
 
 export const LINE_VARIANTS = { logged: 'area', decay: 'muted', projected: 'dashed' } as const;
 

@@ -1,6 +1,5 @@
 import type { ScheduledDose } from '@halflight/core/schedule';
 import { addDays } from '@halflight/core/time';
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import {
   EqualColumns,
   FieldError,
   navigateBack,
+  ScreenList,
   SectionHeader,
   spacing,
   StackScreen,
@@ -95,12 +95,10 @@ export function MissedDosesScreen(): ReactNode {
         </>
       }
     >
-      <FlashList
+      <ScreenList
         data={doses}
         extraData={selectedIds}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         renderItem={({ item: dose, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === doses.length - 1}>
             <MissedDoseRow
@@ -161,7 +159,6 @@ function MissedDoseRow({ dose, isSelected, onChange }: MissedDoseRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { PastDoseChoice, PastDoses } from '@halflight/core/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, DividedList, FieldError, RadioRow, Text } from '../../design';
+import { Banner, Column, FieldError, RadioList, Text } from '../../design';
 import { useFormatters } from '../../runtime';
 
 const CHOICES: readonly PastDoseChoice[] = ['taken', 'missed', 'untracked'];
@@ -25,25 +25,19 @@ export function PastDoseQuestion({
   const [firstDate] = doses.map(({ date }) => date).sort();
   if (!firstDate) return null;
 
+  const options = CHOICES.filter((choice) => canMarkTaken || choice !== 'taken').map((choice) => ({
+    value: choice,
+    label: t(`pastDoses.${choice}.title`),
+    description: t(`pastDoses.${choice}.description`),
+  }));
+
   return (
     <Column gap="sm">
       <Text color="secondary">
         {t('pastDoses.message', { count: doses.length, date: formatDate(firstDate) })}
       </Text>
       {!canMarkTaken && <Banner tone="neutral" message={t('pastDoses.otherLogs')} />}
-      <Column role="radiogroup" aria-label={t('pastDoses.title')}>
-        <DividedList>
-          {CHOICES.filter((choice) => canMarkTaken || choice !== 'taken').map((choice) => (
-            <RadioRow
-              key={choice}
-              title={t(`pastDoses.${choice}.title`)}
-              description={t(`pastDoses.${choice}.description`)}
-              isSelected={choice === value}
-              onSelect={() => onChange(choice)}
-            />
-          ))}
-        </DividedList>
-      </Column>
+      <RadioList label={t('pastDoses.title')} options={options} value={value} onChange={onChange} />
       <FieldError
         message={isSubmitted && value === null ? t('pastDoses.choiceRequired') : undefined}
       />

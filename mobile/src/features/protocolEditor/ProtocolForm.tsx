@@ -22,10 +22,11 @@ import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 import { createHalfLifeValues } from '../compounds/halfLifeForm';
 import { estimateFieldWidth, FormScreen, FormTextField } from '../forms';
 import { CompoundEntryCard } from './CompoundEntryCard';
-import { useProtocolSchema, type ProtocolSubmission, type ProtocolValues } from './protocolValues';
+import type { ProtocolSubmission, ProtocolValues } from './protocolValues';
 import { ReviewSheet } from './ReviewSheet';
 import { createEmptyStage } from './stageValues';
 import { StartDateField } from './StartDateField';
+import { useProtocolSchema } from './useProtocolSchema';
 import { useProtocolSubmission } from './useProtocolSubmission';
 
 const MIN_NAME_FIELD_WIDTH = 136;

@@ -41,12 +41,12 @@ export function ReviewSheet({
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const isPaused = getProtocolStatus(records, draft.id) === 'paused';
-  const createPreviewWrites: CreateWrites = (current, context) => {
+  const createPreviewWrites: CreateWrites = (latestRecords, context) => {
     // Logs of past doses do not affect the next ones, so the preview does not create them.
     const choice = pastDoseChoice === 'untracked' ? 'untracked' : 'missed';
-    const writes = saveProtocol(current, draft, choice, context);
+    const writes = saveProtocol(latestRecords, draft, choice, context);
     return isPaused
-      ? [...writes, ...resumeProtocol(applyWrites(current, writes), draft.id, context)]
+      ? [...writes, ...resumeProtocol(applyWrites(latestRecords, writes), draft.id, context)]
       : writes;
   };
   const previewRecords = previewChange(records, createPreviewWrites, clock);

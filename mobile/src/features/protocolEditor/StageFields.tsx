@@ -1,18 +1,10 @@
 import { isVolumeUnit, type DoseUnit } from '@halflight/core/units';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Column,
-  EqualColumns,
-  FieldError,
-  IconButton,
-  Row,
-  SegmentedControl,
-  TextField,
-} from '../../design';
-import { AmountRow, TimeField } from '../forms';
+import { EqualColumns, SegmentedControl, TextField } from '../../design';
+import { AmountRow, EquivalentMgField, TimeField } from '../forms';
 import type { StageValues } from './stageValues';
+import { TimesOfDayFields } from './TimesOfDayFields';
 import type { StageErrors } from './useStageParser';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -36,7 +28,7 @@ export function StageFields({
   onChange,
   onUnitChange,
 }: StageFieldsProps): ReactNode {
-  const { t } = useTranslation(['protocolEditor', 'common', 'forms']);
+  const { t } = useTranslation('protocolEditor');
   const { timesOfDay } = values;
   const hasSeveralTimes = timesOfDay.length > 1;
   const isOngoing = canBeOngoing && values.durationWeeks === '';
@@ -61,37 +53,18 @@ export function StageFields({
         }
       />
       {isVolumeUnit(unit) && (
-        <TextField
-          label={t('forms:equivalentMg.label')}
-          hint={t('forms:equivalentMg.hint')}
-          suffix={t('common:units.mg')}
+        <EquivalentMgField
           value={values.equivalentMg}
           onChangeText={(equivalentMg) => onChange({ equivalentMg })}
           error={errors.equivalentMg?.[0]}
-          inputMode="decimal"
         />
       )}
       {hasSeveralTimes && (
-        <Column gap="sm">
-          {timesOfDay.map((time, index) => (
-            <Row key={index} gap="xs">
-              <Column fill>
-                <TimeField
-                  label={t('stage.numberedTime', { number: index + 1 })}
-                  value={time}
-                  onChange={(newTime) => onChange({ timesOfDay: timesOfDay.with(index, newTime) })}
-                />
-              </Column>
-              <IconButton
-                icon={X}
-                variant="plain"
-                label={t('stage.removeTime', { number: index + 1 })}
-                onPress={() => onChange({ timesOfDay: timesOfDay.toSpliced(index, 1) })}
-              />
-            </Row>
-          ))}
-          <FieldError message={errors.timesOfDay?.[0]} />
-        </Column>
+        <TimesOfDayFields
+          value={timesOfDay}
+          error={errors.timesOfDay?.[0]}
+          onChange={(times) => onChange({ timesOfDay: times })}
+        />
       )}
       <SegmentedControl
         label={t('stage.cadence')}

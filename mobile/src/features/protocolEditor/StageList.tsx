@@ -45,8 +45,8 @@ export function StageList({
     .map(({ values }) => values.id);
   if (hiddenInvalidIds.length > 0) setExpandedIds([...expandedIds, ...hiddenInvalidIds]);
 
-  function addStage(previous: StageValues): void {
-    const stage = createFollowingStage(createId(), previous);
+  function addStage(previousStage: StageValues): void {
+    const stage = createFollowingStage(createId(), previousStage);
     onChange({ ...schedule, stages: [...stages, stage] });
     setExpandedIds([stage.id]);
   }

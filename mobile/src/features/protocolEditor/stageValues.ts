@@ -40,9 +40,9 @@ export function createEmptyStage(id: string): StageValues {
   };
 }
 
-/** Copies the days and times of `previous`, but never its amount. */
-export function createFollowingStage(id: string, previous: StageValues): StageValues {
-  const { cadence, intervalDays, weekdays, timesOfDay } = previous;
+/** Copies the days and times of `previousStage`, but never its amount. */
+export function createFollowingStage(id: string, previousStage: StageValues): StageValues {
+  const { cadence, intervalDays, weekdays, timesOfDay } = previousStage;
   return { ...createEmptyStage(id), cadence, intervalDays, weekdays, timesOfDay };
 }
 

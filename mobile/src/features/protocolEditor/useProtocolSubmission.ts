@@ -13,7 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCurrentScheduleRecords } from '../../db/scheduleRepository';
 import { useRuntime, useServices } from '../../runtime';
-import { createCompoundWrites } from '../compounds/halfLifeForm';
+import { createCompoundWrites } from '../compounds/compoundWrites';
 import { useCompounds } from '../compounds/useCompounds';
 import { useCurrentScheduleRecordsQuery } from '../schedule/scheduleQueries';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
@@ -82,11 +82,11 @@ export function useProtocolSubmission(): ProtocolSubmissionControls {
 
     const { draft: confirmedDraft, pastDoseChoice } = answer;
     return saveChange(
-      (latest, context) => [
+      (latestRecords, context) => [
         ...compounds.flatMap((compound) =>
           createCompoundWrites(compound, initialCompoundsById.get(compound.id)),
         ),
-        ...saveProtocol(restoreInitialPlan(latest), confirmedDraft, pastDoseChoice, context),
+        ...saveProtocol(restoreInitialPlan(latestRecords), confirmedDraft, pastDoseChoice, context),
       ],
       { message: t('saved'), startDate },
     );

@@ -9,7 +9,7 @@ import {
 import { isVolumeUnit } from '@halflight/core/units';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Card } from '../../design';
@@ -56,8 +56,8 @@ function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
   const amounts = schema.safeParse(useWatch({ control: form.control })).data;
 
   function createChange(values: z.output<typeof schema>): CreateWrites {
-    return (latest, context) =>
-      changeAmount(latest, { ...values, doseId: dose.id, unit: dose.unit }, context);
+    return (latestRecords, context) =>
+      changeAmount(latestRecords, { ...values, doseId: dose.id, unit: dose.unit }, context);
   }
 
   return (
@@ -85,7 +85,17 @@ function ChangeAmountForm({ records, dose }: ChangeAmountFormProps): ReactNode {
           inputMode="decimal"
         />
         {isVolumeUnit(dose.unit) && (
-          <EquivalentMgField control={form.control} name="equivalentMg" />
+          <Controller
+            control={form.control}
+            name="equivalentMg"
+            render={({ field, fieldState }) => (
+              <EquivalentMgField
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
         )}
         {amounts && (
           <AmountChangeWarning entered={{ ...amounts, unit: dose.unit }} planned={dose} />

@@ -69,8 +69,8 @@ function MoveDoseForm({ records, dose, range }: MoveDoseFormProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'date' });
   const date = field.value;
 
-  const createWrites: CreateWrites = (latest, context) =>
-    moveDose(latest, { doseId: dose.id, date }, context);
+  const createWrites: CreateWrites = (latestRecords, context) =>
+    moveDose(latestRecords, { doseId: dose.id, date }, context);
   const isMoved = date !== dose.date && isDateInRange(date, range);
 
   function stepDate(dayCount: number): void {

@@ -13,7 +13,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, SectionHeader, StatusCard } from '../../design';
 import { useClock, useFormatters } from '../../runtime';
-import { useCompounds } from '../compounds/useCompounds';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
 import { UpcomingDoseRow } from '../schedule/UpcomingDoseRow';
 
@@ -28,7 +27,6 @@ interface NextDosesSectionProps {
 export function NextDosesSection({ records, summary }: NextDosesSectionProps): ReactNode {
   const { t } = useTranslation('protocols');
   const { formatDay } = useFormatters();
-  const { getCompound } = useCompounds();
   const clock = useClock();
   const [selectedDoseId, setSelectedDoseId] = useState<string | null>(null);
 
@@ -38,13 +36,15 @@ export function NextDosesSection({ records, summary }: NextDosesSectionProps): R
 
   function getBadgeLabel(dose: ScheduledDose): string | undefined {
     if (dose.date <= getToday(clock)) return formatDay(dose.date);
-    const previous =
-      doses.findLast(
-        (other) => other.protocolCompoundId === dose.protocolCompoundId && other.dueAt < dose.dueAt,
-      ) ??
-      compounds.find(({ protocolCompound }) => protocolCompound.id === dose.protocolCompoundId)
-        ?.progress;
-    const isStageStart = !dose.hasConflict && previous?.stageIndex !== dose.stageIndex;
+    const { protocolCompoundId } = dose;
+    const previousDose = doses.findLast(
+      (other) => other.protocolCompoundId === protocolCompoundId && other.dueAt < dose.dueAt,
+    );
+    const compound = compounds.find(
+      ({ protocolCompound }) => protocolCompound.id === protocolCompoundId,
+    );
+    const previousStageIndex = previousDose?.stageIndex ?? compound?.progress.stageIndex;
+    const isStageStart = !dose.hasConflict && previousStageIndex !== dose.stageIndex;
     return isStageStart ? t('detail.stageStarts', { number: dose.stageIndex + 1 }) : undefined;
   }
 
@@ -65,7 +65,7 @@ export function NextDosesSection({ records, summary }: NextDosesSectionProps): R
             <UpcomingDoseRow
               key={dose.id}
               dose={dose}
-              compoundName={compounds.length > 1 ? getCompound(dose.compoundId).name : undefined}
+              hasCompoundName={compounds.length > 1}
               badgeLabel={getBadgeLabel(dose)}
               onPress={() => setSelectedDoseId(dose.id)}
             />

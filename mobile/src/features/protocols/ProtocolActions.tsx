@@ -58,7 +58,7 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
 
   async function requestEnd(): Promise<void> {
     if (!(await confirmAction('end'))) return;
-    saveChange((latest, context) => endProtocol(latest, protocol.id, context), {
+    saveChange((latestRecords, context) => endProtocol(latestRecords, protocol.id, context), {
       message: t('end.done'),
     });
   }
@@ -66,9 +66,12 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   async function requestDeletion(): Promise<void> {
     if (!(await confirmAction('delete'))) return;
     const doseSkip = listRecords(store.database, 'doseSkip');
-    const isDeleted = saveChange((latest) => deleteProtocol({ ...latest, doseSkip }, protocol.id), {
-      message: t('delete.done'),
-    });
+    const isDeleted = saveChange(
+      (latestRecords) => deleteProtocol({ ...latestRecords, doseSkip }, protocol.id),
+      {
+        message: t('delete.done'),
+      },
+    );
     if (isDeleted) onDeleted();
   }
 

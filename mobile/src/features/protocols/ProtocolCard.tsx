@@ -7,7 +7,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, IconTile, Row, Text, TouchableCard, useTheme } from '../../design';
+import { Column, Divider, Row, RowContent, Text, TouchableCard, useTheme } from '../../design';
 import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
@@ -64,18 +64,14 @@ export function ProtocolCard({ summary }: { summary: ProtocolSummary }): ReactNo
       onPress={() => router.push(`/protocols/${protocol.id}`)}
     >
       <Row gap="md">
-        <IconTile
+        <RowContent
+          title={protocol.name}
+          description={subtitle}
           icon={STATUS_ICONS[status]}
           tone={
             firstCompound ? getCompoundColor(firstCompound.protocolCompound.compoundId) : 'neutral'
           }
         />
-        <Column fill>
-          <Text variant="bodyStrong">{protocol.name}</Text>
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        </Column>
         <ChevronRight size={20} color={colors.secondary} />
       </Row>
       {compounds.map((compound) => (

@@ -5,6 +5,7 @@ import {
   resolveConflict,
   type CreateWrites,
   type ScheduleConflict,
+  type ScheduledDose,
 } from '@halflight/core/schedule';
 import { convertToLocalDateTime, joinDateTime } from '@halflight/core/time';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,20 +15,26 @@ import {
   Button,
   Card,
   Column,
-  DividedList,
   FieldError,
   IconTile,
-  RadioRow,
+  RadioList,
   Row,
   Text,
+  type Option,
 } from '../../design';
 import { joinLabels } from '../../i18n/labels';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
-import { GapBanner } from '../schedule/ChangePreview';
+import { GapBanner } from '../schedule/GapBanner';
 import { useCurrentScheduleRecordsQuery } from '../schedule/scheduleQueries';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
 import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
+
+interface RevisionPreview {
+  revision: ScheduleRevision;
+  /** The next dose if the user chooses `revision`. */
+  nextDose: ScheduledDose | undefined;
+}
 
 function createResolution(revision: ScheduleRevision): CreateWrites {
   return (records, context) => resolveConflict(records, revision, context);
@@ -47,12 +54,12 @@ export function ScheduleConflictCard({ conflict }: { conflict: ScheduleConflict 
   const protocol = records.protocol.find(({ id }) => id === protocolId);
   if (!protocol) return null;
 
-  const options = conflict.revisions.map((revision) => {
+  const previews = conflict.revisions.map((revision): RevisionPreview => {
     const newRecords = previewChange(records, createResolution(revision), clock);
     const [nextDose] = listNextDoses(newRecords, { count: 1, protocolCompoundId }, clock);
     return { revision, nextDose };
   });
-  const selectedOption = options.find(({ revision }) => revision.id === selectedId);
+  const selectedPreview = previews.find(({ revision }) => revision.id === selectedId);
 
   function describeRevision({ stages, unit, isRepeating }: ScheduleRevision): string[] {
     if (stages.length === 0) return [t('conflict.removed')];
@@ -67,10 +74,26 @@ export function ScheduleConflictCard({ conflict }: { conflict: ScheduleConflict 
     return isRepeating ? [...lines, t('detail.repeats')] : lines;
   }
 
+  function createOption({ revision, nextDose }: RevisionPreview): Option<string> {
+    const lines = describeRevision(revision);
+    const savedLabel = t('conflict.version', {
+      dateTime: formatDayAndTime(convertToLocalDateTime(revision.createdAt, clock.timeZone)),
+    });
+    if (!nextDose) return { value: revision.id, label: savedLabel, description: lines.join('\n') };
+    return {
+      value: revision.id,
+      label: t('conflict.nextDose', {
+        amount: formatDoseAmount(nextDose),
+        dateTime: formatDayAndTime(joinDateTime(nextDose.date, nextDose.time)),
+      }),
+      description: [...lines, savedLabel].join('\n'),
+    };
+  }
+
   function confirmSelection(): void {
     setIsSubmitted(true);
-    if (selectedOption)
-      saveChange(createResolution(selectedOption.revision), { message: t('conflict.done') });
+    if (selectedPreview)
+      saveChange(createResolution(selectedPreview.revision), { message: t('conflict.done') });
   }
 
   return (
@@ -86,35 +109,15 @@ export function ScheduleConflictCard({ conflict }: { conflict: ScheduleConflict 
           </Text>
         </Column>
       </Row>
-      <Column role="radiogroup" aria-label={protocol.name}>
-        <DividedList>
-          {options.map(({ revision, nextDose }) => {
-            const savedAt = formatDayAndTime(
-              convertToLocalDateTime(revision.createdAt, clock.timeZone),
-            );
-            const nextDoseText =
-              nextDose &&
-              t('conflict.nextDose', {
-                amount: formatDoseAmount(nextDose),
-                dateTime: formatDayAndTime(joinDateTime(nextDose.date, nextDose.time)),
-              });
-            const savedText = t('conflict.version', { dateTime: savedAt });
-            const lines = [...describeRevision(revision), ...(nextDoseText ? [savedText] : [])];
-            return (
-              <RadioRow
-                key={revision.id}
-                title={nextDoseText ?? savedText}
-                description={lines.join('\n')}
-                isSelected={revision.id === selectedId}
-                onSelect={() => setSelectedId(revision.id)}
-              />
-            );
-          })}
-        </DividedList>
-      </Column>
-      {selectedOption?.nextDose && <GapBanner nextDose={selectedOption.nextDose} />}
+      <RadioList
+        label={protocol.name}
+        options={previews.map(createOption)}
+        value={selectedId}
+        onChange={setSelectedId}
+      />
+      {selectedPreview?.nextDose && <GapBanner nextDose={selectedPreview.nextDose} />}
       <FieldError
-        message={isSubmitted && !selectedOption ? t('conflict.choiceRequired') : undefined}
+        message={isSubmitted && !selectedPreview ? t('conflict.choiceRequired') : undefined}
       />
       <Button label={t('conflict.confirm')} onPress={confirmSelection} />
     </Card>

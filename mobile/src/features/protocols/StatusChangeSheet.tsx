@@ -35,8 +35,8 @@ export function StatusChangeSheet({
   const clock = useClock();
   const saveChange = useSaveScheduleChange();
 
-  const createWrites: CreateWrites = (latest, context) =>
-    STATUS_CHANGES[action](latest, summary.protocol.id, context);
+  const createWrites: CreateWrites = (latestRecords, context) =>
+    STATUS_CHANGES[action](latestRecords, summary.protocol.id, context);
   const previewRecords =
     action === 'resume' ? previewChange(records, createWrites, clock) : records;
 

@@ -1,10 +1,9 @@
-import { listNextDoses, type ScheduledDose, type ScheduleRecords } from '@halflight/core/schedule';
-import { convertToLocalDateAtOffset, countDaysBetween } from '@halflight/core/time';
+import { listNextDoses, type ScheduleRecords } from '@halflight/core/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findLatestDoseLog } from '../../db/doseLogRepository';
 import { Banner, Column, DividedList, Text } from '../../design';
-import { useClock, useDatabaseQuery, useFormatters } from '../../runtime';
+import { useClock } from '../../runtime';
+import { GapBanner } from './GapBanner';
 import { UpcomingDoseRow } from './UpcomingDoseRow';
 
 const PREVIEW_DOSE_COUNT = 3;
@@ -45,27 +44,5 @@ export function ChangePreview({
         <Banner tone="neutral" message={t('preview.noDoses')} />
       )}
     </Column>
-  );
-}
-
-export function GapBanner({ nextDose }: { nextDose: ScheduledDose }): ReactNode {
-  const { t } = useTranslation('schedule');
-  const { formatDate } = useFormatters();
-  const lastLog = useDatabaseQuery({
-    queryKey: ['latestDoseLog', nextDose.compoundId],
-    tableNames: ['doseLog'],
-    read: (database) => findLatestDoseLog(database, nextDose.compoundId),
-  });
-  if (!lastLog) return null;
-
-  const lastDate = convertToLocalDateAtOffset(lastLog.takenAt, lastLog.utcOffsetMinutes);
-  const count = countDaysBetween(lastDate, nextDose.date);
-  return count > 0 ? (
-    <Banner
-      tone="accent"
-      message={t('preview.daysSinceLast', { count, date: formatDate(lastDate) })}
-    />
-  ) : (
-    <Banner tone="notice" message={t('preview.alreadyLogged', { date: formatDate(lastDate) })} />
   );
 }

@@ -6,28 +6,28 @@ import { View } from 'react-native';
 import { Badge, createThemedStyles, ListRow, radii, spacing, Text } from '../../design';
 import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
+import { useDoseTitle } from './useDoseTitle';
 import { useScheduleFormatters } from './useScheduleFormatters';
 
 interface UpcomingDoseRowProps {
   dose: ScheduledDose;
-  /** Shown before the amount in a list of several compounds. */
-  compoundName?: string;
+  /** True in a list of several compounds. */
+  hasCompoundName?: boolean;
   badgeLabel?: string;
   onPress?: () => void;
 }
 
 export function UpcomingDoseRow({
   dose,
-  compoundName,
+  hasCompoundName = false,
   badgeLabel,
   onPress,
 }: UpcomingDoseRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { formatDoseAmount } = useScheduleFormatters();
-  const title = [compoundName, formatDoseAmount(dose)]
-    .filter(Boolean)
-    .join(dose.hasConflict ? ' · ' : ' ');
+  const getDoseTitle = useDoseTitle();
+  const title = hasCompoundName ? getDoseTitle(dose) : formatDoseAmount(dose);
   const time = formatTime(dose.time);
 
   return (

@@ -12,9 +12,8 @@ import {
   Card,
   Chip,
   Column,
-  DividedList,
   FieldError,
-  RadioRow,
+  RadioList,
   Row,
   SegmentedControl,
   Text,
@@ -91,23 +90,22 @@ export function SitePickerCard({
         />
       </Row>
       <FieldError message={error} />
-      <Column role="radiogroup" aria-label={title}>
-        {view === 'list' ? (
-          <DividedList>
-            {INJECTION_SITES.map((site) => (
-              <RadioRow
-                key={site}
-                title={t(`names.${site}`)}
-                description={getAppearance(site).caption}
-                isSelected={site === value?.site}
-                onSelect={() => selectSite(site)}
-              />
-            ))}
-          </DividedList>
-        ) : (
+      {view === 'list' ? (
+        <RadioList
+          label={title}
+          options={INJECTION_SITES.map((site) => ({
+            value: site,
+            label: t(`names.${site}`),
+            description: getAppearance(site).caption,
+          }))}
+          value={value?.site ?? null}
+          onChange={selectSite}
+        />
+      ) : (
+        <Column role="radiogroup" aria-label={title}>
           <BodyDiagram view={view} getAppearance={getAppearance} onSelect={selectSite} />
-        )}
-      </Column>
+        </Column>
+      )}
       {selectedUse && isRecentUse(selectedUse, date) && <RecentSiteNotice siteUse={selectedUse} />}
       {value && isAbdomenSite(value.site) && <ZonePicker value={value} onChange={onChange} />}
       <LastSites latestUses={latestUses} date={date} />

@@ -97,12 +97,20 @@ describe('History', () => {
     expect(listRowTitles()).toContain('Tirzepatide 7.5 mg');
   });
 
-  it('deletes a log, and restores it on Undo', async () => {
+  it('deletes a log', async () => {
     await renderApp({ url: '/history', records });
 
     await pressButton(/^Tirzepatide 5\smg/);
     await pressButton('Delete dose');
-    expect(listRowTitles()).not.toContain('Tirzepatide 5 mg');
+
+    expect(listRowTitles()).toEqual(['Semaglutide 0.25 mg', 'Semaglutide 0.125 mg']);
+  });
+
+  it('restores a deleted log on Undo', async () => {
+    await renderApp({ url: '/history', records });
+    await pressButton(/^Tirzepatide 5\smg/);
+    await pressButton('Delete dose');
+
     await pressButton('Undo');
 
     expect(listRowTitles()).toContain('Tirzepatide 5 mg');

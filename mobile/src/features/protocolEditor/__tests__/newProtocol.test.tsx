@@ -115,9 +115,11 @@ describe('a new protocol', () => {
       stages: [{ weekdays: [1, 4], intervalDays: null }],
     });
   });
+});
 
-  it('saves a free name only once its half-life has a source', async () => {
-    const { listRecords } = await renderApp({ url: '/protocols/new' });
+describe('a free compound name with a half-life', () => {
+  async function enterCompound(): Promise<RenderedApp> {
+    const app = await renderApp({ url: '/protocols/new' });
     await pressButton('Choose a compound');
     await enterText('Name or brand', 'Clinic blend');
     await pressButton(/^Add “Clinic blend”/);
@@ -125,9 +127,20 @@ describe('a new protocol', () => {
     await enterText('Interval in days', '3');
     await pressButton('Edit Clinic blend');
     await enterText('Half-life', '36');
+    return app;
+  }
+
+  it('requires a source', async () => {
+    await enterCompound();
 
     await pressButton('Save protocol');
+
     expect(screen.getByText('Say where this half-life comes from.')).toBeOnTheScreen();
+  });
+
+  it('is saved with its source', async () => {
+    const { listRecords } = await enterCompound();
+
     await enterText('Half-life source', 'Leaflet');
     await pressButton('Save protocol');
 
@@ -135,13 +148,25 @@ describe('a new protocol', () => {
       { name: 'Clinic blend', halfLifeHours: 36, halfLifeSource: 'Leaflet' },
     ]);
   });
+});
 
-  it('asks about the doses before today and logs them as planned', async () => {
-    const { services, listRecords } = await openEditorWithStage();
-    services.setPickedDateTime('2027-01-04T12:00');
+describe('a start date in the past', () => {
+  async function submitWithPastStart(): Promise<RenderedApp> {
+    const app = await openEditorWithStage();
+    app.services.setPickedDateTime('2027-01-04T12:00');
     await pressButton(/^Starts/);
     await pressButton('Save protocol');
+    return app;
+  }
+
+  it('asks about the doses before today', async () => {
+    await submitWithPastStart();
+
     expect(screen.getByText('3 planned doses since Jan 4 have no log.')).toBeOnTheScreen();
+  });
+
+  it('logs those doses when they were taken as planned', async () => {
+    const { listRecords } = await submitWithPastStart();
 
     await pressControl('radio', 'Taken as planned');
     await pressButton('Confirm and save');

@@ -90,6 +90,8 @@ describe('a link to something that does not exist', () => {
     '/dose-logs/deleted',
     '/protocols/deleted',
     '/protocols/deleted/edit',
+    '/move-dose?doseId=deleted',
+    '/change-amount',
     '/weights/deleted',
     '/workouts/deleted',
     '/supplies/deleted',

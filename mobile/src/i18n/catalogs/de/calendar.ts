@@ -30,7 +30,6 @@ export const calendar: Catalog['calendar'] = {
   comingUp: 'Demnächst',
   restOfWeek: 'Außerdem diese Woche',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'Ungeplant',
     countsFor: 'Zählt für den {{date}}',
     log: 'Eintragen',

@@ -9,7 +9,6 @@ export const common: Catalog['common'] = {
   save: 'Speichern',
   edit: 'Bearbeiten',
   delete: 'Löschen',
-  remove: 'Entfernen',
   change: 'Ändern',
   choose: 'Wählen',
   undo: 'Rückgängig',

@@ -28,7 +28,6 @@ export const calendar = {
   comingUp: 'Coming up',
   restOfWeek: 'Also this week',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'Not scheduled',
     countsFor: 'Counts for {{date}}',
     log: 'Log',

@@ -38,7 +38,6 @@ export const calendar: Catalog['calendar'] = {
   comingUp: 'Próximas dosis',
   restOfWeek: 'También esta semana',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'No programada',
     countsFor: 'Cuenta para el {{date}}',
     log: 'Registrar',

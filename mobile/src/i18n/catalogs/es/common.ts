@@ -9,7 +9,6 @@ export const common: Catalog['common'] = {
   save: 'Guardar',
   edit: 'Editar',
   delete: 'Eliminar',
-  remove: 'Quitar',
   change: 'Cambiar',
   choose: 'Elegir',
   undo: 'Deshacer',

@@ -30,7 +30,6 @@ export const calendar: Catalog['calendar'] = {
   comingUp: 'À venir',
   restOfWeek: 'Également cette semaine',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'Hors planning',
     countsFor: 'Compte pour le {{date}}',
     log: 'Noter',

@@ -9,7 +9,6 @@ export const common: Catalog['common'] = {
   save: 'Enregistrer',
   edit: 'Modifier',
   delete: 'Supprimer',
-  remove: 'Retirer',
   change: 'Changer',
   choose: 'Choisir',
   undo: 'Annuler',

@@ -30,7 +30,6 @@ export const calendar: Catalog['calendar'] = {
   comingUp: 'Prossime dosi',
   restOfWeek: 'Altre dosi della settimana',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'Non programmata',
     countsFor: 'Vale per il giorno {{date}}',
     log: 'Registra',

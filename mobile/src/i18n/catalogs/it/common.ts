@@ -9,7 +9,6 @@ export const common: Catalog['common'] = {
   save: 'Salva',
   edit: 'Modifica',
   delete: 'Elimina',
-  remove: 'Rimuovi',
   change: 'Cambia',
   choose: 'Scegli',
   undo: 'Annulla',

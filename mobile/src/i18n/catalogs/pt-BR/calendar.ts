@@ -38,7 +38,6 @@ export const calendar: Catalog['calendar'] = {
   comingUp: 'A seguir',
   restOfWeek: 'Também nesta semana',
   entry: {
-    title: '{{compound}} {{amount}}',
     unscheduled: 'Não programada',
     countsFor: 'Conta para {{date}}',
     log: 'Registrar',

@@ -9,7 +9,6 @@ export const common: Catalog['common'] = {
   save: 'Salvar',
   edit: 'Editar',
   delete: 'Excluir',
-  remove: 'Remover',
   change: 'Alterar',
   choose: 'Escolher',
   undo: 'Desfazer',
