@@ -18,6 +18,10 @@ test('history and the site map', async ({ app, page, captureScreen }) => {
   await app.open({ records: buildDiary(diary, { doseLog }), path: '/history' });
   await captureScreen('history');
 
+  await app.pressButton(/^Semaglutide.*Dec 31/);
+  await captureScreen('edit-dose');
+  await app.pressButton('Close');
+
   await app.pressButton('Protocol, All protocols');
   await page.getByRole('radio', { name: 'Vitamin B12' }).click();
   await captureScreen('history-filtered');

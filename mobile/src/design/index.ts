@@ -28,6 +28,7 @@ export { SelectField } from './fields/SelectField';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { createHorizontalPan } from './horizontalPan';
 export { ActionSheet } from './overlays/ActionSheet';
+export { ConfirmationButtons } from './overlays/ConfirmationButtons';
 export { OptionSheet } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { useConfirmation, useDismissOverlaysOnUnmount, useToast } from './overlays/overlayStore';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 375;
 
 /** True when the window is narrower than `minWidth` points, scaled by the system text size. */
 export function useIsNarrowLayout(minWidth = MIN_REGULAR_WIDTH): boolean {

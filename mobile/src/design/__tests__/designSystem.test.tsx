@@ -12,6 +12,10 @@ import { countStretchedRows } from './stretchedRows';
 
 const plan = buildThursdayPlan();
 
+function findHostParent({ parent }) {
+  return typeof parent.type === 'string' ? parent : findHostParent(parent);
+}
+
 describe('layout in Yoga', () => {
   it.each(['/', '/calendar', '/weights/new', '/log-dose?compoundId=semaglutide'])(
     'has no row that takes the width of its siblings on %s',
@@ -48,7 +52,9 @@ describe('rows in a 320 pt window', () => {
   it('shows the selected option of a SelectRow below its title', async () => {
     await renderApp({ url: '/settings' });
 
-    expect(screen.getByText('Weight unit').parent).toContainElement(screen.getByText('Pounds'));
+    expect(findHostParent(screen.getByText('Weight unit'))).toContainElement(
+      screen.getByText('Pounds'),
+    );
   });
 });
 
@@ -119,7 +125,7 @@ describe('Sheet', () => {
 
     await pressButton(/^More actions/);
 
-    expect(screen.getByLabelText(/^Semaglutide\sToday/)).toHaveProp(
+    expect(screen.getByLabelText(/^Semaglutide, Today/)).toHaveProp(
       'accessibilityViewIsModal',
       true,
     );

@@ -107,7 +107,7 @@ function createValueScale(
   const scale = scaleLinear();
   if (points.length === 0) return scale;
   const maxValue = points.reduce((max, { value }) => Math.max(max, value), -Infinity);
-  if (isZeroBased) return scale.domain([0, maxValue || 1]).nice();
+  if (isZeroBased) return scale.domain([0, maxValue || 1]).nice(VALUE_TICK_COUNT);
   const minValue = points.reduce((min, { value }) => Math.min(min, value), Infinity);
   const padding = Math.max((maxValue - minValue) * VALUE_PADDING_RATIO, MIN_VALUE_PADDING);
   return scale.domain([minValue - padding, maxValue + padding]);

@@ -24,16 +24,23 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
 interface BannerProps {
   message: string;
   title?: string;
-  /** Screen readers announce "notice" and "danger" banners when they appear. */
   tone?: Tone;
+  /** Screen readers announce an alert when it appears. Defaults to true for "notice" and "danger". */
+  isAlert?: boolean;
   icon?: LucideIcon;
   action?: Action;
 }
 
-export function Banner({ message, title, tone = 'notice', icon, action }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  title,
+  tone = 'notice',
+  isAlert = tone === 'notice' || tone === 'danger',
+  icon,
+  action,
+}: BannerProps): ReactNode {
   const { color, tint } = useTheme().tones[tone];
   const Icon = icon ?? TONE_ICONS[tone];
-  const isAlert = tone === 'notice' || tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message) : null);
 
   return (

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../themeContext';
 import type { ColorName } from '../themes';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors, elevation } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
@@ -63,7 +65,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {Icon && !isBusy && <Icon size={18} color={colors[foreground]} style={styles.icon} />}
+      {Icon && !isBusy && !hasLargeText && (
+        <Icon size={18} color={colors[foreground]} style={styles.icon} />
+      )}
       <Text variant={size === 'large' ? 'bodyStrong' : 'label'} color={foreground} align="center">
         {label}
       </Text>

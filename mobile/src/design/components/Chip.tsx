@@ -14,6 +14,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
 }
 
@@ -23,6 +24,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
+  trailingIcon: TrailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -42,6 +44,7 @@ export function Chip({
       <Text variant="label" color={foreground}>
         {label}
       </Text>
+      {TrailingIcon && <TrailingIcon size={16} color={colors[foreground]} />}
     </Touchable>
   );
 }

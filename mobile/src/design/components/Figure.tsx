@@ -15,7 +15,12 @@ export function Figure({ value, unit, variant = 'figure' }: FigureProps): ReactN
     <Text variant={variant}>
       {value}
       {unit !== undefined && (
-        <Text variant={variant} color="secondary" style={styles.unit}>{` ${unit}`}</Text>
+        <>
+          {' '}
+          <Text variant={variant} color="secondary" style={styles.unit}>
+            {unit}
+          </Text>
+        </>
       )}
     </Text>
   );

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { joinAccessibilityLabels } from '../../i18n/labels';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinAccessibilityLabels, preventLabelBreaks } from '../../i18n/labels';
 import { useTheme } from '../themeContext';
 import type { ColorPair, Tone } from '../themes';
 import { spacing } from '../tokens';
@@ -11,6 +11,9 @@ import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The number of characters that fit a line of the narrowest row, at the default text size. */
+const MIN_LINE_LENGTHS = { title: 15, description: 18 };
 
 export interface RowContentProps {
   title: string;
@@ -106,14 +109,17 @@ export function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }): ReactNode {
   const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={rowStyles.text}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong">
+          {preventLabelBreaks(title, MIN_LINE_LENGTHS.title / fontScale)}
+        </Text>
         {description ? (
           <Text variant="caption" color="secondary">
-            {description}
+            {preventLabelBreaks(description, MIN_LINE_LENGTHS.description / fontScale)}
           </Text>
         ) : null}
         {children}

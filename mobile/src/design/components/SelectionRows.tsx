@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles, useTheme } from '../themeContext';
 import { radii } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { RowContent, rowStyles, type RowContentProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -72,6 +73,9 @@ function SelectionRow({
   children,
   ...content
 }: SelectionRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const isSwitch = role === 'switch';
+
   return (
     <Touchable
       role={role}
@@ -81,9 +85,11 @@ function SelectionRow({
       onPress={onPress}
       style={rowStyles.row}
     >
-      {role !== 'switch' && children}
-      <RowContent {...content} />
-      {role === 'switch' && children}
+      {!isSwitch && children}
+      <RowContent {...content}>
+        {isSwitch && hasLargeText && <View style={rowStyles.stackedTrailing}>{children}</View>}
+      </RowContent>
+      {isSwitch && !hasLargeText && children}
     </Touchable>
   );
 }

@@ -45,8 +45,6 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   largeBox: { minHeight: 72 },
-  // Matches the height of a large TextField's input, so that adjacent labels align.
-  largeValue: { paddingVertical: spacing.sm },
   focusedBox: { borderColor: colors.accent },
   invalidBox: { borderColor: colors.danger },
   hint: { paddingHorizontal: spacing.xs },

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { joinAccessibilityLabels } from '../../i18n/labels';
 import { Column } from '../components/Layout';
 import { Text } from '../components/Text';
@@ -28,9 +29,10 @@ export function PickerField({
   size,
 }: PickerFieldProps): ReactNode {
   const { colors } = useTheme();
-  const styles = useFieldStyles();
+  const fieldStyles = useFieldStyles();
   const text = valueText ?? placeholder;
   const isEmpty = valueText === null;
+  const isLarge = size === 'large';
 
   return (
     <FieldContainer error={error} hint={hint}>
@@ -39,25 +41,33 @@ export function PickerField({
         accessibilityHint={error ?? hint}
         onPress={onPress}
         style={[
-          styles.box,
-          size === 'large' && styles.largeBox,
-          error !== undefined && styles.invalidBox,
+          fieldStyles.box,
+          isLarge && fieldStyles.largeBox,
+          error !== undefined && fieldStyles.invalidBox,
         ]}
       >
         <Column fill>
           <Text variant="caption" color="secondary">
             {label}
           </Text>
-          <Text
-            variant={isEmpty ? 'body' : 'bodyStrong'}
-            color={isEmpty ? 'secondary' : 'text'}
-            style={size === 'large' && styles.largeValue}
-          >
-            {text}
-          </Text>
+          <Column justify="center" style={isLarge && styles.largeValue}>
+            <Text
+              variant={isEmpty ? 'body' : 'bodyStrong'}
+              color={isEmpty ? 'secondary' : 'text'}
+              style={isLarge && styles.largeValueText}
+            >
+              {text}
+            </Text>
+          </Column>
         </Column>
         {Icon && <Icon size={18} color={colors.secondary} />}
       </Touchable>
     </FieldContainer>
   );
 }
+
+// One line and two both take the height of a large TextField's input, so adjacent fields align.
+const styles = StyleSheet.create({
+  largeValue: { minHeight: 40, marginVertical: -1 },
+  largeValueText: { lineHeight: 20 },
+});

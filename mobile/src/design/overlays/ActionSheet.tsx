@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { DividedList } from '../components/Card';
-import { ListRow } from '../components/ListRow';
+import { RowContent, rowStyles } from '../components/ListRow';
+import { Touchable } from '../components/Touchable';
 import { Sheet } from './Sheet';
 
 interface SheetAction {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
-  description?: string;
   isDestructive?: boolean;
 }
 
@@ -24,18 +24,18 @@ export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetPr
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <DividedList>
-        {actions.map(({ label, icon, onPress, description, isDestructive }) => (
-          <ListRow
+        {actions.map(({ label, icon, onPress, isDestructive }) => (
+          <Touchable
             key={label}
-            title={label}
-            description={description}
-            icon={icon}
-            tone={isDestructive ? 'danger' : 'accent'}
+            aria-label={label}
+            style={rowStyles.row}
             onPress={() => {
               onClose();
               onPress();
             }}
-          />
+          >
+            <RowContent title={label} icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+          </Touchable>
         ))}
       </DividedList>
     </Sheet>

@@ -7,6 +7,7 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
@@ -35,7 +36,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const store = useOverlayStore();
   const navigation = use(NavigationContext);
   useHardwareBack(props.onClose);
-  useAnnouncement(props.title);
+  useAnnouncement(joinAccessibilityLabels([props.title, props.subtitle]));
 
   // A notification or a link can open another screen, which the sheet must not cover.
   useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
@@ -68,7 +69,7 @@ function SheetPanel({
   return (
     <View
       role="dialog"
-      aria-label={title}
+      aria-label={joinAccessibilityLabels([title, subtitle])}
       // View ignores aria-modal. Without this prop it is flattened and gets no escape gesture.
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}

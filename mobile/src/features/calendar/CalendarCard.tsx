@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Divider, IconButton, Row, spacing, Text } from '../../design';
 import { useToday } from '../../runtime';
-import { DOSE_STATUSES, type CalendarDay } from './calendarDays';
+import type { CalendarDay } from './calendarDays';
 import { CalendarGrid } from './CalendarGrid';
 import type { CalendarView } from './calendarPeriods';
-import { StatusMarkers } from './StatusMarkers';
+import { StatusLegend } from './StatusLegend';
 import { SwipeArea } from './SwipeArea';
 
 interface CalendarCardProps {
@@ -66,21 +66,11 @@ export function CalendarCard({
         <CalendarGrid days={days} selectedDate={selectedDate} onSelectDate={onSelectDate} />
       </SwipeArea>
       <Divider />
-      <Row aria-hidden wrap gap="sm" justify="space-between">
-        {DOSE_STATUSES.map((status) => (
-          <Row key={status} style={styles.legendEntry}>
-            <StatusMarkers statuses={[status]} />
-            <Text variant="caption" color="secondary">
-              {t(`status.${status}`)}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <StatusLegend />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   header: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
-  legendEntry: { gap: 6 },
 });

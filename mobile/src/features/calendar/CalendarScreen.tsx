@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceMessage, Entrance, SegmentedControl, TabScreen } from '../../design';
+import { capitalizeLabel } from '../../i18n/labels';
 import { useFormatters, useRegionalSettings, useToday } from '../../runtime';
 import { useScheduleQuery } from '../schedule/scheduleQueries';
 import { FirstPullCard } from '../sync/FirstPullCard';
@@ -72,7 +73,7 @@ export function CalendarScreen(): ReactNode {
       <Entrance>
         <CalendarCard
           view={view}
-          title={formatPeriod(range)}
+          title={capitalizeLabel(formatPeriod(range))}
           days={days}
           selectedDate={selectedDate}
           onSelectDate={selectDate}

@@ -182,10 +182,13 @@ function useDescription(
   detail: string | null,
   listDate: LocalDate | undefined,
 ): string {
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDate, formatDay, formatTime } = useFormatters();
+  const today = useToday();
   const date = getDatePart(dateTime);
   const time = formatTime(getTimePart(dateTime));
-  return joinLabels(date === listDate ? [time, detail] : [formatDay(date), time]);
+  // The badge of a future dose already says "Tomorrow".
+  const day = date > today ? formatDate(date, 'weekdayMonthDay') : formatDay(date);
+  return joinLabels(date === listDate ? [time, detail] : [day, time]);
 }
 
 const styles = StyleSheet.create({
@@ -193,5 +196,5 @@ const styles = StyleSheet.create({
   row: { columnGap: spacing.sm, rowGap: spacing.md, paddingVertical: spacing.md },
   // The dose takes the free space of a shared line. A wrapped button fills its own line.
   dose: { flexGrow: 100, flexShrink: 1, marginVertical: -spacing.md },
-  logButton: { flexGrow: 1 },
+  logButton: { flexGrow: 1, minWidth: 68 },
 });

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListCard, SectionHeader, Text } from '../../design';
+import { capitalizeLabel } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 import { useDoseAgendaQuery } from '../schedule/scheduleQueries';
 import { createDoseEntry, type CalendarDay, type CalendarEntry } from './calendarDays';
@@ -28,7 +29,10 @@ export function SelectedDaySection({ days, selectedDate: date }: PeriodSectionPr
 
   return (
     <>
-      <SectionHeader title={formatDay(date)} action={date <= today ? addAction : undefined} />
+      <SectionHeader
+        title={capitalizeLabel(formatDay(date))}
+        action={date <= today ? addAction : undefined}
+      />
       {entries.length > 0 ? (
         <EntryList entries={entries} listDate={date} />
       ) : (

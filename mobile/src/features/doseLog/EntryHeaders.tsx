@@ -4,7 +4,16 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, CheckboxRow, Chip, Column, ListRow, Row, spacing } from '../../design';
+import {
+  Button,
+  CheckboxRow,
+  Chip,
+  Column,
+  ListRow,
+  Row,
+  spacing,
+  WrappingColumn,
+} from '../../design';
 import { useToday } from '../../runtime';
 import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
 import { CompoundTile } from '../compounds/CompoundTile';
@@ -16,6 +25,7 @@ import { useDoseText } from './useDoseText';
 import { useFormContextReader } from './useFormContextReader';
 
 const MAX_SHORTCUT_COUNT = 6;
+const MIN_CHECKBOX_ROW_WIDTH = 176;
 
 interface EntryHeaderProps extends EntryProps {
   compoundName: string;
@@ -84,8 +94,8 @@ export function GroupEntryHeader({ compoundName, ...entryProps }: EntryHeaderPro
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <Row gap="md" style={styles.header}>
-      <Column fill>
+    <Row wrap style={styles.header}>
+      <WrappingColumn minWidth={MIN_CHECKBOX_ROW_WIDTH}>
         <CheckboxRow
           title={compoundName}
           description={entry.isIncluded ? linkDescription : t('leftOut')}
@@ -93,7 +103,7 @@ export function GroupEntryHeader({ compoundName, ...entryProps }: EntryHeaderPro
           value={entry.isIncluded}
           onChange={(isIncluded) => onChange({ ...entry, isIncluded })}
         />
-      </Column>
+      </WrappingColumn>
       {link.candidates.length > 0 && (
         <Button
           variant="text"
@@ -146,4 +156,6 @@ function useLinkDescription({ dose, fields }: LinkProposal): string {
 }
 
 // Cancels the vertical padding of the row, because the card has its own.
-const styles = StyleSheet.create({ header: { marginVertical: -spacing.md } });
+const styles = StyleSheet.create({
+  header: { columnGap: spacing.md, marginVertical: -spacing.md },
+});

@@ -48,6 +48,7 @@ function RequestedDoses({ params }: { params: LogDoseParams }): ReactNode {
         {firstLog && (
           <Banner
             tone="success"
+            isAlert
             message={t('opening.someLogged', { compounds: formatList(loggedNames) })}
           />
         )}
@@ -62,7 +63,7 @@ function RequestedDoses({ params }: { params: LogDoseParams }): ReactNode {
     return <LoggedDosesScreen logIds={existingLogs.map(({ id }) => id)} />;
   return (
     <DoseLogEditor logId={firstLog.id}>
-      <Banner tone="success" message={t('opening.alreadyLogged')} />
+      <Banner tone="success" isAlert message={t('opening.alreadyLogged')} />
     </DoseLogEditor>
   );
 }

@@ -41,6 +41,7 @@ export function LoggedDosesScreen({ logIds }: { logIds: readonly string[] }): Re
     <StackScreen title={t('groupTitle')} dismissal="close">
       <Banner
         tone="success"
+        isAlert
         title={t('opening.allLoggedTitle')}
         message={t('opening.allLoggedMessage')}
       />

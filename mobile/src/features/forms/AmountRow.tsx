@@ -33,6 +33,8 @@ export function AmountRow({
     unitLabel: formatUnit(unit),
     size,
   });
+  // Regular fields have equal widths, so that they align with the rows below them.
+  const timeWidth = size === 'regular' ? amountWidth : MIN_FIELD_WIDTHS.large;
 
   return (
     <Row wrap gap="sm" align="flex-start">
@@ -47,9 +49,7 @@ export function AmountRow({
           accessory={<UnitButton value={unit} fieldSize={size} onChange={onUnitChange} />}
         />
       </WrappingColumn>
-      {timeField ? (
-        <WrappingColumn minWidth={MIN_FIELD_WIDTHS[size]}>{timeField}</WrappingColumn>
-      ) : null}
+      {timeField ? <WrappingColumn minWidth={timeWidth}>{timeField}</WrappingColumn> : null}
     </Row>
   );
 }

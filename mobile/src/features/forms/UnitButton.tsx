@@ -8,6 +8,7 @@ import {
   OptionSheet,
   Text,
   Touchable,
+  useHasLargeText,
   useTheme,
   type TextFieldProps,
 } from '../../design';
@@ -25,6 +26,7 @@ export function UnitButton({ value, fieldSize = 'large', onChange }: UnitButtonP
   const { t } = useTranslation(['forms', 'common']);
   const { colors } = useTheme();
   const { formatUnit } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -32,7 +34,7 @@ export function UnitButton({ value, fieldSize = 'large', onChange }: UnitButtonP
       <Touchable
         aria-label={t('unitButton', { unit: formatUnit(value) })}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, styles[fieldSize]]}
+        style={[styles.button, !hasLargeText && styles[fieldSize]]}
       >
         <Text variant="bodyStrong">{formatUnit(value)}</Text>
         <ChevronDown size={16} color={colors.text} />

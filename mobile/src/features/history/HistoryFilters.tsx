@@ -70,7 +70,7 @@ function FilterChip({
   return (
     <>
       <Chip
-        icon={ChevronDown}
+        trailingIcon={ChevronDown}
         label={label}
         accessibilityLabel={joinAccessibilityLabels([title, label])}
         isSelected={selectedId !== null}

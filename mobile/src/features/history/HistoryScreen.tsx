@@ -19,6 +19,7 @@ import {
   StackScreen,
   StatusCard,
 } from '../../design';
+import { capitalizeLabel } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { DoseLogRow } from '../doseLog/DoseLogRow';
 import { FirstPullGate } from '../sync/FirstPullGate';
@@ -106,7 +107,7 @@ function MonthHeader({ startDate }: { startDate: LocalDate }): ReactNode {
   const { formatDate } = useFormatters();
   return (
     <Column style={styles.month}>
-      <SectionHeader title={formatDate(startDate, 'monthYear')} />
+      <SectionHeader title={capitalizeLabel(formatDate(startDate, 'monthYear'))} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from '@halflight/core/collections';
-import { convertToLocalDateAtOffset, type LocalDate } from '@halflight/core/time';
+import { getDoseLogDate } from '@halflight/core/records';
+import type { LocalDate } from '@halflight/core/time';
 import type { HistoryEntry } from './historyPage';
 
 export type HistoryItem =
@@ -22,6 +23,6 @@ export function buildHistoryItems(entries: readonly HistoryEntry[]): HistoryItem
 }
 
 function getMonthStartDate({ log }: HistoryEntry): LocalDate {
-  const date = convertToLocalDateAtOffset(log.takenAt, log.utcOffsetMinutes);
+  const date = getDoseLogDate(log);
   return `${date.slice(0, 'YYYY-MM'.length)}-01`;
 }

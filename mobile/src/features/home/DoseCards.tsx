@@ -8,7 +8,7 @@ import { DoseGroupCard } from './DoseGroupCard';
 import type { HomeData } from './homeData';
 
 export function DoseCards({ doseGroups }: Pick<HomeData, 'doseGroups'>): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'doseLog']);
   if (doseGroups.length === 0) {
     return (
       <StatusCard
@@ -17,7 +17,7 @@ export function DoseCards({ doseGroups }: Pick<HomeData, 'doseGroups'>): ReactNo
         title={t('noSchedule.title')}
         message={t('noSchedule.message')}
         secondaryAction={{
-          label: t('dose.log'),
+          label: t('doseLog:title'),
           icon: Plus,
           onPress: () => router.push('/log-dose'),
         }}

@@ -8,10 +8,10 @@ import { useToday } from '../../runtime';
 import { CompoundTile } from '../compounds/CompoundTile';
 import { openLogForm } from '../doseActions/doseNavigation';
 import { useDoseTitle } from '../schedule/useDoseTitle';
-import { DoseMenuButton } from './DoseMenuButton';
 import { DueBadge } from './DueBadge';
 import { LastTakenCaption } from './LastTakenCaption';
 import { SingleDoseCard } from './SingleDoseCard';
+import { useDoseMenu } from './useDoseMenu';
 
 /** Below more rows than this, the button would be out of view on a small phone. */
 const MAX_ROWS_ABOVE_BUTTON = 2;
@@ -19,9 +19,7 @@ const MAX_ROWS_ABOVE_BUTTON = 2;
 /** The doses that are due at one instant. */
 export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): ReactNode {
   const { t } = useTranslation('home');
-  const getDoseTitle = useDoseTitle();
   const today = useToday();
-  const isNarrow = useIsNarrowLayout();
   const [firstDose] = doses;
   if (!firstDose) return null;
   if (doses.length === 1) return <SingleDoseCard dose={firstDose} />;
@@ -48,18 +46,29 @@ export function DoseGroupCard({ doses }: { doses: readonly ScheduledDose[] }): R
       <DueBadge dose={firstDose} />
       {isButtonFirst && logButton}
       {doses.map((dose) => (
-        <Row key={dose.id} gap="md">
-          {!isNarrow && <CompoundTile compoundId={dose.compoundId} />}
-          <Column fill>
-            <Text role="heading" variant="cardTitle">
-              {getDoseTitle(dose)}
-            </Text>
-            <LastTakenCaption compoundId={dose.compoundId} />
-          </Column>
-          <DoseMenuButton dose={dose} />
-        </Row>
+        <GroupDoseRow key={dose.id} dose={dose} />
       ))}
       {!isButtonFirst && logButton}
     </Card>
+  );
+}
+
+function GroupDoseRow({ dose }: { dose: ScheduledDose }): ReactNode {
+  const getDoseTitle = useDoseTitle();
+  const isNarrow = useIsNarrowLayout();
+  const { menuButton, menuSheet } = useDoseMenu(dose);
+
+  return (
+    <Row gap="md">
+      {!isNarrow && <CompoundTile compoundId={dose.compoundId} />}
+      <Column fill>
+        <Text role="heading" variant="cardTitle">
+          {getDoseTitle(dose)}
+        </Text>
+        <LastTakenCaption compoundId={dose.compoundId} />
+      </Column>
+      {menuButton}
+      {menuSheet}
+    </Row>
   );
 }

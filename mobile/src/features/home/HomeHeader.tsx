@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row, spacing, Text, useIsNarrowLayout } from '../../design';
+import { capitalizeLabel } from '../../i18n/labels';
 import { useFormatters, useToday } from '../../runtime';
 
 const LINKS = [
@@ -24,7 +25,7 @@ export function HomeHeader(): ReactNode {
     <Row gap="sm">
       <Column fill style={styles.title}>
         <Text variant="caption" color="onGradient">
-          {formatDate(today, isNarrow ? 'weekdayMonthDay' : 'long')}
+          {capitalizeLabel(formatDate(today, isNarrow ? 'weekdayMonthDay' : 'long'))}
         </Text>
         <Text role="heading" variant="title" color="onGradient">
           {t('common:today')}

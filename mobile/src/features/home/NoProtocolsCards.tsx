@@ -6,7 +6,7 @@ import { Entrance, ListCard, ListRow, StatusCard } from '../../design';
 import { LevelIllustration } from '../levels/LevelIllustration';
 
 export function NoProtocolsCards(): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'doseLog']);
   return (
     <>
       <Entrance>
@@ -18,7 +18,7 @@ export function NoProtocolsCards(): ReactNode {
             label: t('empty.createProtocol'),
             onPress: () => router.push('/protocols/new'),
           }}
-          secondaryAction={{ label: t('dose.log'), onPress: () => router.push('/log-dose') }}
+          secondaryAction={{ label: t('doseLog:title'), onPress: () => router.push('/log-dose') }}
         />
       </Entrance>
       <Entrance index={1}>

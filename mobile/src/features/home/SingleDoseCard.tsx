@@ -10,43 +10,39 @@ import { openCompoundLogForm, openLogForm, openMoveForm } from '../doseActions/d
 import { useDoseSkipping } from '../doseActions/useDoseSkipping';
 import { useMovableDoseIdsQuery } from '../schedule/scheduleQueries';
 import { useDoseTitle } from '../schedule/useDoseTitle';
-import { DoseMenuButton } from './DoseMenuButton';
 import { DueBadge } from './DueBadge';
 import { LastTakenCaption } from './LastTakenCaption';
+import { useDoseMenu } from './useDoseMenu';
 
-/** In a narrow layout the menu button replaces the tile, so the actions get the full width. */
+/** A narrow layout omits the tile and moves the menu up, so the title and actions get the full width. */
 export function SingleDoseCard({ dose }: { dose: ScheduledDose }): ReactNode {
   const getDoseTitle = useDoseTitle();
   const isDue = dose.date <= useToday();
   const isNarrow = useIsNarrowLayout();
+  const { menuButton, menuSheet } = useDoseMenu(dose);
 
   return (
     <Card>
-      {isNarrow && <DueBadge dose={dose} />}
       <Row gap="sm">
         <Column fill>
-          {!isNarrow && <DueBadge dose={dose} />}
-          <Text
-            role="heading"
-            variant="heading"
-            style={[styles.title, !isNarrow && styles.titleBelowBadge]}
-          >
+          <DueBadge dose={dose} />
+          <Text role="heading" variant="heading" style={styles.title}>
             {getDoseTitle(dose)}
           </Text>
-          <LastTakenCaption compoundId={dose.compoundId} hasSite />
+          <Row gap="sm" justify="space-between">
+            <LastTakenCaption compoundId={dose.compoundId} hasSite />
+            {isNarrow && <View style={styles.captionMenu}>{menuButton}</View>}
+          </Row>
         </Column>
-        {isNarrow ? (
-          <DoseMenuButton dose={dose} />
-        ) : (
-          <CompoundTile compoundId={dose.compoundId} size="large" />
-        )}
+        {!isNarrow && <CompoundTile compoundId={dose.compoundId} size="large" />}
       </Row>
       <Row gap="sm">
         <Row fill wrap gap="sm">
           {isDue ? <DueDoseButtons dose={dose} /> : <NextDoseButtons dose={dose} />}
         </Row>
-        {!isNarrow && <DoseMenuButton dose={dose} />}
+        {!isNarrow && menuButton}
       </Row>
+      {menuSheet}
     </Card>
   );
 }
@@ -90,8 +86,8 @@ function NextDoseButtons({ dose }: { dose: ScheduledDose }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: 2 },
-  titleBelowBadge: { marginTop: spacing.sm },
+  title: { marginTop: spacing.sm, marginBottom: 2 },
+  captionMenu: { marginBottom: -spacing.xs },
   mainAction: { flexGrow: 5, maxWidth: '100%' },
   secondaryAction: { flexGrow: 1, minWidth: 68, maxWidth: '100%' },
 });

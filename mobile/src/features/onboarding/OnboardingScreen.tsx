@@ -15,6 +15,7 @@ import {
   Row,
   SwitchRow,
   Text,
+  useHasLargeText,
   type Tone,
 } from '../../design';
 import { useRuntime } from '../../runtime';
@@ -42,6 +43,14 @@ export function OnboardingScreen(): ReactNode {
     if (isAgeConfirmed && isDisclaimerAccepted) signIn(analyticsOn);
   }
 
+  // At large text sizes the footnote scrolls, because the footer would cover most of the screen.
+  const hasLargeText = useHasLargeText();
+  const footnote = (
+    <Text variant="caption" color="secondary" align="center">
+      {t('footnote')}
+    </Text>
+  );
+
   return (
     <GradientScreen
       isFocused={useIsFocused()}
@@ -57,9 +66,7 @@ export function OnboardingScreen(): ReactNode {
             />
           )}
           <Button label={t('continue')} isBusy={isSigningIn} onPress={submitForm} />
-          <Text variant="caption" color="secondary" align="center">
-            {t('footnote')}
-          </Text>
+          {!hasLargeText && footnote}
         </>
       }
     >
@@ -114,6 +121,7 @@ export function OnboardingScreen(): ReactNode {
           />
         </Column>
       </Card>
+      {hasLargeText && footnote}
     </GradientScreen>
   );
 }

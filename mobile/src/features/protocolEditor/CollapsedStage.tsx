@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ListRow, spacing, useTheme } from '../../design';
+import { ListRow, spacing, useHasLargeText, useTheme } from '../../design';
 import { joinAccessibilityLabels, joinLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import { StageMarker } from '../schedule/StageMarker';
@@ -28,6 +28,7 @@ export function CollapsedStage({
 }: CollapsedStageProps): ReactNode {
   const { t } = useTranslation('protocolEditor');
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { formatDuration } = useFormatters();
   const { formatRest, formatStage, formatStageDates } = useScheduleFormatters();
   const title = formatStage(stage, unit);
@@ -45,7 +46,7 @@ export function CollapsedStage({
         leading={<StageMarker number={number} state="other" />}
         title={title}
         description={description}
-        trailing={<ChevronDown size={20} color={colors.text} />}
+        trailing={!hasLargeText && <ChevronDown size={20} color={colors.text} />}
         accessibilityLabel={joinAccessibilityLabels([
           t('stage.title', { number }),
           title,

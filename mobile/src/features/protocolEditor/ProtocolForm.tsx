@@ -29,7 +29,7 @@ import { StartDateField } from './StartDateField';
 import { useProtocolSchema } from './useProtocolSchema';
 import { useProtocolSubmission } from './useProtocolSubmission';
 
-const MIN_NAME_FIELD_WIDTH = 136;
+const MIN_NAME_FIELD_WIDTH = 144;
 
 interface ProtocolFormProps {
   initialValues: ProtocolValues;
@@ -54,6 +54,10 @@ export function ProtocolForm({ initialValues, isNew }: ProtocolFormProps): React
   const { field: startDateField } = useController({ control, name: 'startDate' });
   const isStartDateEditable = initialValues.entries.every(({ protocolCompoundId }) =>
     canChangeStartDate(records, protocolCompoundId, clock),
+  );
+  const fieldWidth = Math.max(
+    MIN_NAME_FIELD_WIDTH,
+    estimateFieldWidth(formatters.formatDay(startDateField.value)),
   );
 
   function addEntry(compound: Compound): void {
@@ -81,13 +85,11 @@ export function ProtocolForm({ initialValues, isNew }: ProtocolFormProps): React
     >
       <Card>
         <Row wrap gap="sm" align="flex-start">
-          <WrappingColumn minWidth={MIN_NAME_FIELD_WIDTH}>
+          <WrappingColumn minWidth={fieldWidth}>
             <FormTextField control={control} name="name" label={t('name')} />
           </WrappingColumn>
           {isStartDateEditable && (
-            <WrappingColumn
-              minWidth={estimateFieldWidth(formatters.formatDay(startDateField.value))}
-            >
+            <WrappingColumn minWidth={fieldWidth}>
               <StartDateField
                 label={t('startDate')}
                 value={startDateField.value}

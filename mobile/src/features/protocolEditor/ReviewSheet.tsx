@@ -13,7 +13,7 @@ import {
 } from '@halflight/core/schedule';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Sheet } from '../../design';
+import { Banner, Column, ConfirmationButtons, Sheet } from '../../design';
 import { useClock } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { DateField } from '../forms';
@@ -30,7 +30,7 @@ export function ReviewSheet({
   onAnswer,
   draft: submittedDraft,
 }: Review): ReactNode {
-  const { t } = useTranslation('protocolEditor');
+  const { t } = useTranslation(['protocolEditor', 'forms']);
   const { getCompound } = useCompounds();
   const clock = useClock();
   const hasPastDoses = pastDoses.doses.length > 0;
@@ -67,7 +67,14 @@ export function ReviewSheet({
     <Sheet
       title={t(hasPastDoses ? 'pastDoses.title' : 'review.title')}
       onClose={() => onAnswer(null)}
-      footer={<Button label={t('review.confirm')} onPress={confirmReview} />}
+      footer={
+        <ConfirmationButtons
+          confirmLabel={t('review.confirm')}
+          cancelLabel={t('forms:discard.cancel')}
+          onConfirm={confirmReview}
+          onCancel={() => onAnswer(null)}
+        />
+      }
     >
       <PastDoseQuestion
         pastDoses={pastDoses}

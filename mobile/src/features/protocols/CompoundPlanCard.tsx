@@ -1,17 +1,15 @@
 import type { ProtocolStatus } from '@halflight/core/records';
-import type { CompoundSummary, StageOutline, StageProgress } from '@halflight/core/schedule';
+import type { CompoundSummary, StageOutline } from '@halflight/core/schedule';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Badge, Card, Column, Row, spacing, Text, type Tone } from '../../design';
-import { joinAccessibilityLabels } from '../../i18n/labels';
+import { Badge, Card, Text, type Tone } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { CompoundHeader } from '../schedule/CompoundHeader';
-import { StageMarker, type StageState } from '../schedule/StageMarker';
 import { StageProgressBar } from '../schedule/StageProgressBar';
 import { useScheduleFormatters } from '../schedule/useScheduleFormatters';
+import { StageRow } from './StageRow';
 
 const STATUS_TONES: Record<ProtocolStatus | 'complete', Tone> = {
   active: 'success',
@@ -61,72 +59,10 @@ export function CompoundPlanCard({ compound, outlines, status }: CompoundPlanCar
           compound={compound}
           outline={outline}
           stageIndex={stageIndex}
+          isProtocolActive={status === 'active'}
         />
       ))}
       {revision.isRepeating && <Badge icon={Repeat} label={t('detail.repeats')} />}
     </Card>
   );
 }
-
-interface StageRowProps {
-  compound: CompoundSummary;
-  outline: StageOutline;
-  stageIndex: number;
-}
-
-function StageRow({
-  compound: { progress, revision },
-  outline,
-  stageIndex,
-}: StageRowProps): ReactNode {
-  const { t } = useTranslation(['protocols', 'schedule']);
-  const { formatRest, formatStage, formatStageDates } = useScheduleFormatters();
-  const number = stageIndex + 1;
-  const state = getStageState(progress, stageIndex);
-  const title = formatStage(outline.stage, revision.unit);
-  const rest = formatRest(outline.stage);
-  const period =
-    state === 'current' && progress.phase === 'dosing' && progress.weekCount !== null
-      ? t('schedule:progress.onlyStageWeek', {
-          number: progress.weekNumber,
-          total: progress.weekCount,
-        })
-      : formatStageDates(outline.startDate, outline.endDate);
-  const name = t(state === 'finished' ? 'detail.finishedStageLabel' : 'detail.stageLabel', {
-    number,
-  });
-
-  return (
-    <Row
-      gap="md"
-      accessible
-      role="group"
-      aria-label={joinAccessibilityLabels([name, title, period, rest])}
-    >
-      <StageMarker number={number} state={state} />
-      <Column fill>
-        <Row wrap justify="space-between" style={styles.line}>
-          <Text variant={state === 'current' ? 'bodyStrong' : 'body'}>{title}</Text>
-          <Text variant="caption" color="secondary">
-            {period}
-          </Text>
-        </Row>
-        {rest !== null && (
-          <Text variant="caption" color="secondary">
-            {rest}
-          </Text>
-        )}
-      </Column>
-    </Row>
-  );
-}
-
-function getStageState(
-  { phase, stageIndex: currentIndex }: StageProgress,
-  stageIndex: number,
-): StageState {
-  if (phase === 'complete' || stageIndex < currentIndex) return 'finished';
-  return phase !== 'notStarted' && stageIndex === currentIndex ? 'current' : 'other';
-}
-
-const styles = StyleSheet.create({ line: { columnGap: spacing.sm } });

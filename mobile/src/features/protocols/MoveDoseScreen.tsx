@@ -21,7 +21,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Card, Column, FieldError, IconButton, Row, Text } from '../../design';
+import { announceMessage, Card, Column, FieldError, IconButton, Row, Text } from '../../design';
 import { useClock, useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { DateField, FormScreen } from '../forms';
@@ -74,7 +74,9 @@ function MoveDoseForm({ records, dose, range }: MoveDoseFormProps): ReactNode {
   const isMoved = date !== dose.date && isDateInRange(date, range);
 
   function stepDate(dayCount: number): void {
-    field.onChange(getEarlierDate(endDate, getLaterDate(startDate, addDays(date, dayCount))));
+    const steppedDate = getEarlierDate(endDate, getLaterDate(startDate, addDays(date, dayCount)));
+    field.onChange(steppedDate);
+    announceMessage(formatDate(steppedDate, 'long'));
   }
 
   return (

@@ -33,6 +33,10 @@ export function NextDosesSection({ records, summary }: NextDosesSectionProps): R
   const { protocol, status, compounds } = summary;
   const doses = listNextDoses(records, { count: NEXT_DOSE_COUNT, protocolId: protocol.id }, clock);
   const selectedDose = doses.find(({ id }) => id === selectedDoseId);
+  const editAction = {
+    label: t('detail.edit'),
+    onPress: () => router.push(`/protocols/${protocol.id}/edit`),
+  };
 
   function getBadgeLabel(dose: ScheduledDose): string | undefined {
     if (dose.date <= getToday(clock)) return formatDay(dose.date);
@@ -77,6 +81,7 @@ export function NextDosesSection({ records, summary }: NextDosesSectionProps): R
           tone={status === 'active' ? 'accent' : 'neutral'}
           title={t(`empty.${status}.title`)}
           message={t(`empty.${status}.message`)}
+          secondaryAction={status === 'active' ? editAction : undefined}
         />
       )}
       {selectedDose && (

@@ -18,6 +18,10 @@ import { useRuntime } from '../../runtime';
 import { useSaveScheduleChange } from '../schedule/useSaveScheduleChange';
 import { StatusChangeSheet } from './StatusChangeSheet';
 
+const CHARACTER_WIDTH = 9.5;
+/** The icons and padding of three buttons, their gaps, and the page margins. */
+const FIXED_WIDTH = 192;
+
 interface ProtocolActionsProps {
   records: ScheduleRecords;
   summary: ProtocolSummary;
@@ -31,8 +35,12 @@ export function ProtocolActions({ records, summary, onDeleted }: ProtocolActions
   const saveChange = useSaveScheduleChange();
   const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | null>(null);
   const { protocol, status } = summary;
-  // Three buttons with icons and labels need two lines in a narrow layout.
-  const isCompact = useIsNarrowLayout() && status !== 'ended';
+  const labelText =
+    t(status === 'paused' ? 'resume.action' : 'pause.action') +
+    t('end.action') +
+    t('common:delete');
+  const isNarrow = useIsNarrowLayout(FIXED_WIDTH + labelText.length * CHARACTER_WIDTH);
+  const isCompact = isNarrow && status !== 'ended';
   const hasConflict = listScheduleConflicts(records).some(
     ({ protocolCompound }) => protocolCompound.protocolId === protocol.id,
   );

@@ -8,7 +8,7 @@ import {
 } from '@halflight/core/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text } from '../../design';
+import { ConfirmationButtons, Sheet, Text } from '../../design';
 import { useClock } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { ChangePreview } from '../schedule/ChangePreview';
@@ -49,7 +49,13 @@ export function StatusChangeSheet({
     <Sheet
       title={t(`${action}.title`)}
       onClose={onClose}
-      footer={<Button label={t(`${action}.confirm`)} onPress={confirmChange} />}
+      footer={
+        <ConfirmationButtons
+          confirmLabel={t(`${action}.confirm`)}
+          onConfirm={confirmChange}
+          onCancel={onClose}
+        />
+      }
     >
       <Text color="secondary">{t(`${action}.message`)}</Text>
       {summary.compounds.map(({ protocolCompound: { id, compoundId } }) => (

@@ -29,20 +29,20 @@ export function ChangePreview({
   const [nextDose] = doses;
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Text role="heading" variant="bodyStrong">
         {title}
       </Text>
-      <DividedList>
-        {doses.map((dose) => (
-          <UpcomingDoseRow key={dose.id} dose={dose} />
-        ))}
-      </DividedList>
       {nextDose ? (
         <GapBanner nextDose={nextDose} />
       ) : (
         <Banner tone="neutral" message={t('preview.noDoses')} />
       )}
+      <DividedList>
+        {doses.map((dose) => (
+          <UpcomingDoseRow key={dose.id} dose={dose} />
+        ))}
+      </DividedList>
     </Column>
   );
 }

@@ -1,5 +1,6 @@
+import { getDoseLogDate } from '@halflight/core/records';
 import type { ScheduledDose } from '@halflight/core/schedule';
-import { convertToLocalDateAtOffset, countDaysBetween } from '@halflight/core/time';
+import { countDaysBetween } from '@halflight/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLatestDoseLog } from '../../db/doseLogRepository';
@@ -17,7 +18,7 @@ export function GapBanner({ nextDose }: { nextDose: ScheduledDose }): ReactNode 
   });
   if (!lastLog) return null;
 
-  const lastDate = convertToLocalDateAtOffset(lastLog.takenAt, lastLog.utcOffsetMinutes);
+  const lastDate = getDoseLogDate(lastLog);
   const count = countDaysBetween(lastDate, nextDose.date);
   return count > 0 ? (
     <Banner

@@ -25,7 +25,7 @@ export function BodyDiagram({ view, getAppearance, onSelect }: BodyDiagramProps)
   const scale = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SCALES.narrow : SCALES.regular;
 
   return (
-    <View>
+    <View style={styles.diagram}>
       <View aria-hidden style={styles.figure}>
         <BodyFigure view={view} scale={scale} getAppearance={getAppearance} />
         <Row justify="space-between" style={styles.sides}>
@@ -128,6 +128,8 @@ function getLabelColor({ isSelected, isRecent }: SiteAppearance): ColorName {
 }
 
 const styles = StyleSheet.create({
+  // Keeps the labels beside the figure on a tablet.
+  diagram: { width: '100%', maxWidth: 360, alignSelf: 'center' },
   figure: { alignItems: 'center' },
   sides: { position: 'absolute', top: spacing.xs, left: 0, right: 0 },
   side: { textTransform: 'uppercase', letterSpacing: 0.4 },

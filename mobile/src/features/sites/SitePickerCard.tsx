@@ -1,11 +1,16 @@
-import { INJECTION_SITES, SITE_ZONES, type InjectionSite } from '@halflight/core/records';
+import {
+  getDoseLogDate,
+  INJECTION_SITES,
+  SITE_ZONES,
+  type InjectionSite,
+} from '@halflight/core/records';
 import {
   isAbdomenSite,
   isRecentUse,
   type SiteSelection,
   type SiteUse,
 } from '@halflight/core/sites';
-import { convertToLocalDateAtOffset, type LocalDate } from '@halflight/core/time';
+import type { LocalDate } from '@halflight/core/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -54,8 +59,8 @@ export function SitePickerCard({
   const [view, setView] = useState(getInitialView(value, hasLargeText));
   const selectedUse = latestUses.find(({ site }) => site === value?.site);
 
-  function describeUse({ takenAt, utcOffsetMinutes }: SiteUse): string {
-    const usedDate = convertToLocalDateAtOffset(takenAt, utcOffsetMinutes);
+  function describeUse(siteUse: SiteUse): string {
+    const usedDate = getDoseLogDate(siteUse);
     // Beside a dose of another day, "3 days ago" could be read as relative to that dose.
     return date === today ? formatRelativeDay(usedDate) : formatDate(usedDate);
   }

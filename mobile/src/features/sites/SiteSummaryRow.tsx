@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, createThemedStyles, radii, Row, spacing, Text } from '../../design';
+import {
+  Column,
+  createThemedStyles,
+  radii,
+  Row,
+  spacing,
+  Text,
+  useHasLargeText,
+} from '../../design';
 import { joinAccessibilityLabels } from '../../i18n/labels';
 import { useFormatters } from '../../runtime';
 import type { SiteSummary } from './siteSummaries';
@@ -15,6 +23,7 @@ interface SiteSummaryRowProps {
 export function SiteSummaryRow({ summary, relativeFrequency }: SiteSummaryRowProps): ReactNode {
   const { t } = useTranslation('sites');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatCount, formatRelativeDay } = useFormatters();
   const { site, doseCount, zoneCounts, lastUsedDate, isRecent } = summary;
 
@@ -31,9 +40,9 @@ export function SiteSummaryRow({ summary, relativeFrequency }: SiteSummaryRowPro
       role="group"
       aria-label={joinAccessibilityLabels([name, countText, recencyText, zoneText])}
       gap="md"
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.stackedRow]}
     >
-      <Column fill>
+      <Column fill={!hasLargeText}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color={isRecent ? 'notice' : 'secondary'}>
           {recencyText}
@@ -44,7 +53,7 @@ export function SiteSummaryRow({ summary, relativeFrequency }: SiteSummaryRowPro
           </Text>
         )}
       </Column>
-      <Column gap="xs" style={styles.frequency}>
+      <Column gap="xs" style={!hasLargeText && styles.frequency}>
         <Text variant="label" color={doseCount > 0 ? 'text' : 'secondary'} align="right">
           {countText}
         </Text>
@@ -58,6 +67,7 @@ export function SiteSummaryRow({ summary, relativeFrequency }: SiteSummaryRowPro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: spacing.md },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   frequency: { width: '32%' },
   track: { borderRadius: radii.pill, backgroundColor: colors.inset },
   bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },

@@ -1,7 +1,12 @@
 import { sumBy } from '@halflight/core/collections';
-import { INJECTION_SITES, type InjectionSite, type SiteZone } from '@halflight/core/records';
+import {
+  getDoseLogDate,
+  INJECTION_SITES,
+  type InjectionSite,
+  type SiteZone,
+} from '@halflight/core/records';
 import { isRecentUse } from '@halflight/core/sites';
-import { addDays, convertToLocalDateAtOffset, type LocalDate } from '@halflight/core/time';
+import { addDays, type LocalDate } from '@halflight/core/time';
 import type { Database } from '../../db/database';
 import { countSiteUses, listLatestSiteUses } from '../../db/doseLogRepository';
 
@@ -38,8 +43,7 @@ export function readSiteSummaries(
       site,
       doseCount: sumBy(siteCounts, ({ doseCount }) => doseCount),
       zoneCounts: { upper: getZoneCount('upper'), lower: getZoneCount('lower') },
-      lastUsedDate:
-        latestUse && convertToLocalDateAtOffset(latestUse.takenAt, latestUse.utcOffsetMinutes),
+      lastUsedDate: latestUse && getDoseLogDate(latestUse),
       isRecent: latestUse !== null && isRecentUse(latestUse, today),
     };
   });

@@ -47,6 +47,10 @@ describe('listValueTicks', () => {
   it('returns round values from zero', () => {
     expect(listValueTicks([{ time: 0, value: 1.93 }], true)).toEqual([0, 0.5, 1, 1.5, 2]);
   });
+
+  it('ends above the largest value', () => {
+    expect(listValueTicks([{ time: 0, value: 0.173 }], true).at(-1)).toBe(0.2);
+  });
 });
 
 describe('findNearestPoint', () => {

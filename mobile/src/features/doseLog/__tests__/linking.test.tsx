@@ -1,3 +1,4 @@
+import { recordAnnouncements } from '@halflight/dev/testing/announcements';
 import { buildDiary, buildPlan } from '@halflight/dev/testing/diaryBuilders';
 import { buildLinkedLog, getDoseId } from '@halflight/dev/testing/doseBuilders';
 import { buildStage } from '@halflight/dev/testing/recordBuilders';
@@ -40,6 +41,14 @@ describe('linking to a daily dose', () => {
     await pressButton('Save changes');
 
     expect(listRecords('doseLog')).toHaveLength(1);
+  });
+
+  it('announces that the opened dose is already logged', async () => {
+    const announcements = recordAnnouncements();
+
+    await renderApp({ url, records: loggedDiary });
+
+    expect(announcements).toEqual(['You already logged this dose. This is its entry.']);
   });
 
   it('explains that a dose is no longer scheduled', async () => {

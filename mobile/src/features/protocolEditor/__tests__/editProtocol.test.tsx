@@ -34,12 +34,12 @@ describe('editing a protocol', () => {
     expect(listRecords('scheduleRevision')).toHaveLength(1);
   });
 
-  it('keeps the typed values when the review is closed', async () => {
+  it('keeps the typed values when the review is cancelled', async () => {
     await openEditor(buildTitrationFixture());
     await enterText('Amount', '0.4');
     await pressButton('Save protocol');
 
-    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0.4');
   });

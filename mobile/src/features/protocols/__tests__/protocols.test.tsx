@@ -1,3 +1,4 @@
+import { recordAnnouncements } from '@halflight/dev/testing/announcements';
 import {
   buildConflictFixture,
   buildPlanFixture,
@@ -78,6 +79,14 @@ describe('Protocol Detail', () => {
     expect(listDoseDates()).toHaveLength(5);
   });
 
+  it('ends the pause confirmation with Cancel, where a double tap would land', async () => {
+    await openDetail();
+
+    await pressButton('Pause');
+
+    expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName('Cancel');
+  });
+
   it('lists no dose while paused', async () => {
     await openDetail();
 
@@ -85,6 +94,15 @@ describe('Protocol Detail', () => {
     await pressButton('Pause protocol');
 
     expect(screen.getByText('No doses while paused')).toBeOnTheScreen();
+  });
+
+  it('states no start date for a later stage while paused', async () => {
+    await openDetail();
+
+    await pressButton('Pause');
+    await pressButton('Pause protocol');
+
+    expect(screen.getByLabelText('Stage 3, 1 mg every 7 days, Not started')).toBeOnTheScreen();
   });
 
   it('resumes at the amount of the interrupted stage', async () => {
@@ -202,6 +220,15 @@ describe('moving a dose', () => {
     await pressButton('One day earlier');
 
     expect(screen.getByText(/6 days after your last logged dose/)).toBeOnTheScreen();
+  });
+
+  it('announces the date after a step', async () => {
+    await openMoveScreen('2027-01-25');
+    const announcements = recordAnnouncements();
+
+    await pressButton('One day later');
+
+    expect(announcements).toEqual(['Tuesday, January 26']);
   });
 
   it('rejects a date in the past', async () => {

@@ -19,11 +19,12 @@ export const protocols: Catalog['protocols'] = {
     reminderBefore: 'Erinnerung {{duration}} vorher',
     stageLabel: 'Phase {{number}}',
     finishedStageLabel: 'Phase {{number}}, abgeschlossen',
-    repeats: 'Beginnt nach der letzten Phase von vorn',
+    repeats: 'Beginnt danach von vorn',
     nextDoses_one: 'Nächste Dosis',
     nextDoses_other: 'Nächste {{count}} Dosen',
     doses: 'Dosen',
     history: 'Verlauf',
+    stageNotStarted: 'Nicht begonnen',
     stageStarts: 'Phase {{number}} beginnt',
   },
   empty: {

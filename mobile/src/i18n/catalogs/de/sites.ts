@@ -39,7 +39,7 @@ export const sites: Catalog['sites'] = {
   },
   map: {
     title: 'Injektionsstellen',
-    description: 'Wo, wann zuletzt und wie oft',
+    description: 'Wo, wann und wie oft',
     period: 'Zeitraum',
     allTime: 'Gesamt',
     doseCount_one: '{{value}} Dosis',

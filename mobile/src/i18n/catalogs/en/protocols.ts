@@ -22,6 +22,7 @@ export const protocols = {
     nextDoses_other: 'Next {{count}} doses',
     doses: 'Doses',
     history: 'History',
+    stageNotStarted: 'Not started',
     stageStarts: 'Stage {{number}} starts',
   },
   empty: {

@@ -29,6 +29,7 @@ export const protocols: Catalog['protocols'] = {
     nextDoses_other: 'Próximas {{count}} dosis',
     doses: 'Dosis',
     history: 'Historial',
+    stageNotStarted: 'Sin empezar',
     stageStarts: 'Inicio de etapa {{number}}',
   },
   empty: {

@@ -24,6 +24,7 @@ export const protocols: Catalog['protocols'] = {
     nextDoses_other: '{{count}} prochaines doses',
     doses: 'Doses',
     history: 'Historique',
+    stageNotStarted: 'Non commencée',
     stageStarts: 'Début de l’étape {{number}}',
   },
   empty: {

@@ -24,6 +24,7 @@ export const protocols: Catalog['protocols'] = {
     nextDoses_other: 'Prossime {{count}} dosi',
     doses: 'Dosi',
     history: 'Storico',
+    stageNotStarted: 'Non iniziata',
     stageStarts: 'Inizia la fase {{number}}',
   },
   empty: {

@@ -29,6 +29,7 @@ export const protocols: Catalog['protocols'] = {
     nextDoses_other: 'Próximas {{count}} doses',
     doses: 'Doses',
     history: 'Histórico',
+    stageNotStarted: 'Não iniciada',
     stageStarts: 'Início da etapa {{number}}',
   },
   empty: {

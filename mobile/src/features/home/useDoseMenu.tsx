@@ -6,21 +6,28 @@ import { IconButton } from '../../design';
 import { DoseActionSheet } from '../doseActions/DoseActionSheet';
 import { useDoseTitle } from '../schedule/useDoseTitle';
 
-export function DoseMenuButton({ dose }: { dose: ScheduledDose }): ReactNode {
+interface DoseMenu {
+  menuButton: ReactNode;
+  /** Must be rendered by the caller. */
+  menuSheet: ReactNode;
+}
+
+/** The caller owns the state, so the sheet stays open when a resize moves the button. */
+export function useDoseMenu(dose: ScheduledDose): DoseMenu {
   const { t } = useTranslation('home');
   const getDoseTitle = useDoseTitle();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  return (
-    <>
+  return {
+    menuButton: (
       <IconButton
         icon={Ellipsis}
         variant="inset"
         label={t('dose.moreActions', { dose: getDoseTitle(dose) })}
         onPress={() => setIsMenuOpen(true)}
       />
-      {isMenuOpen && (
-        <DoseActionSheet dose={dose} hasProtocolLink onClose={() => setIsMenuOpen(false)} />
-      )}
-    </>
-  );
+    ),
+    menuSheet: isMenuOpen && (
+      <DoseActionSheet dose={dose} hasProtocolLink onClose={() => setIsMenuOpen(false)} />
+    ),
+  };
 }
