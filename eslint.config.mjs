@@ -80,14 +80,16 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/migrations', '*/ios', '*/android', 'dev/output']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] }, typescript: true },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       eqeqeq: ['error', 'always'],
       'no-empty': 'error',
       // Playwright requires an object pattern as the first parameter of a fixture.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
@@ -97,6 +99,8 @@ export default defineConfig(
         },
       ],
       // The compiler reports these, and the rules parse every imported package.
+      'import/default': 'off',
+      'import/export': 'off',
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
@@ -117,6 +121,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },
