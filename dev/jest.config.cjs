@@ -3,24 +3,32 @@ const path = require('node:path');
 /** Published as ES modules only, so Jest must transform them. */
 const ESM_PACKAGES = ['lucide-react-native', 'gifted-charts-core', 'd3-', 'internmap', 'nanoid'];
 
-function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
-  const babelTransform = [
+/** Calls Babel as Metro does, so that the tests run the code that ships. */
+function createTransform(platform, { supportsReactCompiler }) {
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
+  return [
     'babel-jest',
     {
       configFile: require.resolve('./babel.config.cjs'),
-      caller: { name: 'metro', bundler: 'metro', platform },
+      caller: { ...caller, supportsReactCompiler },
     },
   ];
+}
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: path.join(__dirname, '..'),
-    roots: ['<rootDir>/mobile/src', '<rootDir>/dev/mobile'],
+    roots: ['<rootDir>/mobile/src'],
     testMatch: ['**/__tests__/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.cjs'],
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      '/mobile/src/.+\\.tsx?$': createTransform(platform, { supportsReactCompiler: true }),
+      '\\.(mjs|[jt]sx?)$': createTransform(platform, { supportsReactCompiler: false }),
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`),
     ),
@@ -29,6 +37,10 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // `npm test` runs two scripts at a time.
+  maxWorkers: '50%',
+  // Each test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   // The first test of a file also transforms and loads every route.
   testTimeout: 180_000,
 };

@@ -12,6 +12,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The router loads this for its Android toolbar, which the app does not use. Loading it is slow.
+jest.mock('@expo/ui/jetpack-compose', () => ({}));
+
 // Without a layout, FlashList renders every row. Its own jestSetup refers to a missing export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
