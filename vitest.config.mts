@@ -12,6 +12,8 @@ export default defineConfig({
   test: {
     // Tests that load React Native are named *.test.tsx and run in Jest.
     include: ['{core,server,mobile,dev}/**/__tests__/**/*.test.ts'],
+    // No test mocks a module, so files can share the modules that their worker has loaded.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
