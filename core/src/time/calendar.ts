@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { memoize } from '../memoize';
 import { DAYS_PER_WEEK, MS_PER_DAY } from './durations';
 import type { DateRange, LocalDate, LocalDateTime, TimeOfDay } from './types';
 
@@ -10,9 +11,9 @@ export function convertToEpochDay(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function convertFromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
-}
+export const convertFromEpochDay = memoize((epochDay: number): LocalDate =>
+  new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10),
+);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return convertFromEpochDay(convertToEpochDay(date) + dayCount);

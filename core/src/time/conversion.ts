@@ -1,4 +1,4 @@
-import { getDatePart } from './calendar';
+import { convertFromEpochDay } from './calendar';
 import { MS_PER_DAY, MS_PER_MINUTE } from './durations';
 import type { Clock, Instant, LocalDate, LocalDateTime } from './types';
 import { getUtcOffsetMinutes } from './utcOffset';
@@ -25,7 +25,7 @@ export function convertToLocalDateTime(instant: Instant, timeZone: string): Loca
 }
 
 export function convertToLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return getDatePart(convertToLocalDateTime(instant, timeZone));
+  return convertToLocalDateAtOffset(instant, getUtcOffsetMinutes(instant, timeZone));
 }
 
 export function convertToInstantAtOffset(
@@ -44,7 +44,7 @@ export function convertToLocalDateTimeAtOffset(
 }
 
 export function convertToLocalDateAtOffset(instant: Instant, utcOffsetMinutes: number): LocalDate {
-  return getDatePart(convertToLocalDateTimeAtOffset(instant, utcOffsetMinutes));
+  return convertFromEpochDay(Math.floor((instant + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY));
 }
 
 export function getToday({ now, timeZone }: Clock): LocalDate {

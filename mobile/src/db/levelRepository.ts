@@ -16,6 +16,7 @@ import type { Database } from './database';
 import { listScheduledDoses } from './scheduleRepository';
 import { doseLogs } from './schema/entityTables';
 import { matchIds } from './sql/matchIds';
+import { selectRows } from './sql/selectRows';
 
 interface CompoundLevels {
   /** One per unit. Empty for a compound without a half-life. */
@@ -82,9 +83,6 @@ export function listCompoundsByRelevance(
 
 function listLevelLogs(database: Database, compoundId: string, startAt: Instant): LevelLog[] {
   const { takenAt, amount, unit, equivalentMg } = doseLogs;
-  return database
-    .select({ takenAt, amount, unit, equivalentMg })
-    .from(doseLogs)
-    .where(and(eq(doseLogs.compoundId, compoundId), gte(takenAt, startAt)))
-    .all();
+  const condition = and(eq(doseLogs.compoundId, compoundId), gte(takenAt, startAt));
+  return selectRows(database, doseLogs, { takenAt, amount, unit, equivalentMg }, condition);
 }

@@ -4,12 +4,12 @@ import {
   type Entity,
   type StoredRecord,
 } from '@halflight/core/records';
-import type { SQL } from 'drizzle-orm';
+import { getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database';
 import { ENTITY_TABLES } from './schema/entityTables';
-import { listTableColumns } from './sql/listTableColumns';
 import { matchIds } from './sql/matchIds';
+import { selectRows } from './sql/selectRows';
 
 /** Returns the records of `entity` in no particular order. */
 export function listRecords<E extends Entity>(
@@ -18,21 +18,7 @@ export function listRecords<E extends Entity>(
   condition?: SQL,
 ): StoredRecord<E>[] {
   const table: SQLiteTable = ENTITY_TABLES[entity];
-  const columns = listTableColumns(table);
-  // Drizzle's own row mapper supports nested selections, and takes three times as long as the query.
-  const records = database
-    .select()
-    .from(table)
-    .where(condition)
-    .values()
-    .map((values: unknown[]) => {
-      const record: Record<string, unknown> = {};
-      columns.forEach(({ property, column }, index) => {
-        const value = values[index];
-        record[property] = value === null ? null : column.mapFromDriverValue(value);
-      });
-      return record;
-    });
+  const records = selectRows(database, table, getTableColumns(table), condition);
   // ENTITY_TABLES is checked against StoredRecord, but Drizzle cannot infer a generic table's rows.
   return records as StoredRecord<E>[];
 }

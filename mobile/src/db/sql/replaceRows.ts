@@ -1,9 +1,9 @@
 import { splitIntoChunks } from '@halflight/core/collections';
-import { getTableName } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Database } from '../database';
-import { listTableColumns } from './listTableColumns';
+import { listColumns } from './listColumns';
 
 /** Keeps a statement on the widest table below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 500;
@@ -17,7 +17,7 @@ export function replaceRows(
   table: SQLiteTable,
   rows: readonly Record<string, unknown>[],
 ): void {
-  const columns = listTableColumns(table);
+  const columns = listColumns(getTableColumns(table));
   const columnList = columns.map(({ column }) => `"${column.name}"`).join(',');
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
 
