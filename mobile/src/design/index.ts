@@ -13,6 +13,7 @@ export { IconTile } from './components/IconTile';
 export { Column, EqualColumns, Row, WrappingColumn } from './components/Layout';
 export { ListRow, RowContent } from './components/ListRow';
 export { Logo } from './components/Logo';
+export { RadioChips } from './components/RadioChips';
 export { RadioList } from './components/RadioList';
 export { SectionHeader } from './components/SectionHeader';
 export { SegmentedControl, type Option } from './components/SegmentedControl';

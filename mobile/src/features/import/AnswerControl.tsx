@@ -2,10 +2,9 @@ import type { ImportAnswers, ImportQuestion } from '@halflight/core/import';
 import { DOSE_UNITS, WEIGHT_UNITS } from '@halflight/core/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RadioList } from '../../design';
+import { RadioChips, RadioList } from '../../design';
 import { useFormatters } from '../../runtime';
-import { CompoundPickerField } from '../entries/CompoundPickerField';
-import { RadioChips } from '../entries/RadioChips';
+import { CompoundPickerField } from '../compounds/CompoundPickerField';
 
 export interface AnswerProps {
   question: ImportQuestion;

@@ -2,9 +2,8 @@ import { SUPPLY_KINDS } from '@halflight/core/records';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Text } from '../../design';
-import { CompoundPickerField } from '../entries/CompoundPickerField';
-import { RadioChips } from '../entries/RadioChips';
+import { Card, Column, RadioChips, Text } from '../../design';
+import { CompoundPickerField } from '../compounds/CompoundPickerField';
 import { FormTextField, NoteField, UnitButton } from '../forms';
 import type { SupplyFormControl } from './supplyForm';
 

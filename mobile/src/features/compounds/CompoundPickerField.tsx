@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, type FieldProps } from '../../design';
-import { CompoundPickerSheet } from '../compounds/CompoundPickerSheet';
+import { CompoundPickerSheet } from './CompoundPickerSheet';
 
 interface CompoundPickerFieldProps extends FieldProps {
   compoundName: string | null;

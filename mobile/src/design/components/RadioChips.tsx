@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Chip, Row } from '../../design';
+import { Chip } from './Chip';
+import { Row } from './Layout';
 
 interface RadioChipsProps<Value> {
   /** Names the group for screen readers. */
