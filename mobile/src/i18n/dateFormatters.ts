@@ -9,6 +9,7 @@ import {
   type TimeOfDay,
 } from '@halflight/core/time';
 import type { TFunction } from 'i18next';
+import { NO_BREAK_SPACE } from './labels';
 
 const DATE_STYLES = {
   /** Jan 21 */
@@ -92,11 +93,13 @@ export function createDateFormatters(
   }
 
   function formatTime(time: TimeOfDay): string {
-    return formatWallClock(`${REFERENCE_SUNDAY}T${time}`, dateLocale, {
+    const text = formatWallClock(`${REFERENCE_SUNDAY}T${time}`, dateLocale, {
       hour: uses24HourClock ? '2-digit' : 'numeric',
       minute: '2-digit',
       hourCycle: uses24HourClock ? 'h23' : 'h12',
     });
+    // A time whose "PM" wraps to the next line can be misread by 12 hours.
+    return text.replace(/\s/g, NO_BREAK_SPACE);
   }
 
   function findDayName(date: LocalDate): string | null {

@@ -1,5 +1,5 @@
 const SEPARATOR = ' · ';
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 
 type OptionalLabel = string | null | undefined | false;
 

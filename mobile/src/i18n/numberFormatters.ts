@@ -7,8 +7,8 @@ import {
   type WeightUnit,
 } from '@halflight/core/units';
 import type { TFunction } from 'i18next';
+import { NO_BREAK_SPACE } from './labels';
 
-const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
 /** A count that selects the general plural form in every supported language. */
 const PLURAL_COUNT = 2;

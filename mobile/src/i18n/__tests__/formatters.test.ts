@@ -76,10 +76,10 @@ describe('date formatters', () => {
   });
 
   it.each([
-    [true, /^00:05$/],
-    [false, /^12:05\sAM$/],
+    [true, '00:05'],
+    [false, '12:05\u00A0AM'],
   ])('formats 00:05 with uses24HourClock %s', (uses24HourClock, expected) => {
-    expect(buildFormatters({ uses24HourClock }).formatTime('00:05')).toMatch(expected);
+    expect(buildFormatters({ uses24HourClock }).formatTime('00:05')).toBe(expected);
   });
 
   it.each([
