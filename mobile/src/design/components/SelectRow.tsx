@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { joinAccessibilityLabels } from '../../i18n/labels';
 import { OptionSheet } from '../overlays/OptionSheet';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { ListRow, type RowContentProps } from './ListRow';
 import type { Option } from './SegmentedControl';
+import { Text } from './Text';
 
 interface SelectRowProps<Value> extends RowContentProps {
   options: readonly Option<Value>[];
@@ -20,13 +22,25 @@ export function SelectRow<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const isNarrow = useIsNarrowLayout();
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const textProps = isNarrow
-    ? { description: [content.description, selectedLabel].filter(Boolean).join('\n') }
-    : { value: selectedLabel };
 
   return (
     <>
-      <ListRow {...content} {...textProps} onPress={() => setIsOpen(true)} />
+      <ListRow
+        {...content}
+        value={isNarrow ? undefined : selectedLabel}
+        accessibilityLabel={joinAccessibilityLabels([
+          content.title,
+          content.description,
+          selectedLabel,
+        ])}
+        onPress={() => setIsOpen(true)}
+      >
+        {isNarrow && (
+          <Text variant="captionStrong" color="accent">
+            {selectedLabel}
+          </Text>
+        )}
+      </ListRow>
       {isOpen && (
         <OptionSheet
           title={content.title}

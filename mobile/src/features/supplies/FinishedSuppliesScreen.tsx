@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listFinishedSupplies } from '../../db/supplyRepository';
-import { ListRow, StatusCard } from '../../design';
+import { ListRow, StatusCard, useHasLargeText } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { EntryListScreen } from '../entries/EntryListScreen';
@@ -39,12 +39,13 @@ function FinishedSupplyRow({ state }: { state: SupplyState }): ReactNode {
   const { formatDate } = useFormatters();
   const { formatName, joinDetails } = useSupplyFormatters();
   const { getCompound } = useCompounds();
+  const hasLargeText = useHasLargeText();
   const { id, compoundId, lotNumber } = state.supply;
   const finishedDate = getFinishedDate(state);
 
   return (
     <ListRow
-      leading={<SupplyGauge state={state} />}
+      leading={!hasLargeText && <SupplyGauge state={state} />}
       title={getCompound(compoundId).name}
       description={joinDetails([
         formatName(state.supply),

@@ -3,7 +3,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListCard, ListRow, SectionHeader } from '../../design';
+import { IconTile, ListCard, ListRow, SectionHeader, useHasLargeText } from '../../design';
 import { useFormatters } from '../../runtime';
 import { useCompounds } from '../compounds/useCompounds';
 import { SupplyGauge } from './SupplyGauge';
@@ -42,6 +42,7 @@ function InventoryRow({ inventory }: { inventory: Inventory }): ReactNode {
   const { formatDate } = useFormatters();
   const { formatCombinedRemaining, joinDetails } = useSupplyFormatters();
   const { getCompound } = useCompounds();
+  const hasLargeText = useHasLargeText();
   const { compoundId, states, forecast } = inventory;
   const isUncounted = forecast.kind === 'unitMismatch' || forecast.kind === 'conflict';
   const details =
@@ -51,16 +52,15 @@ function InventoryRow({ inventory }: { inventory: Inventory }): ReactNode {
           t('forecast.runsOutOn', { date: formatDate(forecast.runOutDate) }),
         ]
       : [formatCombinedRemaining(states), isUncounted ? t('forecast.uncounted') : null];
+  const tile = states[0] ? (
+    <SupplyGauge state={states[0]} />
+  ) : (
+    <IconTile icon={PackageOpen} tone="neutral" />
+  );
 
   return (
     <ListRow
-      leading={
-        states[0] ? (
-          <SupplyGauge state={states[0]} />
-        ) : (
-          <IconTile icon={PackageOpen} tone="neutral" />
-        )
-      }
+      leading={!hasLargeText && tile}
       title={getCompound(compoundId).name}
       description={joinDetails(details)}
       onPress={openSupplies}
