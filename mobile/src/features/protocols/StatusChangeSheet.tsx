@@ -40,6 +40,10 @@ export function StatusChangeSheet({
   const previewRecords =
     action === 'resume' ? previewChange(records, createWrites, clock) : records;
 
+  function formatPreviewTitle(name: string): string {
+    return action === 'pause' ? t('pause.previewTitle', { name }) : name;
+  }
+
   function confirmChange(): void {
     onClose();
     saveChange(createWrites, { message: t(`${action}.done`) });
@@ -63,7 +67,7 @@ export function StatusChangeSheet({
           key={id}
           records={previewRecords}
           protocolCompoundId={id}
-          title={getCompound(compoundId).name}
+          title={formatPreviewTitle(getCompound(compoundId).name)}
         />
       ))}
     </Sheet>

@@ -87,6 +87,16 @@ describe('Protocol Detail', () => {
     expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName('Cancel');
   });
 
+  it('labels the doses in the pause confirmation as conditional', async () => {
+    await openDetail();
+
+    await pressButton('Pause');
+
+    expect(
+      screen.getByRole('heading', { name: 'Semaglutide, if you do not pause' }),
+    ).toBeOnTheScreen();
+  });
+
   it('lists no dose while paused', async () => {
     await openDetail();
 

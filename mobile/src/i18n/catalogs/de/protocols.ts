@@ -48,6 +48,7 @@ export const protocols: Catalog['protocols'] = {
     title: 'Diesen Plan pausieren?',
     message:
       'Noch nicht fällige Dosen werden zurückgestellt, bis du den Plan fortsetzt. Du wirst nicht an sie erinnert, und sie zählen nicht als verpasst.',
+    previewTitle: '{{name}}, wenn du nicht pausierst',
     confirm: 'Plan pausieren',
     done: 'Plan pausiert',
   },

@@ -45,6 +45,7 @@ export const protocols = {
     title: 'Pause this protocol?',
     message:
       'Doses that are not due yet wait until you resume. Their reminders stop, and they do not count as missed.',
+    previewTitle: '{{name}}, if you do not pause',
     confirm: 'Pause protocol',
     done: 'Protocol paused',
   },

@@ -53,6 +53,7 @@ export const protocols: Catalog['protocols'] = {
     title: '¿Pausar este protocolo?',
     message:
       'Las dosis cuya hora aún no ha llegado quedan en espera hasta que lo reanudes. Sus recordatorios se detienen y no cuentan como olvidadas.',
+    previewTitle: '{{name}}, si no lo pausas',
     confirm: 'Pausar protocolo',
     done: 'Protocolo pausado',
   },

@@ -48,6 +48,7 @@ export const protocols: Catalog['protocols'] = {
     title: 'Mettre ce protocole en pause ?',
     message:
       'Les doses dont l’heure n’est pas encore arrivée sont suspendues jusqu’à la reprise. Leurs rappels s’arrêtent et elles ne comptent pas comme manquées.',
+    previewTitle: '{{name}}, sans mise en pause',
     confirm: 'Mettre en pause',
     done: 'Protocole mis en pause',
   },

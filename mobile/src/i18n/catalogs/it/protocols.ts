@@ -48,6 +48,7 @@ export const protocols: Catalog['protocols'] = {
     title: 'Vuoi mettere in pausa il protocollo?',
     message:
       'Le dosi future restano in sospeso finché non riprendi. I loro promemoria si interrompono e le dosi non risultano mancate.',
+    previewTitle: '{{name}}, se non metti in pausa',
     confirm: 'Metti in pausa',
     done: 'Protocollo in pausa',
   },

@@ -53,6 +53,7 @@ export const protocols: Catalog['protocols'] = {
     title: 'Pausar este protocolo?',
     message:
       'As doses cujo horário ainda não chegou ficam em espera até você retomar. Os lembretes param, e elas não contam como perdidas.',
+    previewTitle: '{{name}}, se você não pausar',
     confirm: 'Pausar protocolo',
     done: 'Protocolo pausado',
   },
