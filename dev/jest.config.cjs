@@ -39,8 +39,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // `npm test` runs two scripts at a time.
   maxWorkers: '50%',
-  // Each test file leaves its copy of React Native in the worker's heap.
-  workerIdleMemoryLimit: '1GB',
   // The first test of a file also transforms and loads every route.
   testTimeout: 180_000,
 };
