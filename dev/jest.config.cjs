@@ -39,6 +39,8 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // `npm test` runs two scripts at a time.
   maxWorkers: '50%',
+  // Each test file loads its own copy of React Native. Without a limit, a worker grows to 3 GB.
+  workerIdleMemoryLimit: '1.5GB',
   // The first test of a file also transforms and loads every route.
   testTimeout: 180_000,
 };
