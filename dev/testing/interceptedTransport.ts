@@ -39,7 +39,7 @@ export function createInterceptedTransport(serverUrl: string | null): Intercepte
     return () => interceptors.delete(interceptor);
   }
 
-  async function adapter(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  async function sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const request: InterceptedRequest = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       authorization: config.headers.get('Authorization'),
@@ -60,7 +60,7 @@ export function createInterceptedTransport(serverUrl: string | null): Intercepte
 
   return {
     baseUrl: serverUrl ?? '',
-    adapter,
+    adapter: sendRequest,
     intercept,
     interceptOnce(route, handler) {
       const stopIntercepting = intercept(route, (request) => {
